@@ -1,0 +1,61 @@
+export const SAME_SPEAKER_COSINE = 0.75;
+export const MAX_SPEAKERS = 10;
+// A voiceprint from less speech than this is too unsteady to found a speaker.
+export const FOUNDING_SECONDS = 2;
+
+const dot = (a, b) => a.reduce((sum, value, i) => sum + value * b[i], 0);
+
+export function cosine(a, b) {
+  const lengths = Math.sqrt(dot(a, a) * dot(b, b));
+  return a.length === b.length && lengths > 0 ? dot(a, b) / lengths : 0;
+}
+
+function nearest(speakers, voiceprint) {
+  return speakers.reduce(
+    (best, speaker, index) => {
+      const likeness = cosine(speaker.voiceprint, voiceprint);
+      return likeness > best.likeness ? { index, likeness } : best;
+    },
+    { index: -1, likeness: -Infinity },
+  );
+}
+
+function averageIn(speaker, voice) {
+  const seconds = speaker.seconds + voice.seconds;
+  const share = seconds > 0 ? voice.seconds / seconds : 0;
+  const voiceprint = speaker.voiceprint.map(
+    (value, i) => value + share * (voice.voiceprint[i] - value),
+  );
+  return { ...speaker, voiceprint, seconds };
+}
+
+/**
+ * Gives each voice of a segment to one of the job's speakers, or to a new one.
+ *
+ * `speakers` are `{id, voiceprint, seconds}` and `voices` are `{voiceprint, seconds}`, in order of
+ * first word. `assignments[v]` indexes the returned `speakers`, where new ones come last and have no id.
+ */
+export function matchVoices(speakers, voices) {
+  const updated = [...speakers];
+  const assignments = voices.map(voice => {
+    const { index, likeness } = nearest(updated, voice.voiceprint);
+    if (likeness >= SAME_SPEAKER_COSINE) {
+      updated[index] = averageIn(updated[index], voice);
+      return index;
+    }
+    const founds =
+      voice.seconds >= FOUNDING_SECONDS && updated.length < MAX_SPEAKERS;
+    if (!founds && updated.length > 0) {
+      return null;
+    }
+    const { voiceprint, seconds } = voice;
+    return updated.push({ voiceprint, seconds }) - 1;
+  });
+  return {
+    // Strays come last, so that they can join a speaker founded later in the segment. They leave the average alone.
+    assignments: assignments.map(
+      (index, v) => index ?? nearest(updated, voices[v].voiceprint).index,
+    ),
+    speakers: updated,
+  };
+}

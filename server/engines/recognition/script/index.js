@@ -1,0 +1,3 @@
+import { Converter } from 'opencc-js';
+
+export const toHongKong = Converter({ from: 'cn', to: 'hk' });
