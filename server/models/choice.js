@@ -1,0 +1,97 @@
+import { HubUnreachable, ModelUnavailable } from './errors.js';
+
+const CHOOSE_AGAIN_MS = 30_000;
+
+export function createModelChoice({
+  store,
+  log,
+  candidates,
+  open,
+  chooseAgainMs = CHOOSE_AGAIN_MS,
+}) {
+  const stopping = new AbortController();
+  const listeners = new Set();
+  let state = { ready: false, model: null, skipped: [] };
+  let choosing = null;
+  let timer;
+
+  function report(progress) {
+    state = { ...state, progress };
+    listeners.forEach(listener => listener(progress));
+  }
+
+  async function tryCandidate(model) {
+    const { signal } = stopping;
+    const folder = await store.ensure(model, { onProgress: report, signal });
+    state = { ...state, progress: undefined };
+    try {
+      return { model, folder, opened: await open(model, folder) };
+    } catch (error) {
+      signal.throwIfAborted();
+      throw new ModelUnavailable(`failed its self-check: ${error.message}`);
+    }
+  }
+
+  async function firstUsable() {
+    const skipped = [];
+    for (const model of candidates) {
+      state = { ready: false, model: null, skipped: [...skipped] };
+      try {
+        const chosen = await tryCandidate(model);
+        state = { ready: true, model: model.id, skipped };
+        return chosen;
+      } catch (error) {
+        if (!(error instanceof ModelUnavailable)) {
+          throw error;
+        }
+        log.info(`Not using ${model.id}: ${error.message}`);
+        skipped.push({ id: model.id, why: error.message });
+      }
+    }
+    state = { ready: false, model: null, skipped };
+    throw new ModelUnavailable(
+      skipped.map(({ id, why }) => `${id}: ${why}`).join('; '),
+    );
+  }
+
+  function onFailure(error) {
+    state = { ...state, progress: undefined, problem: error.message };
+    // A verdict on every candidate is final. A lost connection or a full disk is not.
+    if (!(error instanceof ModelUnavailable)) {
+      choosing = null;
+    }
+    if (error instanceof HubUnreachable) {
+      timer = setTimeout(start, chooseAgainMs).unref();
+    }
+    throw error;
+  }
+
+  async function choose(onProgress) {
+    stopping.signal.throwIfAborted();
+    clearTimeout(timer);
+    choosing ??= firstUsable().catch(onFailure);
+    if (onProgress) {
+      listeners.add(onProgress);
+    }
+    try {
+      return await choosing;
+    } finally {
+      listeners.delete(onProgress);
+    }
+  }
+
+  function start() {
+    return choose().catch(error => {
+      if (!stopping.signal.aborted) {
+        log.warn(`No model yet: ${error.message}`);
+      }
+    });
+  }
+
+  function stop() {
+    clearTimeout(timer);
+    stopping.abort();
+  }
+
+  return { choose, start, stop, status: () => state };
+}

@@ -1,0 +1,142 @@
+import { mkdir, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import {
+  isReadOnly,
+  readNote,
+  sha256Of,
+  sizeOf,
+  statOrNull,
+  withFileLock,
+  writeNote,
+} from './disk.js';
+import { downloadChecked } from './download.js';
+import { HubUnreachable, ModelUnavailable } from './errors.js';
+
+const REFUSAL_MS = 24 * 60 * 60 * 1000;
+const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16000];
+
+const bytesOf = files => files.reduce((sum, file) => sum + file.bytes, 0);
+
+export function createModelStore(
+  { modelsDir, hubUrl = 'https://huggingface.co', hubOffline = false },
+  log,
+  { retryDelaysMs = RETRY_DELAYS_MS } = {},
+) {
+  const folderOf = model => join(modelsDir, model.id);
+
+  async function markChecked(path, sha256) {
+    const { mtimeMs } = await stat(path);
+    await writeNote(`${path}.checked`, { sha256, mtimeMs }).catch(error => {
+      if (!isReadOnly(error)) {
+        throw error;
+      }
+      log.warn({ path }, 'Read-only model folder: checking at every start');
+    });
+  }
+
+  async function isIntact(path, file, signal) {
+    const found = await statOrNull(path);
+    if (found?.size !== file.bytes) {
+      return false;
+    }
+    const checked = await readNote(`${path}.checked`);
+    if (checked?.sha256 === file.sha256 && checked.mtimeMs === found.mtimeMs) {
+      return true;
+    }
+    if ((await sha256Of(path, signal)) !== file.sha256) {
+      return false;
+    }
+    await markChecked(path, file.sha256);
+    return true;
+  }
+
+  async function download(model, file, path, { onBytes, signal }) {
+    const refusal = await readNote(`${path}.refused`);
+    const wasRefused = refusal?.sha256 === file.sha256;
+    if (wasRefused && Date.now() - refusal.at < REFUSAL_MS) {
+      throw new ModelUnavailable(refusal.why);
+    }
+    const partPath = `${path}.part`;
+    await mkdir(dirname(path), { recursive: true });
+    try {
+      await downloadChecked({
+        url: `${hubUrl}/${model.id}/resolve/${model.revision}/${file.path}`,
+        file,
+        partPath,
+        retryDelaysMs: wasRefused ? [] : retryDelaysMs,
+        onBytes,
+        signal,
+      });
+    } catch (error) {
+      if (error instanceof ModelUnavailable) {
+        const note = {
+          sha256: file.sha256,
+          at: Date.now(),
+          why: error.message,
+        };
+        await writeNote(`${path}.refused`, note);
+      }
+      // A server that goes offline keeps the model that it ran yesterday.
+      const refusalStands =
+        wasRefused &&
+        error instanceof HubUnreachable &&
+        !(await sizeOf(partPath));
+      throw refusalStands ? new ModelUnavailable(refusal.why) : error;
+    }
+    await rename(partPath, path);
+    await markChecked(path, file.sha256);
+    await rm(`${path}.refused`, { force: true });
+  }
+
+  async function ensureFile(model, file, { onBytes, signal }) {
+    const path = join(folderOf(model), file.path);
+    if (await isIntact(path, file, signal)) {
+      return;
+    }
+    if (hubOffline) {
+      throw new ModelUnavailable(
+        `${path} is missing or damaged, and HF_HUB_OFFLINE forbids downloads`,
+      );
+    }
+    const fetchUnlessArrived = async () => {
+      if (!(await isIntact(path, file, signal))) {
+        await download(model, file, path, { onBytes, signal });
+      }
+    };
+    const onWait = async () => onBytes(await sizeOf(`${path}.part`));
+    await withFileLock(`${path}.lock`, fetchUnlessArrived, {
+      signal,
+      onWait,
+    }).catch(error => {
+      throw isReadOnly(error)
+        ? new ModelUnavailable(
+            `${path} is missing, and its folder is read-only`,
+          )
+        : error;
+    });
+  }
+
+  async function ensure(model, { onProgress, signal } = {}) {
+    const totalBytes = bytesOf(model.files);
+    for (const [index, file] of model.files.entries()) {
+      const earlier = bytesOf(model.files.slice(0, index));
+      const onBytes = bytes =>
+        onProgress?.({
+          model: model.id,
+          doneBytes: earlier + bytes,
+          totalBytes,
+        });
+      await ensureFile(model, file, { onBytes, signal });
+    }
+    return folderOf(model);
+  }
+
+  async function isPresent(model) {
+    const sizes = await Promise.all(
+      model.files.map(file => sizeOf(join(folderOf(model), file.path))),
+    );
+    return model.files.every((file, index) => sizes[index] === file.bytes);
+  }
+
+  return { ensure, isPresent };
+}
