@@ -1,0 +1,18 @@
+import ort from 'onnxruntime-node';
+
+/** Opens a graph, given as a path or as bytes, on the CPU. */
+export function openSession(graph, { threads, ...options }) {
+  return ort.InferenceSession.create(graph, {
+    intraOpNumThreads: threads,
+    // Every session has its own threads: spinning ones would starve the next.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    logSeverityLevel: 3,
+    ...options,
+  });
+}
+
+export const floats = (data, ...shape) =>
+  new ort.Tensor('float32', data, shape);
+
+export const integers = (values, ...shape) =>
+  new ort.Tensor('int64', BigInt64Array.from(values, BigInt), shape);
