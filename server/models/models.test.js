@@ -41,9 +41,8 @@ const serve =
       'content-length': body.length - from,
       'content-range': `bytes ${from}-${body.length - 1}/${body.length}`,
     });
-    response.write(body.subarray(from, from + most), () =>
-      response.socket.end(),
-    );
+    const send = from + most < body.length ? 'write' : 'end';
+    response[send](body.subarray(from, from + most));
   };
 const answer = status => (_, response) => response.writeHead(status).end();
 const hangUp = request => request.socket.destroy();
@@ -86,9 +85,18 @@ async function setUp(t) {
 
 test('a download survives many broken connections and reports progress', async t => {
   const { hub, path, newStore } = await setUp(t);
-  hub.best = serve(weights, 10_000);
+  let connection;
+  hub.best = (request, response) => {
+    connection = request.socket;
+    serve(weights, 10_000)(request, response);
+  };
   const progress = [];
-  await newStore().ensure(best, { onProgress: step => progress.push(step) });
+  const onProgress = step => {
+    progress.push(step);
+    connection.destroy();
+  };
+  await newStore().ensure(best, { onProgress });
+  assert.ok(hub.requests.length >= 20);
   assert.deepEqual(await readFile(path), weights);
   assert.deepEqual(progress.at(-1), {
     model: 'lab/best',

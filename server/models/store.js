@@ -18,7 +18,7 @@ const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16000];
 const bytesOf = files => files.reduce((sum, file) => sum + file.bytes, 0);
 
 export function createModelStore(
-  { modelsDir, hubUrl = 'https://huggingface.co', hubOffline = false },
+  { modelsDir, hubUrl, hubOffline },
   log,
   { retryDelaysMs = RETRY_DELAYS_MS } = {},
 ) {
