@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#0F1114</color>
+</resources>

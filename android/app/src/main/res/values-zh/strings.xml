@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">粵語轉錄</string>
+</resources>
