@@ -1,6 +1,7 @@
+import { SPEECH_RATE } from './wav.js';
+
 // Segment i covers [30i − 0.5, 30i + 30) seconds of its job; indexes start at 0.
 
-export const SAMPLE_RATE = 16000;
 export const SEGMENT_SEC = 30;
 export const OVERLAP_SEC = 0.5;
 
@@ -14,8 +15,8 @@ export const segmentEndSec = index => (index + 1) * SEGMENT_SEC;
 
 // The same span in samples, `end` excluded.
 export const segmentSamples = index => ({
-  start: segmentStartSec(index) * SAMPLE_RATE,
-  end: segmentEndSec(index) * SAMPLE_RATE,
+  start: segmentStartSec(index) * SPEECH_RATE,
+  end: segmentEndSec(index) * SPEECH_RATE,
 });
 
 // A free tail rides on the final segment, which may thus hold up to 31 s.

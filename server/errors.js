@@ -47,3 +47,6 @@ export function assertEngineReady(name, { ready, problem }) {
     );
   }
 }
+
+export const timedOut = () =>
+  new ApiError(500, 'timed_out', 'The server did not finish this in time.');

@@ -1,0 +1,34 @@
+import { RETRY_DELAYS_SEC } from '../core/statuses.js';
+
+const MINUTE = 60;
+const DAY = 24 * 60 * MINUTE;
+
+// docs/server.md states these. Tests shorten the times.
+export const LIMITS = {
+  jsonBytes: 1024 ** 2,
+  audioBytes: 1.25 * 1024 ** 2,
+  requestArrivalSec: 2 * MINUTE,
+
+  wrongPasswordsPerMinute: 10,
+  passwordChecksPerMinute: 120,
+  sessionSec: 180 * DAY,
+
+  linksPerMinute: 30,
+  activeLinksPerUser: 10,
+  downloadsPerWorker: 6,
+  downloadsPerUser: 3,
+  streamsPerUser: 50,
+  streamsPerProcess: 5000,
+  runningRequestsPerUser: 8,
+  pendingPurchasesPerUser: 10,
+
+  heartbeatSec: 10,
+  segmentWaitSec: 20,
+  retryDelaysSec: RETRY_DELAYS_SEC,
+  attemptSec: 10 * MINUTE,
+  turnDeadlineSec: 30 * MINUTE,
+  requestDeadlineSec: 120 * MINUTE,
+  requestLeaseSec: 15,
+  abandonedRequestSec: 30,
+  sweepSec: 5,
+};
