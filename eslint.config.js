@@ -63,7 +63,11 @@ module.exports = [
     },
   },
   {
-    files: ['{server,bench,scripts,e2e}/**', 'core/**/*.test.js', '**/*.mjs'],
+    files: [
+      '{server,bench,scripts,e2e,__mocks__}/**',
+      '**/*.test.js',
+      '**/*.mjs',
+    ],
     languageOptions: { globals: globals.node },
     // These tests run on node:test, and nothing here is a React component.
     rules: {

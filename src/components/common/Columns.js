@@ -1,0 +1,23 @@
+import { Children } from 'react';
+import { View } from 'react-native';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { themedStyles } from '../../theme';
+
+/** Each child is a column on a tablet; on a phone they stack. */
+export function Columns({ children }) {
+  const styles = useStyles();
+  const isTablet = useIsTablet();
+  return (
+    <View style={[styles.stack, isTablet && styles.sideBySide]}>
+      {Children.map(children, child => (
+        <View style={[styles.stack, isTablet && styles.share]}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({
+  stack: { gap: space.lg },
+  sideBySide: { flexDirection: 'row', gap: space.gutter },
+  share: { flex: 1 },
+}));

@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import House from 'lucide-react-native/icons/house';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../theme';
+import { stacks } from './stacks';
+
+const Tab = createBottomTabNavigator();
+
+const iconOf = Icon =>
+  function TabIcon({ color, focused }) {
+    return <Icon size={22} color={color} strokeWidth={focused ? 2.2 : 1.7} />;
+  };
+
+const ICONS = {
+  Home: iconOf(House),
+  Library: iconOf(LibraryBig),
+  Studio: iconOf(Clapperboard),
+  Voice: iconOf(AudioLines),
+  Account: iconOf(CircleUser),
+};
+
+export function Tabs() {
+  const { t } = useTranslation();
+  const { color, size, type } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarActiveTintColor: color.text,
+        tabBarInactiveTintColor: color.muted,
+        tabBarLabelStyle: type.tag,
+        tabBarStyle: { height: size.header + bottom },
+      }}
+    >
+      {Object.entries(stacks).map(([name, component]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarAccessibilityLabel: t(`tabs.${name}`),
+            tabBarIcon: ICONS[name],
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,73 @@
+import { requestToken, revokeToken } from '../../api/account';
+import { cancelRequests } from '../../api/http';
+import { loadPreferences } from '../../stores/preferences';
+import { useSession } from '../../stores/session';
+import { defaultServerUrl } from '../device/network';
+import { readSetting, writeSetting } from '../device/settings';
+import { TokenStore } from '../device/tokenStore';
+import { queryClient, refreshCredits } from '../queryClient';
+import { resumeWork } from '../resume';
+import {
+  GUEST,
+  leaveWorkspace,
+  openWorkspace,
+  setWorkspace,
+  workspace,
+} from '../workspace';
+import { adoptGuestWork } from './guestWork';
+
+/** Opens the data of `user`, or the guest's, and carries on with its work. */
+async function enter(user, token) {
+  const id = user?.id ?? GUEST;
+  if (workspace()?.id === id) {
+    useSession.setState({ user, token });
+    refreshCredits();
+  } else {
+    cancelRequests();
+    useSession.setState({ workspaceId: null, user: null, token: null });
+    await leaveWorkspace();
+    const next = await openWorkspace(id);
+    if (user) {
+      await adoptGuestWork(next);
+    }
+    await loadPreferences(id);
+    setWorkspace(next);
+    queryClient.clear();
+    useSession.setState({ workspaceId: id, user, token });
+  }
+  resumeWork();
+}
+
+export async function restoreSession() {
+  const user = await readSetting('user');
+  const serverUrl = (await readSetting('serverUrl')) ?? defaultServerUrl;
+  useSession.setState({ serverUrl });
+  await enter(user, user && (await TokenStore.read()));
+}
+
+export async function signIn({ email, password, isNew }) {
+  const { token, user } = await requestToken({ email, password }, isNew);
+  // In this order, a kill never leaves one person's data with another's token.
+  await TokenStore.clear();
+  await writeSetting('user', user);
+  await TokenStore.write(token);
+  await enter(user, token);
+}
+
+export async function signOut() {
+  // Signing out works offline: the device forgets the token either way.
+  await Promise.allSettled([revokeToken()]);
+  await TokenStore.clear();
+  await writeSetting('user', null);
+  await enter(null, null);
+}
+
+/** A token is never sent to a server that did not issue it. */
+export async function changeServer(serverUrl) {
+  if (serverUrl !== useSession.getState().serverUrl) {
+    await TokenStore.clear();
+    await writeSetting('serverUrl', serverUrl);
+    useSession.setState({ serverUrl, token: null });
+    queryClient.invalidateQueries();
+  }
+}

@@ -1,0 +1,3 @@
+export const copyText = text => navigator.clipboard.writeText(text);
+
+export const pasteText = () => navigator.clipboard.readText();

@@ -1,0 +1,13 @@
+export {
+  addLocalSegment,
+  beforeJobDeletion,
+  createLinkJob,
+  createLocalJob,
+  deleteJob,
+  findLinkJob,
+  renameJob,
+  retryJob,
+  stopJob,
+} from './jobActions';
+export { jobFolder, readJob, readJobProgress, readSegments } from './jobStore';
+export { readTranscript, speakerName, transcriptText } from './transcript';

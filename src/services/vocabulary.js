@@ -1,0 +1,39 @@
+import { Failure } from '../../core/failures';
+import {
+  MAX_VOCABULARY_TERM_CHARACTERS,
+  MAX_VOCABULARY_TERMS,
+} from '../../core/limits';
+import { countCharacters } from '../../core/prices';
+import { workspace } from './workspace';
+
+export const readVocabulary = async (db = workspace().db) =>
+  (await db.all('SELECT term FROM vocabulary ORDER BY rowid DESC')).map(
+    row => row.term,
+  );
+
+/** Takes one term, or a pasted list of them. Adds all or none. */
+export function addTerms(text) {
+  const terms = text
+    .normalize('NFC')
+    .split(/[\n\r\t,，、;；]/)
+    .map(term => term.trim())
+    .filter(Boolean);
+  return workspace().db.transaction(async tx => {
+    for (const term of terms) {
+      if (countCharacters(term) > MAX_VOCABULARY_TERM_CHARACTERS) {
+        throw new Failure('term_too_long', undefined, {
+          details: { most: MAX_VOCABULARY_TERM_CHARACTERS },
+        });
+      }
+      await tx.insert('vocabulary', { term }, { unlessPresent: true });
+    }
+    if ((await readVocabulary(tx)).length > MAX_VOCABULARY_TERMS) {
+      throw new Failure('too_many_terms', undefined, {
+        details: { most: MAX_VOCABULARY_TERMS },
+      });
+    }
+  });
+}
+
+export const removeTerm = term =>
+  workspace().db.run('DELETE FROM vocabulary WHERE term = ?', [term]);
