@@ -177,7 +177,7 @@ describe('iOS', () => {
     });
     const { shellScript } =
       objects[all('PBXNativeTarget')[0].buildPhases.at(-1)];
-    assert.match(shellScript, /= Debug \].*NSAllowsLocalNetworking true/s);
+    assert.match(shellScript, / = Debug \].*NSAllowsLocalNetworking true/s);
   });
 
   test('keeps files and the database out of backups', () => {
