@@ -1,0 +1,20 @@
+// What the phone's FFmpeg and the browser's have in common.
+import { Failure } from './failures.js';
+
+/** Words of a command line. Paths and filter graphs go beside it, never in it. */
+export const flags = text => text.split(' ');
+
+export const QUIET = flags('-hide_banner -nostdin -v warning -y');
+
+export const probeArgs = path => [
+  ...flags('-v quiet -of json -show_format -show_streams -i'),
+  path,
+];
+
+export const ffmpegCancelled = () => new Failure('cancelled');
+
+export function ffmpegFailed(log) {
+  const lines = (log ?? '').split('\n').filter(line => line.trim());
+  const reason = lines.filter(line => line !== 'Aborted()').slice(-2);
+  return new Failure('ffmpeg_failed', reason.join(' ') || 'unreadable file');
+}
