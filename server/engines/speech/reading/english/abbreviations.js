@@ -1,0 +1,64 @@
+import { anyOf, pattern, rule } from '../rules.js';
+
+const TITLES = {
+  Mr: 'Mister',
+  Mrs: 'Missus',
+  Ms: 'Miz',
+  Dr: 'Doctor',
+  Prof: 'Professor',
+  Rev: 'Reverend',
+  Capt: 'Captain',
+  Sgt: 'Sergeant',
+  Mt: 'Mount',
+  St: 'Saint',
+};
+const STREETS = { St: 'Street', Dr: 'Drive', Rd: 'Road', Ave: 'Avenue' };
+const BEFORE_FIGURES = {
+  No: 'number',
+  no: 'number',
+  Rm: 'room',
+  Fig: 'figure',
+  Vol: 'volume',
+  ext: 'extension',
+  p: 'page',
+  pp: 'pages',
+};
+const OTHERS = {
+  'e.g': 'for example',
+  'i.e': 'that is',
+  etc: 'et cetera',
+  vs: 'versus',
+  approx: 'approximately',
+  Jr: 'Junior',
+  Sr: 'Senior',
+  Ltd: 'Limited',
+  Inc: 'Incorporated',
+  Corp: 'Corporation',
+  Dept: 'Department',
+  Tel: 'Telephone',
+  'w/o': 'without',
+  'and/or': 'and or',
+};
+
+const keys = table => anyOf(Object.keys(table));
+
+export const TITLE_RULE = rule(
+  pattern`\b(${keys(TITLES)})(?:\. ?| )(?=[A-Z\p{Script=Han}])`,
+  ([, title]) => `${TITLES[title]} `,
+);
+
+export const ABBREVIATION_RULES = [
+  rule(
+    pattern`(?<=\b[A-Z][a-z']+ |\d(?:st|nd|rd|th) )(${keys(STREETS)})\b\.?(?! ?[A-Z])`,
+    ([, street]) => STREETS[street],
+  ),
+  TITLE_RULE,
+  rule(
+    pattern`\b(${keys(BEFORE_FIGURES)})\. ?(?=\d)`,
+    ([, short]) => `${BEFORE_FIGURES[short]} `,
+  ),
+  rule(pattern`\b(${keys(OTHERS)})\b\.?`, ([, short]) => OTHERS[short]),
+  rule(/\bCo\./, () => 'Company'),
+  rule(/\b(?:[A-Z]\.){2,}/, ([dotted]) => dotted.replaceAll('.', ' ')),
+  rule(/\b([A-Z])\.(?= [A-Z])/, ([, initial]) => initial),
+];

@@ -1,0 +1,189 @@
+import { currencyName, moneyRules } from '../currencies.js';
+import {
+  FLOOR,
+  HAS_FIGURES,
+  LATIN_RULES,
+  PHONE,
+  digitGroups,
+  looksLikeRange,
+} from '../notation.js';
+import { DASH, NUMBER, applyRules, pattern, rule, valueOf } from '../rules.js';
+import { UNIT, unitName } from '../units.js';
+import { ABBREVIATION_RULES } from './abbreviations.js';
+import { DATE_RULES, YEAR_RULE } from './dates.js';
+import { ORDINAL_RULE, cardinal, digits, ordinal } from './numerals.js';
+
+const SCALES = { k: 'thousand', m: 'million', b: 'billion', bn: 'billion' };
+const scaleWord = scale => SCALES[scale.toLowerCase()] ?? scale;
+
+// "A $5 note" and "a 5 km run" take the singular.
+const describes = ({ before, after }) =>
+  /\ban? $/i.test(before) && /^[ -][a-z]/.test(after);
+
+function sayMoney({ sign, amounts }, context) {
+  const [one, many, cent, cents] = currencyName(sign, 'en');
+  const [first, second] = amounts;
+  const name = figure =>
+    valueOf(figure) === 1 || describes(context) ? one : many;
+  if (!first || second || first.scale) {
+    const said = amounts.map(
+      ({ figure, scale = '' }) => `${cardinal(figure)} ${scaleWord(scale)}`,
+    );
+    return ` ${said.join(' to ')} ${describes(context) ? one : many} `;
+  }
+  const [whole, decimals = ''] = first.figure.split('.');
+  const hundredths = Number(decimals.padEnd(2, '0'));
+  if (hundredths && (!cent || decimals.length > 2)) {
+    return ` ${cardinal(first.figure)} ${many} `;
+  }
+  const parts = [
+    (valueOf(whole) || !hundredths) && `${cardinal(whole)} ${name(whole)}`,
+    hundredths && `${cardinal(hundredths)} ${hundredths === 1 ? cent : cents}`,
+  ];
+  return ` ${parts.filter(Boolean).join(' and ')} `;
+}
+
+const FLOORS = {
+  G: 'ground floor',
+  LG: 'lower ground floor',
+  UG: 'upper ground floor',
+  M: 'mezzanine floor',
+  B: 'basement',
+};
+const CODE_BEFORE =
+  /(?:\b(?:call|dial|phone|telephone|fax|hotline|extension|room|flat|flight|code|pin|id|order|account)(?: number| is| me| us| on| at|:)* |[A-Z]{2}|\b[A-Z])$/i;
+
+const CODE_RULES = [
+  rule(FLOOR, ([, level]) => {
+    const [, letters, figure] = level.match(/^(\D*)(\d*)$/);
+    return letters
+      ? `${FLOORS[letters]} ${figure}`
+      : `${ordinal(figure)} floor`;
+  }),
+  rule(pattern`(?<![\d,.])(?:${PHONE})(?![\d%]|[,.]\d)`, ([written]) => {
+    const groups = digitGroups(written);
+    return /^\d+-\d+$/.test(written) && looksLikeRange(...groups)
+      ? null
+      : ` ${written.includes('+') ? 'plus ' : ''}${groups.map(digits).join(', ')} `;
+  }),
+  rule(/(?<![\d.])\d+(?:\.\d+){2,}/, ([dotted]) =>
+    dotted.replaceAll('.', ' point '),
+  ),
+  rule(/(?<![\d.])\d+(?:-\d+){2,}/, ([dashed]) =>
+    digitGroups(dashed).map(digits).join(', '),
+  ),
+  rule(/(?<!\d|\d[,.])\d{3,}(?![\d%]|[,.]\d)/, ([figure], { before, after }) =>
+    (CODE_BEFORE.test(before) && !/^ [a-z]+s\b/.test(after)) ||
+    (figure.length >= 8 && !figure.endsWith('0000'))
+      ? ` ${digits(figure)} `
+      : null,
+  ),
+];
+
+function fraction(top, bottom) {
+  const part = { 2: 'half', 4: 'quarter' }[bottom] ?? ordinal(bottom);
+  const parts = part === 'half' ? 'halves' : `${part}s`;
+  return `${cardinal(top)} ${top === '1' ? part : parts}`;
+}
+
+const QUANTITY_RULES = [
+  rule(/(?<=\d) ?- ?(?=\d+ ?=)/, () => ' minus '),
+  rule(/(?<=\d) ?[*x×] ?(?=\d)|(?<=\d)[x×](?![A-Za-z])/, () => ' times '),
+  rule(/(?<=\d)\^(\d+)/, ([, power]) =>
+    power === '2' ? ' squared ' : ` to the power of ${power}`,
+  ),
+  rule(/(?<!\d)24\/7(?!\d)/, () => 'twenty-four seven'),
+  rule(/(?<![\d-])7-(?:11|Eleven)(?![\d-]| [a-z]+s\b)/, () => 'seven eleven'),
+  rule(pattern`(?<=\d(?:${UNIT})?)${DASH}(?=-?\d)`, () => ' to '),
+  rule(/(?<![\w%)] ?|\w)-(?=\d)|(?<=[a-z] )-(?=\d)/, () => ' minus '),
+  rule(pattern`(${NUMBER})[ -]?(${UNIT})`, ([, figure, unit], context) => {
+    const { one, many } = unitName(unit, 'en');
+    return `${figure} ${figure === '1' || describes(context) ? one : many} `;
+  }),
+  rule(
+    pattern`(?<![A-Za-z])(${NUMBER})(k|(?<![^\d][48]|^[48])K|M|bn)\b`,
+    ([, figure, scale]) => `${figure} ${scaleWord(scale)}`,
+  ),
+  rule(
+    /(?<![\d/.])(?:(\d+) )?(\d{1,6})\/(\d{1,6})(?![\d/]|\.\d)/,
+    ([, whole, top, bottom]) => {
+      if (Number(top) >= Number(bottom) || Number(bottom) > 8) {
+        return `${whole ?? ''} ${top} out of ${bottom}`;
+      }
+      const part = fraction(top, bottom);
+      return whole ? `${whole} and ${part.replace(/^one/, 'a')}` : part;
+    },
+  ),
+  rule(/(?<=\d):(?=\d)/, () => ' to '),
+  rule(/#(?=\d)/, () => ' number '),
+  rule(/(?<![\w.])\.(\d+)/, ([, decimals]) => ` point ${digits(decimals)} `),
+  ORDINAL_RULE,
+  YEAR_RULE,
+  rule(pattern`${NUMBER}`, ([figure]) => ` ${cardinal(figure)} `),
+];
+
+const SIGNS = {
+  '&': 'and',
+  '@': 'at',
+  '+': 'plus',
+  '=': 'equals',
+  '×': 'times',
+  '÷': 'divided by',
+  '±': 'plus or minus',
+  '≈': 'is about',
+  '≠': 'is not equal to',
+  '≥': 'is at least',
+  '≤': 'is at most',
+  '>=': 'is at least',
+  '<=': 'is at most',
+  '>': 'greater than',
+  '<': 'less than',
+  '√': 'the square root of',
+  '∞': 'infinity',
+  '°': 'degrees',
+  '%': 'percent',
+  '¢': 'cents',
+  '§': 'section',
+};
+
+const FIGURE_RULES = [
+  rule(/^(\d\d?)\.(?!\d)/, ([, item]) => `${item},`),
+  rule(/(?<=^| )~(?=[$£€]?\d)/, (_, { before }) =>
+    /\d $/.test(before) ? null : 'about ',
+  ),
+  rule(
+    /(?<=\d[A-Za-z]{0,3}) ?\/ ?(?=(?:hour|day|night|week|month|year|person|head)\b)/,
+    () => ' per ',
+  ),
+  rule(/(?<!\w|\d )-(?=[A-Z]{0,3}[$£€¥]\d)/, () => 'minus '),
+  ...moneyRules(
+    {
+      scale: String.raw` (?:thousand|[mb]illion|trillion)\b|(?:[kKmMB]|bn)\b`,
+      name: String.raw` dollars?\b`,
+    },
+    sayMoney,
+  ),
+  ...DATE_RULES,
+  ...CODE_RULES,
+  ...QUANTITY_RULES,
+];
+
+const SIGN_RULES = [
+  rule(/[-=]+>|<[-=]{2,}|[<>]{2,}|={2,}|\+{2,}/, () => ','),
+  rule(/<([^<>]{1,60})>/, ([, inside]) => `(${inside})`),
+  rule(/[<>]=|[&@+=×÷±≈≠≥≤><√∞°%¢§]/, ([sign]) => ` ${SIGNS[sign]} `),
+  rule(/ +-(?=[A-Za-z])|(?<=[A-Za-z])- +/, () => ' '),
+];
+
+/** Writes a sentence's figures, signs and abbreviations out in English. */
+export const writeOutEnglish = sentence =>
+  applyRules(
+    [
+      ...LATIN_RULES,
+      ...ABBREVIATION_RULES,
+      ...(HAS_FIGURES.test(sentence) ? FIGURE_RULES : []),
+      ...SIGN_RULES,
+    ],
+    sentence,
+    { dayFirst: true },
+  );

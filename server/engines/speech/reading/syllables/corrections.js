@@ -1,0 +1,34 @@
+import { toSimplified } from '../script.js';
+
+/**
+ * Compiles `[pattern, readings]` pairs into a function that corrects a sentence's
+ * readings in place. A pattern matches the characters to correct, with their context
+ * in lookarounds; `_` leaves a character's reading alone. Later pairs win.
+ */
+export function corrections(pairs, { simplified = false } = {}) {
+  const compiled = pairs.map(([{ source }, said]) => [
+    new RegExp(simplified ? toSimplified(source) : source, 'gu'),
+    said.split(' '),
+  ]);
+  return (characters, readings) => {
+    // One unit per character, so that a match's index is a character's.
+    const text = characters.map(c => (c.length > 1 ? '㐀' : c)).join('');
+    for (const [expression, said] of compiled) {
+      expression.lastIndex = 0;
+      for (let found; (found = expression.exec(text));) {
+        const { index } = found;
+        said.forEach((reading, i) => {
+          readings[index + i] = reading === '_' ? readings[index + i] : reading;
+        });
+      }
+    }
+  };
+}
+
+/** Pairs from entries such as `垃圾:le4,se4`, parted by white space. */
+export const wordList = entries =>
+  entries
+    .trim()
+    .split(/\s+/)
+    .map(entry => entry.split(':'))
+    .map(([word, said]) => [new RegExp(word), said.replaceAll(',', ' ')]);

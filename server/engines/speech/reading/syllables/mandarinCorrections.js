@@ -1,0 +1,3 @@
+import { corrections } from './corrections.js';
+
+export const correctMandarin = corrections([[/幺/, 'yao1']]);
