@@ -1,0 +1,102 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { GapMark } from '../../components/capture/GapMark';
+import { Card, Label, Pill } from '../../components/common';
+import { useGaps } from '../../hooks/useGaps';
+import { useLines } from '../../hooks/useLines';
+import { useSegments } from '../../hooks/useSegments';
+import { themedStyles } from '../../theme';
+import { formatClock } from '../../utils/format';
+
+// The Transcript screen has all of them.
+const LATEST_LINES = 40;
+
+const CHIPS = {
+  pending: { status: 'pending', tone: 'waiting' },
+  uploading: { status: 'sent', tone: 'info' },
+  transcribing: { status: 'sent', tone: 'info' },
+  done: { status: 'done', tone: 'success' },
+  failed: { status: 'failed', tone: 'danger' },
+};
+
+function ScrollToNewest(props) {
+  const view = useRef(null);
+  return (
+    <ScrollView
+      ref={view}
+      nestedScrollEnabled
+      tabIndex={0}
+      onContentSizeChange={() => view.current.scrollToEnd()}
+      {...props}
+    />
+  );
+}
+
+function SegmentChips({ jobId }) {
+  const { t } = useTranslation('record');
+  const styles = useStyles();
+  const segments = useSegments(jobId);
+  return (
+    segments.length > 0 && (
+      <ScrollToNewest
+        horizontal
+        aria-label={t('segments')}
+        style={styles.chipRow}
+        contentContainerStyle={styles.spaced}
+      >
+        {segments.map(({ index, status }) => (
+          <Pill
+            key={index}
+            tone={CHIPS[status].tone}
+            title={t('chip', {
+              number: index + 1,
+              status: t(`status.${CHIPS[status].status}`),
+            })}
+          />
+        ))}
+      </ScrollToNewest>
+    )
+  );
+}
+
+export function LiveResults({ jobId }) {
+  const { t } = useTranslation('record');
+  const styles = useStyles();
+  const lines = useLines(jobId);
+  const gaps = useGaps(jobId).map(gap => ({ start: gap.atSec, gap }));
+  const rows = [...gaps, ...lines.slice(-LATEST_LINES)]
+    .sort((a, b) => a.start - b.start)
+    .slice(-LATEST_LINES);
+  return (
+    <Card title={t('liveText')}>
+      <SegmentChips jobId={jobId} />
+      {lines.length === 0 && <Label color="muted">{t('noTextYet')}</Label>}
+      {rows.length > 0 && (
+        <ScrollToNewest
+          style={styles.text}
+          contentContainerStyle={styles.spaced}
+        >
+          {rows.map(({ id, start, text, gap }) =>
+            gap ? (
+              <GapMark key={`${gap.reason}${start}`} gap={gap} />
+            ) : (
+              <View key={id}>
+                <Label kind="small" color="muted">
+                  {formatClock(start)}
+                </Label>
+                <Label kind="reading">{text}</Label>
+              </View>
+            ),
+          )}
+        </ScrollToNewest>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({
+  chipRow: { flexGrow: 0 },
+  spaced: { gap: space.sm },
+  text: { maxHeight: 280 },
+}));

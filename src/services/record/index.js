@@ -1,0 +1,88 @@
+import i18n from 'i18next';
+import { describeError, translate } from '../../i18n';
+import { toast } from '../../stores/dialogs';
+import { IDLE_RECORDER, useRecorder } from '../../stores/recorder';
+import { formatMoment } from '../../utils/format';
+import { newId } from '../device/ids';
+import { beforeJobDeletion } from '../jobs';
+import { refreshTables } from '../queryClient';
+import { inBackground } from '../resume';
+import { beforeWorkspaceChange, workspace } from '../workspace';
+import { openSession } from './session';
+import { recoverTake } from './take';
+
+let active = null;
+
+async function endForFault(error) {
+  const jobId = await stopRecording();
+  useRecorder.setState({ jobId, error });
+  toast(describeError(error));
+}
+
+export async function startRecording() {
+  if (active) {
+    return;
+  }
+  const job = {
+    id: newId(),
+    title: translate('record:jobTitle', {
+      moment: formatMoment(Date.now(), i18n.language),
+    }),
+  };
+  useRecorder.setState({ ...IDLE_RECORDER, phase: 'starting', jobId: job.id });
+  const opening = openSession(workspace(), job, error =>
+    inBackground(() => endForFault(error)),
+  );
+  active = { jobId: job.id, opening, closing: null };
+  try {
+    await opening;
+    useRecorder.setState({ phase: active.closing ? 'saving' : 'recording' });
+  } catch (error) {
+    active = null;
+    useRecorder.setState(IDLE_RECORDER);
+    throw error;
+  }
+}
+
+export const pauseRecording = async () => (await active.opening).pause();
+
+export const resumeRecording = async () => (await active.opening).resume();
+
+async function close({ jobId, opening }) {
+  useRecorder.setState({ phase: 'saving' });
+  try {
+    return (await (await opening).close()) ? jobId : null;
+  } finally {
+    active = null;
+    useRecorder.setState(IDLE_RECORDER);
+    // A recording that could not be closed is now one to recover.
+    refreshTables(new Set(['jobs']));
+  }
+}
+
+/** Resolves to the job's id, or to null when nothing was recorded. */
+export async function stopRecording() {
+  return active && (active.closing ??= close(active));
+}
+
+/** Recordings without a stop marker, oldest first. */
+export async function readUnstoppedRecordings() {
+  return workspace().db.all(
+    `SELECT id, title FROM jobs
+     WHERE source = 'record' AND segmentCount IS NULL AND id IS NOT ?
+     ORDER BY createdAt`,
+    [active?.jobId],
+  );
+}
+
+/** Resolves to whether it held any audio. */
+export const recoverRecording = jobId => recoverTake(workspace(), jobId);
+
+beforeWorkspaceChange(stopRecording);
+
+// A session deletes its own job when it has no audio, and must not wait for itself.
+beforeJobDeletion(async jobId => {
+  if (active?.jobId === jobId && useRecorder.getState().phase === 'recording') {
+    await stopRecording();
+  }
+});
