@@ -14,7 +14,7 @@ const RARE_FORMS = table('爲為 衆眾 説說 閲閱 麽麼');
 
 // OpenCC changes these, but each is also a Traditional character in everyday use.
 const IN_BOTH_SCRIPTS = new Set(
-  '丑云仆伙余佣凄准凶划占厘吁咸岩岳干征恒斗晒朴杰游涌范采里雇霉郁咨吓栖熏羡肴辟腌虱洒踪',
+  '丑云仆伙余佣凄准凶划占厘吁咸岩岳干征恒斗晒朴杰游涌范采里雇霉郁咨吓栖熏羡肴辟腌虱洒踪峯牀衞鉤祕',
 );
 
 const SENTENCE = /[^。！？!?\n]+/gu;
