@@ -1,0 +1,22 @@
+import { readFile } from 'node:fs/promises';
+
+const STYLE_SIZE = 256;
+const FOLDER = new URL('../voices/', import.meta.resolve('kokoro-js'));
+
+async function readVoiceFile(name) {
+  const bytes = await readFile(new URL(`${name}.bin`, FOLDER));
+  return new Float32Array(Uint8Array.from(bytes).buffer);
+}
+
+/**
+ * The mean of some of Kokoro's voices. A voice has a style for each length of
+ * utterance, so this resolves to a function of the number of symbols.
+ */
+export async function readStyles(names) {
+  const files = await Promise.all(names.map(readVoiceFile));
+  return symbolCount =>
+    Float32Array.from({ length: STYLE_SIZE }, (_, index) => {
+      const at = (symbolCount - 2) * STYLE_SIZE + index;
+      return files.reduce((sum, file) => sum + file[at], 0) / files.length;
+    });
+}

@@ -1,0 +1,81 @@
+// Cantonese in sounds that Kokoro knows from other languages, with its tones drawn.
+import { ENERGY, onset, sounds } from './sounds.js';
+
+// Jyutping: [symbols, milliseconds]
+// prettier-ignore
+const INITIALS = {
+  '': ['', 30], b: ['p', 65], d: ['t', 60], g: ['k', 65], gw: ['k', 65],
+  z: ['ʦ', 85], p: ['pʰ', 105], t: ['tʰ', 105], k: ['kʰ', 110], kw: ['kʰ', 110],
+  c: ['ʦʰ', 120], f: ['f', 90], s: ['s', 110], h: ['h', 80], m: ['m', 65],
+  n: ['n', 60], ng: ['ŋ', 55], l: ['l', 55], j: ['j', 55], w: ['w', 55],
+};
+// Literal IPA (ɐ ɪ ʊ ø) comes out too close: these are nearer to the real vowels.
+// prettier-ignore
+const VOWELS = {
+  aa: 'a', a: 'ʌ', e: 'ɛ', i: 'i', o: 'ɔ', u: 'u', oe: 'œ', eo: 'œ', yu: 'y',
+  m: 'm', ng: 'ŋ',
+};
+// prettier-ignore
+const RAISED_OR_LOWERED = {
+  ei: 'e', ing: 'e', ik: 'e', ou: 'o', ung: 'o', uk: 'o',
+};
+const JYUTPING =
+  /^(ng|[gk]w|[bpmfdtnlgkhwzcsj])?(aa|oe|eo|yu|[aeiou]|m|ng)(ng|[iumnptk])?([1-6])$/;
+
+const TONES = {
+  1: [3.1, 3.3, 3.1],
+  2: [-1.5, -1.6, 2.7],
+  3: [0.4, 0, -0.3],
+  4: [-2, -4.2, -5.3],
+  5: [-1.7, -1.6, 0.1],
+  6: [-1, -1.6, -2.1],
+};
+const GLIDE_MS = 30;
+const SHARED_CLOSURE_MS = 20;
+
+// [vowel, coda] in milliseconds.
+function lengthsOf(nucleus, coda, short) {
+  if (!coda) {
+    return [/^(m|ng)$/.test(nucleus) ? 148 : 167, 0];
+  }
+  if (/[ptk]/.test(coda)) {
+    return [short ? 80 : 130, 70];
+  }
+  return short ? [83, 102] : [133, 70];
+}
+
+function syllable({ reading }, { previous, stretch }) {
+  const [, initial = '', nucleus, coda = '', number] = reading.match(JYUTPING);
+  const [consonant, consonantMs] = INITIALS[initial];
+  const shifted = RAISED_OR_LOWERED[nucleus + coda];
+  const short = Boolean(shifted) || nucleus === 'a' || nucleus === 'eo';
+  const [vowelMs, codaMs] = lengthsOf(nucleus, coda, short);
+  const sharesClosure =
+    /^[ptkʦ]/.test(consonant) && /[ptk]\d$/.test(previous?.reading ?? '');
+  const tone = { points: TONES[number] };
+  const vowel = { energy: ENERGY.vowel, voiced: true, tone };
+  const codaSymbol = nucleus + coda === 'eoi' ? 'y' : coda.replace('ng', 'ŋ');
+
+  return [
+    ...onset(consonant, consonantMs - (sharesClosure ? SHARED_CLOSURE_MS : 0)),
+    ...sounds(/^[gk]w$/.test(initial) ? 'w' : '', GLIDE_MS, vowel),
+    ...sounds(`ˈ${shifted ?? VOWELS[nucleus]}`, vowelMs * stretch, vowel),
+    ...sounds(
+      codaSymbol,
+      codaMs * stretch,
+      /[ptk]/.test(coda)
+        ? { energy: ENERGY.unreleased, voiced: false }
+        : { ...vowel, energy: ENERGY.coda },
+    ),
+  ];
+}
+
+export const CANTONESE = {
+  syllable,
+  // Hong Kong speech gives a stressed English syllable the high level tone.
+  borrowedTones: { before: TONES[3], stressed: TONES[1], after: TONES[4] },
+  // A question that has one of these needs no rise to be heard as a question.
+  asksByItself:
+    /[嗎吗咩呀啊呢㗎架未嘛吖啩話话喎啫嘅喇啦]$|[乜幾几誰谁哪]|咩|邊|點[解樣算知]|點$|(.)唔\1|(.)不\2|有[冇無]|[係系]咪|[什甚]麼|什么|如何|為何|是否|定係/u,
+  rise: 6.5,
+};
