@@ -2,11 +2,6 @@
 
 export const MAX_AUDIO_SEC = 3 * 60 * 60;
 export const MAX_UPLOAD_BYTES = 2 * 1024 ** 3;
-export const MAX_SPEAKERS = 10;
-
-export const MAX_SPEECH_CHARACTERS = 5000;
-export const MIN_SPEECH_SPEED = 0.5;
-export const MAX_SPEECH_SPEED = 2;
 
 export const MAX_SUMMARY_REQUEST_CHARACTERS = 300;
 

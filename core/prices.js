@@ -1,4 +1,5 @@
 import { FREE_TAIL_SEC, SEGMENT_SEC, segmentCountOf } from './segmentGrid.js';
+import { countCharacters } from './speechText.js';
 
 export const SUMMARY_PRICE = 1;
 export const SPEECH_CHARACTERS_PER_CREDIT = 500;
@@ -16,9 +17,6 @@ export const jobPrice = durationSec =>
 // A final segment that holds only the overlap and a moment more.
 export const isFreeTail = ({ index, endSec, last }) =>
   last && index > 0 && endSec - index * SEGMENT_SEC < FREE_TAIL_SEC;
-
-// Code points, so that 𨋢 counts as one.
-export const countCharacters = text => [...text.normalize('NFC').trim()].length;
 
 export const speechPrice = text =>
   Math.ceil(countCharacters(text) / SPEECH_CHARACTERS_PER_CREDIT);

@@ -15,6 +15,7 @@ export const LIMITS = {
 
   linksPerMinute: 30,
   activeLinksPerUser: 10,
+  segmentsPerWorker: 1,
   downloadsPerWorker: 6,
   downloadsPerUser: 3,
   streamsPerUser: 50,

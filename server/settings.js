@@ -49,9 +49,13 @@ export function readSettings(env = process.env) {
     ),
     recogniser: choice('RECOGNISER', ['sensevoice', 'whisper']),
     hubUrl: text('HF_ENDPOINT') ?? 'https://huggingface.co',
+    hubOffline: choice('HF_HUB_OFFLINE', ['0', '1']) === '1',
     ffmpeg: text('FFMPEG') ?? 'ffmpeg',
     ytDlp: text('YT_DLP'),
     ytDlpProxy: text('YT_DLP_PROXY'),
     ytDlpArgs: text('YT_DLP_ARGS'),
   };
 }
+
+export const addressOf = ({ host, port }) =>
+  `http://${host.includes(':') ? `[${host}]` : host}:${port}`;

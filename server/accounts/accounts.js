@@ -1,15 +1,12 @@
-import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { readBalance } from '../credits/ledger.js';
 import { giveOwnerPack } from '../credits/purchases.js';
 import { secondsFromNow } from '../database/index.js';
 import { ApiError } from '../errors.js';
 import { sha256 } from '../storage/files.js';
-import { hashPassword, isRightPassword } from './passwords.js';
+import { hashPassword, isRightPassword, newToken } from './passwords.js';
 
 const SIGN_UP_LOCK = 7_310_001;
-
-export const newToken = () => randomBytes(32).toString('base64url');
 
 export const normaliseEmail = email =>
   email.normalize('NFKC').trim().toLowerCase();

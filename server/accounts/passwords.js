@@ -6,6 +6,9 @@ const COST = { N: 2 ** 15, r: 8, p: 3 };
 const MAX_MEMORY_BYTES = 2 ** 27;
 const KEY_BYTES = 32;
 
+export const newToken = (bytes = 32) =>
+  randomBytes(bytes).toString('base64url');
+
 // NFKC, so that a Chinese keyboard's full-width letters make the same password.
 const derive = (password, salt, cost) =>
   promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, {

@@ -1,5 +1,5 @@
 // What a person can ask of a job. Each resolves to the job's row.
-import { parseLink } from '../../core/links.js';
+import { LINK_PROBLEMS, parseLink } from '../../core/links.js';
 import { segmentCountOf } from '../../core/segmentGrid.js';
 import { keyConflict } from '../credits/ledger.js';
 import { json, rowCount } from '../database/index.js';
@@ -12,12 +12,9 @@ import { assertNotDeleted, findJob, requireJob } from './lookups.js';
 function supportedLink(text) {
   const link = parseLink(text);
   if (link.problem) {
-    throw new ApiError(
-      400,
-      'unsupported_link',
-      `That is not a link to one YouTube or Instagram video (${link.problem}).`,
-      { problem: link.problem },
-    );
+    throw new ApiError(400, 'unsupported_link', LINK_PROBLEMS[link.problem], {
+      problem: link.problem,
+    });
   }
   return link;
 }
@@ -47,7 +44,7 @@ export async function createLinkJob(context, userId, request, beforeProbe) {
   const { jobId, url, language, vocabulary = [] } = request;
   const key = ownedKey(userId, jobId);
   const link = supportedLink(url);
-  const fingerprint = sha256(`${link.platform} ${link.id ?? link.url}`);
+  const fingerprint = sha256(link.url);
   const admit = async (connection, earlier) => {
     if (!earlier) {
       await assertNotDeleted(connection, key);

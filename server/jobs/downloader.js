@@ -16,7 +16,7 @@ async function letFirstTextThrough({ db, signals }, key, signal) {
     recheckSec: FIRST_TEXT_WAIT_SEC,
   })) {
     const job = await findJob(db, key);
-    if (job?.turnIndex !== 0) {
+    if (job?.turnIndex !== 0 || patience.aborted) {
       break;
     }
   }

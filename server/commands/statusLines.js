@@ -1,0 +1,45 @@
+// Engines' states in words, for the terminal.
+
+const PROGRESS_STEP_PERCENT = 5;
+
+export const say = line => process.stdout.write(`${line}\n`);
+
+export function describeProgress({ model, doneBytes, totalBytes }) {
+  const steps = (100 * doneBytes) / totalBytes / PROGRESS_STEP_PERCENT;
+  const percent = Math.floor(steps) * PROGRESS_STEP_PERCENT;
+  return `fetching ${model}, ${percent}% of ${Math.round(totalBytes / 1e6)} MB`;
+}
+
+export function describeStatus(status) {
+  const {
+    ready,
+    model,
+    speakerModel,
+    skipped = [],
+    problem,
+    progress,
+  } = status;
+  const running = [
+    `ready, with ${model}`,
+    speakerModel && `speakers by ${speakerModel}`,
+    problem,
+  ];
+  const waiting = progress
+    ? describeProgress(progress)
+    : (problem ?? 'starting');
+  return [
+    ready ? running.filter(Boolean).join('; ') : waiting,
+    ...skipped.map(({ id, why }) => `not using ${id}: ${why}`),
+  ];
+}
+
+// Returns `print(name, lines)`, which says only what is new for that name.
+export function changePrinter() {
+  const said = new Map();
+  return (name, lines) => {
+    for (const line of lines.filter(text => !said.get(name)?.includes(text))) {
+      say(`${name}: ${line}`);
+    }
+    said.set(name, lines);
+  };
+}

@@ -1,0 +1,15 @@
+/**
+ * The real engines. Each has `start()`, `stop()`, `fetchModels(onProgress)` and
+ * a synchronous `status()`: `{ready, model, skipped: [{id, why}], problem?,
+ * progress?}`. None does any work before it is started or first used.
+ */
+import { createRecognitionEngine } from './recognition/index.js';
+import { createSpeechEngine } from './speech/index.js';
+
+export function createEngines(settings, log) {
+  const recognition = createRecognitionEngine(settings, log);
+  return {
+    recognition,
+    speech: createSpeechEngine(settings, log),
+  };
+}
