@@ -5,12 +5,6 @@ const LONG_PAUSE_SEC = 1.5;
 const COMFORTABLE_WORDS = 45;
 const MOST_WORDS = 120;
 
-export const textOf = words =>
-  words
-    .map(word => word.w)
-    .join('')
-    .trim();
-
 /** Whether `next` carries on the sentence made of `words`. */
 export function continuesSentence(words, next) {
   const last = words[words.length - 1];

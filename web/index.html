@@ -8,7 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Cantonese Transcription</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icon.svg" />
     <style>
       html,
       body,

@@ -11,6 +11,13 @@ const globalForWorkers = {
   config: () => ({ define: { global: 'globalThis' } }),
 };
 
+// Libraries may import what the web lacks, but in our code that is a mistake.
+function onLog(level, log, report) {
+  const isOurs =
+    log.code === 'SHIMMED_EXPORT' && !log.message.includes('node_modules');
+  report(isOurs ? 'error' : level, log);
+}
+
 export default defineConfig({
   root: import.meta.dirname,
   plugins: [
@@ -22,6 +29,7 @@ export default defineConfig({
   build: {
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
+    rolldownOptions: { checks: { pluginTimings: false }, onLog },
     reportCompressedSize: false,
   },
 });

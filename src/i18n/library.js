@@ -1,3 +1,63 @@
-export const en = {};
+export const en = {
+  search: 'Search titles and text',
+  empty: 'Nothing yet. Paste a link or record.',
+  noMatch: 'Nothing matches. Try other words, or All.',
+  deleted: 'Deleted',
+  groups: {
+    all: 'All',
+    job: 'Transcripts',
+    summary: 'Summaries',
+    clip: 'Clips',
+    project: 'Projects',
+  },
+  kinds: {
+    link: 'Link',
+    upload: 'Upload',
+    record: 'Recording',
+    summary: 'Summary',
+    clip: 'Voice clip',
+    project: 'Project',
+  },
+  states: {
+    draft: 'Starting',
+    queued: 'Waiting',
+    needsCredit: 'Needs credit',
+    stopped: 'Stopped',
+    processing: 'Working',
+    partial: 'Partial',
+    done: 'Done',
+    failed: 'Failed',
+  },
+};
 
-export const zhHant = {};
+export const zhHant = {
+  search: '搜尋標題和內容',
+  empty: '尚未有內容。貼上連結或開始錄音吧。',
+  noMatch: '找不到結果。請試其他字詞，或選「全部」。',
+  deleted: '已刪除',
+  groups: {
+    all: '全部',
+    job: '逐字稿',
+    summary: '摘要',
+    clip: '語音',
+    project: '專案',
+  },
+  kinds: {
+    link: '連結',
+    upload: '上載',
+    record: '錄音',
+    summary: '摘要',
+    clip: '語音片段',
+    project: '專案',
+  },
+  states: {
+    draft: '準備中',
+    queued: '等候中',
+    needsCredit: '點數不足',
+    stopped: '已停止',
+    processing: '處理中',
+    partial: '部分完成',
+    done: '已完成',
+    failed: '失敗',
+  },
+};

@@ -1,4 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
@@ -6,6 +9,7 @@ import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RecordingBar } from '../screens/Record/RecordingBar';
 import { useTheme } from '../theme';
 import { stacks } from './stacks';
 
@@ -24,18 +28,26 @@ const ICONS = {
   Account: iconOf(CircleUser),
 };
 
+const tabBar = props => (
+  <>
+    <RecordingBar />
+    <BottomTabBar {...props} />
+  </>
+);
+
 export function Tabs() {
   const { t } = useTranslation();
   const { color, size, type } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={tabBar}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarActiveTintColor: color.text,
         tabBarInactiveTintColor: color.muted,
-        tabBarLabelStyle: type.tag,
+        tabBarLabelStyle: { ...type.tag, fontFamily: 'System' },
         tabBarStyle: { height: size.header + bottom },
       }}
     >

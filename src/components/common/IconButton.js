@@ -6,6 +6,7 @@ export function IconButton({
   icon: Icon,
   label,
   filled = false,
+  iconSize = 22,
   color = filled ? 'onPrimary' : 'text',
   style,
   ...rest
@@ -19,7 +20,7 @@ export function IconButton({
       {...rest}
     >
       <Icon
-        size={22}
+        size={iconSize}
         strokeWidth={1.8}
         color={theme.color[color] ?? theme.tone[color].text}
       />

@@ -19,3 +19,4 @@ export { Row } from './Row';
 export { RubyText } from './RubyText';
 export { Sheet } from './Sheet';
 export { Touchable } from './Touchable';
+export { PromptSheet } from './PromptSheet';

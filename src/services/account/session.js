@@ -46,7 +46,10 @@ export async function restoreSession() {
 }
 
 export async function signIn({ email, password, isNew }) {
-  const { token, user } = await requestToken({ email, password }, isNew);
+  const { token, user } = await requestToken(
+    { email: email.trim(), password },
+    isNew,
+  );
   // In this order, a kill never leaves one person's data with another's token.
   await TokenStore.clear();
   await writeSetting('user', user);
@@ -60,14 +63,4 @@ export async function signOut() {
   await TokenStore.clear();
   await writeSetting('user', null);
   await enter(null, null);
-}
-
-/** A token is never sent to a server that did not issue it. */
-export async function changeServer(serverUrl) {
-  if (serverUrl !== useSession.getState().serverUrl) {
-    await TokenStore.clear();
-    await writeSetting('serverUrl', serverUrl);
-    useSession.setState({ serverUrl, token: null });
-    queryClient.invalidateQueries();
-  }
 }

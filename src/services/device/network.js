@@ -10,3 +10,6 @@ export const watchConnection = onChange =>
 
 /** A phone has no server until its owner names one. */
 export const defaultServerUrl = '';
+
+// Older iOS versions do not apply their HTTPS rule to a bare IP address.
+export const allowsPlainHttp = __DEV__;

@@ -6,3 +6,6 @@ export function watchConnection(onChange) {
 }
 
 export const defaultServerUrl = window.location.origin;
+
+// The browser itself blocks plain HTTP from a secure page.
+export const allowsPlainHttp = true;

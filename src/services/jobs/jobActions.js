@@ -18,11 +18,11 @@ import { haltJob, sendDeletions, syncJob } from './sync';
 const spokenLanguage = () => getPreference('spokenLanguage', 'auto');
 
 /** The newest job for the same video, if there is one. */
-export const findLinkJob = ({ id, url }) =>
+export const findLinkJob = ({ url }) =>
   workspace().db.get(
-    `SELECT id, title, accepted FROM jobs WHERE videoId = ? OR sourceUrl = ?
+    `SELECT id, title, accepted FROM jobs WHERE sourceUrl = ?
      ORDER BY createdAt DESC LIMIT 1`,
-    [id, url],
+    [url],
   );
 
 /** `link` comes from `parseLink`. The id is saved before anything is sent. */
@@ -32,7 +32,6 @@ export async function createLinkJob(link) {
     id,
     source: 'link',
     sourceUrl: link.url,
-    videoId: link.id,
     title: link.url,
     language: spokenLanguage(),
   });

@@ -1,8 +1,5 @@
-import {
-  continuesSentence,
-  splitSentences,
-  textOf,
-} from '../../../core/sentences';
+import { textOf } from '../../../core/captions/words';
+import { continuesSentence, splitSentences } from '../../../core/sentences';
 import { matchVoices } from '../../../core/speakers';
 import { newId } from '../device/ids';
 
@@ -16,7 +13,7 @@ export async function nextRevision(tx, jobId) {
 }
 
 export const lineColumns = words => ({
-  text: textOf(words),
+  text: textOf(words).trim(),
   words: JSON.stringify(words.map(({ speakerId, ...word }) => word)),
 });
 

@@ -43,7 +43,7 @@ const linkColumns = (job, stored) => ({
   accepted: true,
   // The first answer brings the title; after that it is the person's to change.
   title: stored.accepted ? stored.title : job.title || stored.title,
-  videoId: job.videoId,
+  sourceUrl: job.url ?? stored.sourceUrl,
   durationSec: job.durationSec,
   segmentCount: job.segmentCount,
   active: job.active,

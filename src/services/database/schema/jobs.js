@@ -4,7 +4,6 @@ export const tables = [
     source TEXT NOT NULL,
     sourceUrl TEXT,
     sourcePath TEXT,
-    videoId TEXT,
     title TEXT NOT NULL,
     language TEXT NOT NULL,
     durationSec REAL,
@@ -65,5 +64,6 @@ export const tables = [
     PRIMARY KEY (jobId, segmentIndex)
   )`,
   'CREATE TABLE deletedJobs (id TEXT PRIMARY KEY)',
+  'CREATE TABLE creditEntries (id TEXT PRIMARY KEY, createdAt TEXT, entry TEXT)',
   'CREATE TABLE vocabulary (term TEXT PRIMARY KEY)',
 ];

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Link from 'lucide-react-native/icons/link';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Mic from 'lucide-react-native/icons/mic';
+import Upload from 'lucide-react-native/icons/upload';
+import { useTranslation } from 'react-i18next';
+import { formatClock, formatMoment } from '../../utils/format';
+import { ItemRow } from '../common';
+import { JobPill } from './JobPill';
+
+const transcript = ({ id }, query) => ['Transcript', { jobId: id, query }];
+
+const KINDS = {
+  link: { icon: Link, tone: 'info', route: transcript },
+  upload: { icon: Upload, tone: 'teal', route: transcript },
+  record: { icon: Mic, tone: 'danger', route: transcript },
+  summary: {
+    icon: ListChecks,
+    tone: 'success',
+    route: ({ id, jobId }) => ['Summary', { jobId, summaryId: id }],
+  },
+  clip: {
+    icon: AudioLines,
+    tone: 'violet',
+    route: ({ id }) => ['Clip', { clipId: id }],
+  },
+  project: {
+    icon: Clapperboard,
+    tone: 'orange',
+    route: ({ id }) => ['Editor', { projectId: id }],
+  },
+};
+
+export function LibraryRow({ item, query, ignorePress, ...rest }) {
+  const { t, i18n } = useTranslation('library');
+  const navigation = useNavigation();
+  const { icon, tone, route } = KINDS[item.kind];
+  const details = [
+    item.durationSec && formatClock(item.durationSec),
+    formatMoment(item.time, i18n.language),
+  ];
+  return (
+    <ItemRow
+      icon={icon}
+      tone={tone}
+      kind={t(`kinds.${item.kind}`)}
+      title={item.title}
+      excerpt={item.excerpt}
+      detail={details.filter(Boolean).join(' · ')}
+      accessory={
+        item.status && item.status !== 'done' && <JobPill job={item} />
+      }
+      onPress={() =>
+        !ignorePress?.() &&
+        navigation.navigate(...route(item, item.excerpt ? query : undefined))
+      }
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { readSpeakers } from '../services/jobs/transcript';
+import { useLocalQuery } from './useLocalQuery';
+
+const NONE = [];
+
+export const useSpeakers = jobId =>
+  useLocalQuery({
+    key: ['speakers', jobId],
+    tables: ['speakers'],
+    read: () => readSpeakers(jobId),
+  }).data ?? NONE;

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  Label,
+  Page,
+  Pill,
+  Row,
+} from '../../components/common';
+import { usePurchases } from '../../hooks/usePurchases';
+import { confirm } from '../../stores/dialogs';
+import { formatMoment, formatMoney } from '../../utils/format';
+import { BalanceCard } from './BalanceCard';
+
+const TONES = {
+  pending: 'waiting',
+  paid: 'success',
+  failed: 'danger',
+  refunded: 'neutral',
+};
+
+export function TopUpScreen() {
+  const { t, i18n } = useTranslation('account');
+  const { balance, offer, purchases, buy } = usePurchases();
+  const describe = ({ credits, amountMinor, currency }) => ({
+    credits: t('credits', { count: credits }),
+    price: amountMinor ? formatMoney(amountMinor, currency) : t('free'),
+  });
+  const order = async pack => {
+    const agreed = await confirm({
+      title: t('orderTitle', describe(pack)),
+      message: t('howToPay'),
+      confirmLabel: t('order'),
+    });
+    if (agreed) {
+      buy.run(pack.id);
+    }
+  };
+  return (
+    <Page title={t('topUp')}>
+      <BalanceCard balance={balance} caption={t('prices')} />
+      <ErrorNotice error={offer.error} onRetry={offer.refetch} />
+      <ErrorNotice error={buy.error} />
+      {offer.data && (
+        <Card title={t('packs')}>
+          {offer.data.packs.map(pack => (
+            <Row key={pack.id} spread>
+              <Label kind="large">{describe(pack).credits}</Label>
+              <Button
+                kind="outline"
+                title={describe(pack).price}
+                aria-label={t('orderTitle', describe(pack))}
+                disabled={buy.busy}
+                onPress={() => order(pack)}
+              />
+            </Row>
+          ))}
+          <Label kind="small" color="muted" selectable>
+            {offer.data.paymentNote ?? t('howToPay')}
+          </Label>
+        </Card>
+      )}
+      {purchases.length > 0 && (
+        <Card title={t('purchases')}>
+          {purchases.map(purchase => (
+            <View key={purchase.id}>
+              <Row spread>
+                <Label kind="strong">
+                  {Object.values(describe(purchase)).join(' · ')}
+                </Label>
+                <Pill
+                  title={t(`purchaseStates.${purchase.status}`)}
+                  tone={TONES[purchase.status]}
+                />
+              </Row>
+              <Label kind="small" color="muted" selectable>
+                {`${formatMoment(purchase.createdAt, i18n.language)}\n${purchase.id}`}
+              </Label>
+            </View>
+          ))}
+        </Card>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { jobPrice } from '../../../core/prices';
+import { Chip, Label, Row } from '../../components/common';
+import { JobPill } from '../../components/library/JobPill';
+import { usePreference } from '../../hooks/usePreference';
+import { themedStyles } from '../../theme';
+import { formatClock } from '../../utils/format';
+
+export function JobHeading({ job }) {
+  const { t } = useTranslation('transcript');
+  const styles = useStyles();
+  const [jyutping, setJyutping] = usePreference('jyutping', false);
+  return (
+    <View style={styles.heading}>
+      <Label kind="hero" role="heading">
+        {job.title}
+      </Label>
+      <Row spread>
+        <Row wrap style={styles.facts}>
+          {job.durationSec > 0 && (
+            <Label color="muted">
+              {`${formatClock(job.durationSec)} · ${t('credits', { count: jobPrice(job.durationSec) })}`}
+            </Label>
+          )}
+          <JobPill job={job} />
+        </Row>
+        <Chip
+          role="switch"
+          title={t('jyutping')}
+          selected={jyutping}
+          onPress={() => setJyutping(!jyutping)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({
+  heading: {
+    gap: space.xs,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.lg,
+  },
+  facts: { flex: 1 },
+}));
