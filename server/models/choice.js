@@ -1,6 +1,14 @@
+import { addAbortListener } from 'node:events';
 import { HubUnreachable, ModelUnavailable } from './errors.js';
 
 const CHOOSE_AGAIN_MS = 30_000;
+
+function unlessAborted(promise, signal) {
+  return new Promise((resolve, reject) => {
+    const listening = addAbortListener(signal, () => reject(signal.reason));
+    promise.then(resolve, reject).finally(() => listening[Symbol.dispose]());
+  });
+}
 
 export function createModelChoice({
   store,
@@ -66,7 +74,7 @@ export function createModelChoice({
     throw error;
   }
 
-  async function choose(onProgress) {
+  async function choose(onProgress, signal) {
     stopping.signal.throwIfAborted();
     clearTimeout(timer);
     choosing ??= firstUsable().catch(onFailure);
@@ -74,7 +82,7 @@ export function createModelChoice({
       listeners.add(onProgress);
     }
     try {
-      return await choosing;
+      return await (signal ? unlessAborted(choosing, signal) : choosing);
     } finally {
       listeners.delete(onProgress);
     }
@@ -88,10 +96,29 @@ export function createModelChoice({
     });
   }
 
+  async function preview() {
+    const skipped = [];
+    for (const model of candidates) {
+      const why = await store.knownRefusal(model);
+      if (!why) {
+        state = choosing
+          ? state
+          : {
+              ready: false,
+              model: model.id,
+              skipped,
+              onFirstUse: model.files.length > 0,
+            };
+        return;
+      }
+      skipped.push({ id: model.id, why });
+    }
+  }
+
   function stop() {
     clearTimeout(timer);
     stopping.abort();
   }
 
-  return { choose, start, stop, status: () => state };
+  return { choose, start, preview, stop, status: () => state };
 }

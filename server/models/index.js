@@ -18,10 +18,13 @@
  * best first, that is present or downloads and for which `open(model, folder)`
  * resolves. `open` loads the model and runs its self-check; it throws to reject
  * it. To pin a model, pass only that one.
- *   choose(onProgress?) → {model, folder, opened}, where `opened` is the result
+ *   choose(onProgress?, signal?) → {model, folder, opened}, where `opened` is the result
  *     of `open`. The work is done once, however many ask. An unreachable hub
- *     rejects, skips nothing, and is tried again every 30 s.
+ *     rejects, skips nothing, and is tried again every 30 s. `signal` ends only
+ *     the caller's wait.
  *   start() → choose() for the background: it logs a failure and never rejects.
+ *   preview() lets status() name the model that first use will try, with
+ *     `onFirstUse: true`, and fetches nothing.
  *   status() → {ready, model, skipped: [{id, why}], problem?, progress?}
  *   stop() ends a download and the retries, for good.
  *

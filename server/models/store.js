@@ -50,12 +50,19 @@ export function createModelStore(
     return true;
   }
 
-  async function download(model, file, path, { onBytes, signal }) {
-    const refusal = await readNote(`${path}.refused`);
-    const wasRefused = refusal?.sha256 === file.sha256;
-    if (wasRefused && Date.now() - refusal.at < REFUSAL_MS) {
-      throw new ModelUnavailable(refusal.why);
+  async function refusalOf(file, path) {
+    if (hubOffline) {
+      const why = `${file.path} is missing or damaged, and HF_HUB_OFFLINE forbids downloads`;
+      return { why, isFresh: true };
     }
+    const note = await readNote(`${path}.refused`);
+    return note?.sha256 === file.sha256
+      ? { why: note.why, isFresh: Date.now() - note.at < REFUSAL_MS }
+      : null;
+  }
+
+  async function download(model, file, path, { onBytes, signal }) {
+    const refusal = await refusalOf(file, path);
     const partPath = `${path}.part`;
     await mkdir(dirname(path), { recursive: true });
     try {
@@ -63,7 +70,7 @@ export function createModelStore(
         url: `${hubUrl}/${model.id}/resolve/${model.revision}/${file.path}`,
         file,
         partPath,
-        retryDelaysMs: wasRefused ? [] : retryDelaysMs,
+        retryDelaysMs: refusal ? [] : retryDelaysMs,
         onBytes,
         signal,
       });
@@ -78,9 +85,7 @@ export function createModelStore(
       }
       // A server that goes offline keeps the model that it ran yesterday.
       const refusalStands =
-        wasRefused &&
-        error instanceof HubUnreachable &&
-        !(await sizeOf(partPath));
+        refusal && error instanceof HubUnreachable && !(await sizeOf(partPath));
       throw refusalStands ? new ModelUnavailable(refusal.why) : error;
     }
     await rename(partPath, path);
@@ -93,10 +98,9 @@ export function createModelStore(
     if (await isIntact(path, file, signal)) {
       return;
     }
-    if (hubOffline) {
-      throw new ModelUnavailable(
-        `${path} is missing or damaged, and HF_HUB_OFFLINE forbids downloads`,
-      );
+    const refusal = await refusalOf(file, path);
+    if (refusal?.isFresh) {
+      throw new ModelUnavailable(refusal.why);
     }
     const fetchUnlessArrived = async () => {
       if (!(await isIntact(path, file, signal))) {
@@ -138,5 +142,16 @@ export function createModelStore(
     return model.files.every((file, index) => sizes[index] === file.bytes);
   }
 
-  return { ensure, isPresent };
+  async function knownRefusal(model) {
+    for (const file of model.files) {
+      const path = join(folderOf(model), file.path);
+      const refusal =
+        (await sizeOf(path)) !== file.bytes && (await refusalOf(file, path));
+      if (refusal?.isFresh) {
+        return refusal.why;
+      }
+    }
+  }
+
+  return { ensure, isPresent, knownRefusal };
 }
