@@ -3,10 +3,6 @@ export const LANGUAGES = ['yue', 'mixed', 'auto'];
 // The waits before each automatic retry, on the device and the server alike.
 export const RETRY_DELAYS_SEC = [2, 8, 30];
 
-// Null once the automatic retries are used up.
-export const retryDelaySec = failedAttempts =>
-  RETRY_DELAYS_SEC[failedAttempts - 1] ?? null;
-
 /**
  * A job's status from a count of its segments.
  * `total` is null until the end of the audio is known: without that, a live

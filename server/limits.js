@@ -11,6 +11,8 @@ export const LIMITS = {
 
   wrongPasswordsPerMinute: 10,
   passwordChecksPerMinute: 120,
+  // One of OWASP's equivalent scrypt settings, at 32 MB a hash.
+  passwordCost: { N: 2 ** 15, r: 8, p: 3 },
   sessionSec: 180 * DAY,
 
   linksPerMinute: 30,

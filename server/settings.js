@@ -48,6 +48,8 @@ export function readSettings(env = process.env) {
       Math.min(availableParallelism(), MAX_DEFAULT_THREADS),
     ),
     recogniser: choice('RECOGNISER', ['sensevoice', 'whisper']),
+    summariser: choice('SUMMARISER', ['quoted']),
+    translator: choice('TRANSLATOR', ['whisper']),
     hubUrl: text('HF_ENDPOINT') ?? 'https://huggingface.co',
     hubOffline: choice('HF_HUB_OFFLINE', ['0', '1']) === '1',
     ffmpeg: text('FFMPEG') ?? 'ffmpeg',

@@ -44,7 +44,7 @@ async function openSession(db, limits, { id, email, createdAt }) {
 }
 
 export async function signUp({ transact, limits }, { email, password }) {
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(password, limits.passwordCost);
   return transact(async trx => {
     // Two first sign-ups at once must not both become the owner.
     await sql`select pg_advisory_xact_lock(${SIGN_UP_LOCK})`.execute(trx);
@@ -70,7 +70,7 @@ export async function signUp({ transact, limits }, { email, password }) {
 
 export async function signIn({ db, limits }, { email, password }) {
   const user = await findUser(db, email);
-  if (!(await isRightPassword(password, user?.passwordHash))) {
+  if (!user || !(await isRightPassword(password, user.passwordHash))) {
     throw new ApiError(401, 'wrong_credentials', 'Wrong email or password.');
   }
   return openSession(db, limits, user);
@@ -92,9 +92,12 @@ export async function authenticate(db, token) {
   return session.userId;
 }
 
-export async function resetPassword({ db, transact }, { email, password }) {
+export async function resetPassword(
+  { db, transact, limits },
+  { email, password },
+) {
   const userId = await userIdOf(db, email);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(password, limits.passwordCost);
   await transact(async trx => {
     await trx
       .updateTable('users')

@@ -1,8 +1,6 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 
-// One of OWASP's equivalent settings, at 32 MB a hash.
-const COST = { N: 2 ** 15, r: 8, p: 3 };
 const MAX_MEMORY_BYTES = 2 ** 27;
 const KEY_BYTES = 32;
 
@@ -16,18 +14,13 @@ const derive = (password, salt, cost) =>
     maxmem: MAX_MEMORY_BYTES,
   });
 
-export async function hashPassword(password) {
+export async function hashPassword(password, cost) {
   const salt = randomBytes(16).toString('hex');
-  const key = await derive(password, salt, COST);
-  return [COST.N, COST.r, COST.p, salt, key.toString('hex')].join(':');
+  const key = await derive(password, salt, cost);
+  return [cost.N, cost.r, cost.p, salt, key.toString('hex')].join(':');
 }
 
-// Without a hash it takes as long to say no, which hides who has an account.
 export async function isRightPassword(password, hash) {
-  if (!hash) {
-    await hashPassword(password);
-    return false;
-  }
   const [N, r, p, salt, key] = hash.split(':');
   const cost = { N: Number(N), r: Number(r), p: Number(p) };
   return timingSafeEqual(

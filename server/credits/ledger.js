@@ -59,10 +59,11 @@ async function isRecorded(trx, { userId, refKey, reason, delta }) {
 }
 
 /**
- * Charges unless the key, or another key on the same `meter` ({group, minute}),
- * was ever charged. A refund does not undo that, so a retry after one is free.
+ * The entry that a charge would add, or null if the key, or another key on the
+ * same `meter` ({group, minute}), was ever charged. A refund does not undo
+ * that, so a retry after one is free. Throws 402 if the balance is short.
  */
-export async function charge(
+export async function entryDue(
   trx,
   { userId, refKey, reason, credits, jobId, meter },
 ) {
@@ -79,7 +80,7 @@ export async function charge(
     (await isRecorded(trx, entry)) ||
     (meter && (await findEntry(trx, userId, 'meter', entry.meter)))
   ) {
-    return;
+    return null;
   }
   const balance = await readBalance(trx, userId);
   if (balance < credits) {
@@ -90,7 +91,14 @@ export async function charge(
       { needed: credits, balance },
     );
   }
-  await append(trx, entry);
+  return entry;
+}
+
+export async function charge(trx, request) {
+  const entry = await entryDue(trx, request);
+  if (entry) {
+    await append(trx, entry);
+  }
 }
 
 // Reverses the key's entry, if it has one for that reason, at most once.

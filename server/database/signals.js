@@ -4,6 +4,7 @@ import { EventEmitter } from 'node:events';
 import { sql } from 'kysely';
 
 const CHANNEL = 'cantonese_signals';
+const RECHECK_SEC = 15;
 
 export async function openSignals(connection) {
   const topics = new EventEmitter().setMaxListeners(0);
@@ -18,9 +19,9 @@ export async function openSignals(connection) {
     return () => topics.off(topic, listener);
   }
 
-  // Yields at once, then after each signal or `recheckSec`, until aborted.
+  // Yields `read()` at once, then after each signal or `recheckSec`, until aborted.
   // Signals that come while the caller is busy make one more turn.
-  async function* watch(topic, { signal, recheckSec }) {
+  async function* watch(topic, read, { signal, recheckSec = RECHECK_SEC }) {
     let due;
     let resume;
     const wake = () => {
@@ -33,7 +34,7 @@ export async function openSignals(connection) {
     try {
       do {
         due = false;
-        yield;
+        yield await read();
         if (!due && !signal.aborted) {
           await new Promise(resolve => (resume = resolve));
         }

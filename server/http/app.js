@@ -78,7 +78,8 @@ function health({ engines, links, recognitionStatus }) {
 async function api(app, { context }) {
   const { db, engines, links, log, paid, settings } = context;
   app.decorateRequest('userId', null);
-  app.addHook('onRequest', guard(db, await ensureOperatorToken(settings)));
+  const operatorToken = await ensureOperatorToken(settings);
+  app.addHook('onRequest', guard(db, operatorToken));
 
   app.get(
     '/health',
@@ -98,8 +99,10 @@ async function api(app, { context }) {
     app.register(routes, { context });
   }
   const jobs = { transcript: (userId, id) => readTranscript(db, userId, id) };
+  // The same in every API process, for signing what another may have to check.
+  const secret = sha256(`signing:${operatorToken}`);
   for (const routes of FEATURE_ROUTES) {
-    app.register(routes, { paid, engines, links, jobs, settings, log });
+    app.register(routes, { paid, engines, links, jobs, settings, log, secret });
   }
 }
 

@@ -1,16 +1,11 @@
 // What the two kinds of queued work share: claiming a task, and losing it.
 import { randomUUID } from 'node:crypto';
 import { changeJob } from './jobChange.js';
-import { findJob } from './lookups.js';
+import { watchJob } from './lookups.js';
 
-const RECHECK_SEC = 30;
-
-async function untilRevoked({ db, signals }, key, isOurs, signal) {
-  for await (const _ of signals.watch(key, {
-    signal,
-    recheckSec: RECHECK_SEC,
-  })) {
-    if (!isOurs(await findJob(db, key))) {
+async function untilRevoked(context, key, isOurs, signal) {
+  for await (const job of watchJob(context, key, signal)) {
+    if (!isOurs(job)) {
       return;
     }
   }

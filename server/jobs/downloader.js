@@ -2,20 +2,17 @@ import { encodeWav } from '../../core/wav.js';
 import { publicError } from '../errors.js';
 import { attemptHandler, nextRetry } from './attempts.js';
 import { cutSegments } from './cutSegments.js';
-import { findJob, findSegment } from './lookups.js';
+import { findSegment, watchJob } from './lookups.js';
 import { storeSegmentAudio } from './segmentFiles.js';
 
 const FIRST_TEXT_WAIT_SEC = 15;
 
 // Decoding hours of audio would take the processor from the first segment,
 // which is the one that somebody is waiting for.
-async function letFirstTextThrough({ db, signals }, key, signal) {
+async function letFirstTextThrough(context, key, signal) {
   const patience = AbortSignal.timeout(FIRST_TEXT_WAIT_SEC * 1000);
-  for await (const _ of signals.watch(key, {
-    signal: AbortSignal.any([signal, patience]),
-    recheckSec: FIRST_TEXT_WAIT_SEC,
-  })) {
-    const job = await findJob(db, key);
+  const waiting = AbortSignal.any([signal, patience]);
+  for await (const job of watchJob(context, key, waiting)) {
     if (job?.turnIndex !== 0 || patience.aborted) {
       break;
     }

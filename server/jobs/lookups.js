@@ -7,6 +7,10 @@ export const jobDeleted = () =>
 export const findJob = (db, key) =>
   db.selectFrom('jobs').selectAll().where('key', '=', key).executeTakeFirst();
 
+// Yields the job's row now and after each change; undefined once it is deleted.
+export const watchJob = ({ db, signals }, key, signal) =>
+  signals.watch(key, () => findJob(db, key), { signal });
+
 export async function assertNotDeleted(db, key) {
   const tombstone = await db
     .selectFrom('deletedJobs')

@@ -16,9 +16,9 @@ import {
 } from '../http/schemas.js';
 import { ownedKey } from '../storage/files.js';
 import { createLinkJob, deleteJob, retryJob, stopJob } from './commands.js';
-import { requireSegment } from './lookups.js';
+import { requireJob, requireSegment } from './lookups.js';
 import { submitSegment } from './uploads.js';
-import { readChanges, showJob, showSegment } from './views.js';
+import { changedSegments, showJob, showSegment } from './views.js';
 
 const params = fields({ id: CLIENT_ID });
 const PASTED_TEXT = { type: 'string', maxLength: 10_000 };
@@ -117,7 +117,8 @@ export async function jobRoutes(app, { context }) {
     },
     async request => {
       const after = Number(request.query.after ?? 0);
-      const { job, segments } = await readChanges(db, keyOf(request), after);
+      const job = await requireJob(db, keyOf(request));
+      const segments = await changedSegments(db, job, after).execute();
       return {
         job: showJob(job),
         segments: segments.sort((a, b) => a.index - b.index).map(showSegment),

@@ -1,45 +1,40 @@
 import { ApiError } from '../errors.js';
 import { CLIENT_ID, fields, matching } from '../http/schemas.js';
 import { ownedKey } from '../storage/files.js';
-import { requireJob } from './lookups.js';
-import { readChanges, showJob, showSegment } from './views.js';
+import { requireJob, watchJob } from './lookups.js';
+import { changedSegments, showJob, showSegment } from './views.js';
 
 const PAGE_SEGMENTS = 20;
-const RECHECK_SEC = 30;
 
-// Yields the events after `cursor`, and returns the job and the new cursor.
-async function* catchUp(db, key, cursor) {
-  const { job, segments } = await readChanges(db, key, cursor, PAGE_SEGMENTS);
+// Yields the events after `cursor` and up to the job's own.
+async function* catchUp(db, job, cursor) {
+  const segments = await changedSegments(db, job, cursor)
+    .limit(PAGE_SEGMENTS)
+    .execute();
   for (const segment of segments) {
     yield { id: segment.cursor, event: 'segment', data: showSegment(segment) };
   }
   if (segments.length === PAGE_SEGMENTS) {
-    return yield* catchUp(db, key, segments.at(-1).cursor);
-  }
-  if (job.cursor !== cursor) {
+    yield* catchUp(db, job, segments.at(-1).cursor);
+  } else {
     yield { id: job.cursor, event: 'job', data: showJob(job) };
   }
-  return job;
 }
 
-async function* jobEvents({ db, signals }, { key, id }, after, signal) {
+async function* jobEvents(context, { key, id }, after, signal) {
   let cursor = after;
-  try {
-    for await (const _ of signals.watch(key, {
-      signal,
-      recheckSec: RECHECK_SEC,
-    })) {
-      const job = yield* catchUp(db, key, cursor);
-      if (showJob(job).status === 'done') {
-        return;
-      }
+  for await (const job of watchJob(context, key, signal)) {
+    if (!job) {
+      yield { event: 'deleted', data: { id } };
+      return;
+    }
+    if (job.cursor !== cursor) {
+      yield* catchUp(context.db, job, cursor);
       cursor = job.cursor;
     }
-  } catch (error) {
-    if (error.code !== 'job_deleted') {
-      throw error;
+    if (showJob(job).status === 'done') {
+      return;
     }
-    yield { event: 'deleted', data: { id } };
   }
 }
 

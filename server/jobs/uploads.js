@@ -111,11 +111,9 @@ export async function submitSegment(context, form, waitSec) {
 
   let segment;
   const patience = AbortSignal.timeout(waitSec * 1000);
-  for await (const _ of signals.watch(key, {
-    signal: AbortSignal.any([stopping, patience]),
-    recheckSec: context.limits.segmentWaitSec,
-  })) {
-    segment = await requireSegment(db, key, index);
+  const read = () => requireSegment(db, key, index);
+  const signal = AbortSignal.any([stopping, patience]);
+  for await (segment of signals.watch(key, read, { signal })) {
     if (segment.status !== 'transcribing' || patience.aborted) {
       break;
     }

@@ -2,7 +2,7 @@
 import { jobPrice } from '../../core/prices.js';
 import { segmentStartSec } from '../../core/segmentGrid.js';
 import { jobStatus } from '../../core/statuses.js';
-import { requireJob, selectSegments } from './lookups.js';
+import { selectSegments } from './lookups.js';
 
 export function showJob(job) {
   const { done = 0, failed = 0, transcribing = 0, pending = 0 } = job.tally;
@@ -52,20 +52,14 @@ export const showSegment = segment => ({
 });
 
 /**
- * The job, and up to `limit` of its segments that changed after the cursor,
- * oldest change first. Segments that change between the two reads are left for
- * the next call, so the job's cursor never skips one.
+ * Selects the segments that changed after the cursor, oldest change first.
+ * Those changed since `job` was read are left for the next call, so that the
+ * job's cursor never skips one.
  */
-export async function readChanges(db, key, after, limit) {
-  const job = await requireJob(db, key);
-  // A cursor from the future means that the database was restored.
-  const from = after > job.cursor ? 0 : after;
-  const segments = await selectSegments(db, key)
+export const changedSegments = (db, job, after) =>
+  selectSegments(db, job.key)
     .selectAll()
-    .where('cursor', '>', from)
+    // A cursor from the future means that the database was restored.
+    .where('cursor', '>', after > job.cursor ? 0 : after)
     .where('cursor', '<=', job.cursor)
-    .orderBy('cursor')
-    .$if(limit !== undefined, query => query.limit(limit))
-    .execute();
-  return { job, segments };
-}
+    .orderBy('cursor');

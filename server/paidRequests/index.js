@@ -23,15 +23,22 @@
  * result, folder}`. `paid.follow(userId, refKey, signal)` yields the state now
  * and at each change, from any process, and ends with `done` or the signal.
  *
+ * `paid.wouldStart(request)` writes nothing. It refuses what `run` would, and
+ * is false for a key that is running or has its outcome.
+ *
  * Work that throws is refunded. Its error is thrown, with `refunded: true`, to
  * whoever waits or else to the next sender; after that the key runs again free.
  * If the process dies, sending again takes the work over; otherwise it is
  * refunded within a minute.
  */
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { charge, keyConflict, withAccount } from '../credits/ledger.js';
-import { json, rowCount, secondsFromNow } from '../database/index.js';
+import {
+  charge,
+  entryDue,
+  keyConflict,
+  withAccount,
+} from '../credits/ledger.js';
+import { json, secondsFromNow } from '../database/index.js';
 import { ApiError, publicError, timedOut } from '../errors.js';
 import { assertNotDeleted, jobDeleted } from '../jobs/lookups.js';
 import {
@@ -43,6 +50,7 @@ import {
 } from '../storage/files.js';
 import {
   announceAttempt,
+  assertRoom,
   failAttempt,
   findRequest,
   interrupted,
@@ -70,67 +78,49 @@ export function createPaidRequests(context) {
   const { db, limits, log, signals, stopping, storage } = context;
   const running = new Set();
 
-  async function assertRoom(trx, userId) {
-    const { count } = await trx
-      .selectFrom('paidRequests')
-      .select(rowCount)
-      .where('userId', '=', userId)
-      .where('status', '=', 'running')
-      .where('leaseUntil', '>', sql`now()`)
-      .executeTakeFirst();
-    if (count >= limits.runningRequestsPerUser) {
-      throw new ApiError(
-        429,
-        'too_many_requests',
-        `${count} requests of yours are already running.`,
-        { retryAfterSec: 2 },
-      );
+  // Whether the request needs a new attempt, and may have one.
+  async function admit(trx, request) {
+    const { userId, refKey, jobId } = request;
+    if (jobId) {
+      await assertNotDeleted(trx, ownedKey(userId, jobId));
     }
+    const row = await findRequest(trx, ownedKey(userId, refKey));
+    if (row && row.fingerprint !== fingerprintOf(request)) {
+      throw keyConflict(refKey);
+    }
+    if (!needsAttempt(row)) {
+      return false;
+    }
+    request.assertReady();
+    await assertRoom(trx, limits, userId);
+    return true;
   }
 
-  // Resolves to a new attempt, or to nothing when the key has one or a result.
-  function begin(request) {
-    const { userId, refKey, reason, jobId } = request;
-    const key = ownedKey(userId, refKey);
-    const fingerprint = fingerprintOf(request);
-    return withAccount(context, userId, async trx => {
-      if (jobId) {
-        await assertNotDeleted(trx, ownedKey(userId, jobId));
-      }
-      const row = await findRequest(trx, key);
-      if (row && row.fingerprint !== fingerprint) {
-        throw keyConflict(refKey);
-      }
-      if (!needsAttempt(row)) {
+  async function wouldStart(request) {
+    const starts = await admit(db, request);
+    if (starts) {
+      await entryDue(db, request);
+    }
+    return starts;
+  }
+
+  const begin = request =>
+    withAccount(context, request.userId, async trx => {
+      if (!(await admit(trx, request))) {
         return null;
       }
-      request.assertReady();
-      await assertRoom(trx, userId);
       await charge(trx, request);
-      const lease = randomUUID();
-      const attempt = {
-        key,
-        userId,
-        refKey,
-        reason,
-        jobId,
-        fingerprint,
-        lease,
-      };
-      await saveAttempt(trx, limits, attempt);
-      return attempt;
+      return saveAttempt(trx, limits, request, fingerprintOf(request));
     });
-  }
 
   // Renews the lease until `ended`, and returns once it is another's.
   async function holdLease(attempt, ended) {
     const recheckSec = limits.requestLeaseSec / 3;
     const leaseUntil = secondsFromNow(limits.requestLeaseSec);
-    for await (const _ of signals.watch(attempt.key, {
-      signal: ended,
-      recheckSec,
-    })) {
-      if (!(await updateAttempt(db, attempt, { leaseUntil }))) {
+    const renew = () => updateAttempt(db, attempt, { leaseUntil });
+    const options = { signal: ended, recheckSec };
+    for await (const isOurs of signals.watch(attempt.key, renew, options)) {
+      if (!isOurs) {
         return;
       }
     }
@@ -206,11 +196,10 @@ export function createPaidRequests(context) {
 
   async function* follow(userId, refKey, signal) {
     const key = ownedKey(userId, refKey);
-    for await (const _ of signals.watch(key, {
+    const read = async () => stateOf(await findRequest(db, key));
+    for await (const state of signals.watch(key, read, {
       signal: AbortSignal.any([stopping, ...(signal ? [signal] : [])]),
-      recheckSec: limits.requestLeaseSec,
     })) {
-      const state = await stateOf(await findRequest(db, key));
       yield state;
       if (state.status === 'done') {
         return;
@@ -239,5 +228,5 @@ export function createPaidRequests(context) {
     return latest;
   }
 
-  return { run, follow, settled: () => Promise.all(running) };
+  return { run, follow, wouldStart, settled: () => Promise.all(running) };
 }

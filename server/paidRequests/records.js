@@ -1,9 +1,10 @@
 // The rows behind paid requests. Writers hold the account's lock.
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { refund, withAccount } from '../credits/ledger.js';
-import { json, secondsFromNow } from '../database/index.js';
+import { json, rowCount, secondsFromNow } from '../database/index.js';
 import { ApiError } from '../errors.js';
-import { remove } from '../storage/files.js';
+import { ownedKey, remove } from '../storage/files.js';
 
 const CLEARED = { progress: null, result: null, error: null, expiresAt: null };
 
@@ -18,19 +19,43 @@ export const findRequest = (db, key) =>
     .where('key', '=', key)
     .executeTakeFirst();
 
-export function saveAttempt(trx, limits, attempt) {
+export async function assertRoom(trx, limits, userId) {
+  const { count } = await trx
+    .selectFrom('paidRequests')
+    .select(rowCount)
+    .where('userId', '=', userId)
+    .where('status', '=', 'running')
+    .where('leaseUntil', '>', sql`now()`)
+    .executeTakeFirst();
+  if (count >= limits.runningRequestsPerUser) {
+    throw new ApiError(
+      429,
+      'too_many_requests',
+      `${count} requests of yours are already running.`,
+      { retryAfterSec: 2 },
+    );
+  }
+}
+
+export async function saveAttempt(trx, limits, request, fingerprint) {
+  const { userId, refKey, reason, jobId } = request;
+  const key = ownedKey(userId, refKey);
+  const attempt = { key, userId, refKey, reason, lease: randomUUID() };
   const values = {
     ...attempt,
     ...CLEARED,
+    jobId,
+    fingerprint,
     status: 'running',
     errorSeen: false,
     leaseUntil: secondsFromNow(limits.requestLeaseSec),
   };
-  return trx
+  await trx
     .insertInto('paidRequests')
     .values(values)
     .onConflict(conflict => conflict.column('key').doUpdateSet(values))
     .execute();
+  return attempt;
 }
 
 // Only the current attempt may write. Resolves to whether this one is.

@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, before } from 'node:test';
+import { connectPostgres } from '../database/index.js';
+import { createLog } from '../log.js';
+import { startStandIn } from '../standIn/index.js';
+import { newAccount } from './client.js';
+import { startPostgres } from './postgres.js';
+
+export const DATABASES = ['PGlite', 'PostgreSQL'];
+export const QUICK_RETRIES = { retryDelaysSec: [0.01, 0.01, 0.01] };
+
+/**
+ * Gives the enclosing suite a stand-in, whose ledger is audited and whose
+ * faults are reset after each test. The object returned is filled in before the
+ * first test, with the stand-in's fields, `account(credits)` and `logged`.
+ */
+export function useStandIn({ on = 'PGlite', ...options } = {}) {
+  const server = { logged: [] };
+  const log = createLog('debug', { write: line => server.logged.push(line) });
+  let postgres;
+
+  before(async () => {
+    postgres = on === 'PostgreSQL' ? await startPostgres() : undefined;
+    const database = postgres && (await connectPostgres(postgres.url, log));
+    Object.assign(server, await startStandIn({ database, log, ...options }), {
+      account: credits => newAccount(server, credits),
+    });
+  });
+  afterEach(async () => {
+    server.faults.reset();
+    assert.deepEqual(await server.audit(), []);
+  });
+  after(async () => {
+    await server.close();
+    await postgres?.close();
+  });
+  return server;
+}
+
+// An account's entries for its spending, as `[refKey, delta]`, oldest first.
+export const spending = async account =>
+  (await account.entries())
+    .filter(({ reason }) => reason !== 'purchase')
+    .map(({ refKey, delta }) => [refKey, delta]);
+
+export const refusal = ({ status, code }) => [status, code];
+
+export const range = count => Array.from({ length: count }, (_, i) => i);
