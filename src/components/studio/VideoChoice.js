@@ -1,0 +1,28 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
+import { useTranslation } from 'react-i18next';
+import { useNewProject } from '../../hooks/useProjects';
+import { Button, Card, ErrorNotice, Label } from '../common';
+
+/** Starts a project from a video, for the transcript `jobId` if there is one. */
+export function VideoChoice({ message, jobId, onCreated }) {
+  const { t } = useTranslation('studio');
+  const creating = useNewProject(jobId, onCreated);
+  const source = (from, icon, kind) => (
+    <Button
+      title={t(`createFrom.${from}`)}
+      {...{ icon, kind }}
+      busy={creating.isPending && creating.variables === from}
+      disabled={creating.isPending}
+      onPress={() => creating.mutate(from)}
+    />
+  );
+  return (
+    <Card>
+      <Label color="muted">{message}</Label>
+      <ErrorNotice error={creating.error} />
+      {source('gallery', Images, 'filled')}
+      {source('files', FolderOpen, 'quiet')}
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from '../../theme';
+import { Label, Row } from '../common';
+
+export function Working({ message }) {
+  return (
+    <Row role="status">
+      <ActivityIndicator color={useTheme().color.muted} />
+      <Label color="muted" style={styles.message}>
+        {message}
+      </Label>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ message: { flex: 1 } });

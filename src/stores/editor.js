@@ -1,0 +1,106 @@
+// The open project, its undo history and its playhead. Every change is saved.
+import { create } from 'zustand';
+import * as history from '../../core/studio/history';
+import { clamp } from '../../core/studio/project';
+import { durationOf } from '../../core/studio/timeline';
+import { readProject, updateProject } from '../services/studio/projectStore';
+import { workspace } from '../services/workspace';
+
+const fresh = (project, db) => ({
+  ...history.startHistory(project),
+  // Shared with saves still under way when another project opens.
+  stored: { db, project },
+  saveError: null,
+  layerId: null,
+  captioningLayerId: null,
+  time: 0,
+  seeks: 0,
+  playing: false,
+});
+
+export const useEditor = create(() => fresh(null, null));
+const { getState, setState } = useEditor;
+
+let saves = Promise.resolve();
+
+/** A save that fails is made good by the next, which starts from what is stored. */
+export function saveProject() {
+  const { stored, project } = getState();
+  saves = saves.then(async () => {
+    try {
+      await updateProject(stored.db, stored.project, project);
+      stored.project = project;
+      setState({ saveError: null });
+    } catch (saveError) {
+      setState({ saveError });
+    }
+  });
+  return saves;
+}
+
+/** Coming back to the project that is open keeps its history and playhead. */
+export async function openProject(id) {
+  const { db } = workspace();
+  const { project, stored } = getState();
+  if (project?.id !== id || stored.db !== db) {
+    await saves;
+    setState(fresh(await readProject(id, db), db));
+  }
+  return id;
+}
+
+function advance(step) {
+  const next = step(getState());
+  setState({
+    ...next,
+    time: Math.min(getState().time, durationOf(next.project)),
+  });
+  saveProject();
+}
+
+/** `change` maps the project to the next. For `gesture`, see `history.record`. */
+export const edit = (change, gesture) =>
+  advance(state => history.record(state, change(state.project), gesture));
+
+/** For work that ends later, when another project may be open. */
+export function editIfOpen(projectId, change) {
+  if (getState().project.id === projectId) {
+    edit(change);
+  }
+}
+
+export const undo = () => advance(history.undo);
+export const redo = () => advance(history.redo);
+
+export const selectLayer = layerId => setState({ layerId });
+
+/** The layer to fill when the transcript is ready, or null. */
+export const awaitCaptions = captioningLayerId =>
+  setState({ captioningLayerId });
+
+export const seek = time =>
+  setState(({ project, seeks }) => ({
+    time: clamp(time, 0, durationOf(project)),
+    seeks: seeks + 1,
+  }));
+
+/** Follows the player, where `seek` leads it. */
+export const followPlayer = time => setState({ time });
+
+export const pause = () => setState({ playing: false });
+
+export function play() {
+  const { project, time } = getState();
+  if (time >= durationOf(project)) {
+    seek(0);
+  }
+  setState({ playing: true });
+}
+
+export const layerOrFirst = ({ layers }, layerId) =>
+  layers.find(layer => layer.id === layerId) ?? layers[0];
+
+export const useProject = () => useEditor(state => state.project);
+
+export const useSelectedLayer = () =>
+  useEditor(({ project, layerId }) => layerOrFirst(project, layerId));
