@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Notice } from '../../components/common';
+import { Button, Notice } from '../../components/common';
 import { useJob } from '../../hooks/useJob';
 import { useMicrophoneAccess } from '../../hooks/useRecording';
-import { inBackground } from '../../services/resume';
-import { retryJob } from '../../services/jobs';
 import { useRecorder } from '../../stores/recorder';
 import { useOnline, useSignedIn } from '../../stores/session';
+import { FailedSegment } from '../Transcript/FailedSegment';
+import { JobProgress } from '../Transcript/JobProgress';
 
 export function MicrophoneNotice() {
   const { t } = useTranslation('record', { keyPrefix: 'microphone' });
@@ -56,13 +56,9 @@ export function SendingNotice({ jobId }) {
       <Notice message={t(online ? 'waiting.signedOut' : 'waiting.offline')} />
     );
   }
-  if (job?.needsCredit) {
-    return <ErrorNotice error={{ code: 'insufficient_credit', status: 402 }} />;
+  if (job?.needsCredit || job?.stopped) {
+    return <JobProgress job={job} />;
   }
-  return (
-    <ErrorNotice
-      error={job?.troubled.find(({ status }) => status === 'failed')?.error}
-      onRetry={() => inBackground(() => retryJob(jobId))}
-    />
-  );
+  const failed = job?.troubled.find(({ status }) => status === 'failed');
+  return failed ? <FailedSegment segment={failed} /> : null;
 }

@@ -1,13 +1,8 @@
 import { Failure } from '../../../core/failures';
+import { QUIET, flags } from '../../../core/ffmpeg';
 import { BYTES_PER_SAMPLE, SPEECH_RATE } from '../../../core/wav';
-import { probeMedia, runFfmpeg } from './ffmpeg';
-import {
-  fileSize,
-  nativePath,
-  readBytes,
-  removeFile,
-  writeFile,
-} from './files';
+import { ffmpegPath, probeMedia, runFfmpeg } from './ffmpeg';
+import { fileSize, readBytes, removeFile, writeFile } from './files';
 import { newId } from './ids';
 
 const SCRATCH = 'extracting';
@@ -38,13 +33,14 @@ export async function probeAudio(path) {
 }
 
 const decodingArguments = (path, fromSec, toSec, output) => [
+  ...QUIET,
   ...(fromSec > 0 ? ['-ss', String(fromSec)] : []),
-  ...['-i', nativePath(path)],
+  ...['-i', ffmpegPath(path)],
   ...(Number.isFinite(toSec) ? ['-t', String(toSec - fromSec)] : []),
   // Silence fills a late start or a hole, so that times match the video's.
-  ...['-map', '0:a:0', '-af', 'aresample=async=1:first_pts=0'],
-  ...['-ac', '1', '-ar', String(SPEECH_RATE), '-f', 's16le'],
-  ...['-y', nativePath(output)],
+  ...flags('-map 0:a:0 -af aresample=async=1:first_pts=0'),
+  ...flags(`-ac 1 -ar ${SPEECH_RATE} -f s16le`),
+  ffmpegPath(output),
 ];
 
 /**

@@ -118,9 +118,12 @@ async function* windowsOf(blocks) {
 // Decoding is the browser's one resampler that filters out what 16 kHz cannot
 // hold. Mediabunny's and an AudioBufferSourceNode's fold it into the speech.
 async function resample(samples, rate) {
-  const context = new OfflineAudioContext(1, 1, SPEECH_RATE);
+  // Its filter is too short to come down from a studio's rate in one step.
+  const target = rate > 3 * SPEECH_RATE ? 2 * SPEECH_RATE : SPEECH_RATE;
+  const context = new OfflineAudioContext(1, 1, target);
   const wav = encodeWav(floatToPcm(samples), rate);
-  return (await context.decodeAudioData(wav.buffer)).getChannelData(0);
+  const result = (await context.decodeAudioData(wav.buffer)).getChannelData(0);
+  return target === SPEECH_RATE ? result : resample(result, target);
 }
 
 async function* pcmBlocks(path, fromSec, toSec) {

@@ -78,7 +78,10 @@ export async function readUnstoppedRecordings() {
 /** Resolves to whether it held any audio. */
 export const recoverRecording = jobId => recoverTake(workspace(), jobId);
 
-beforeWorkspaceChange(stopRecording);
+beforeWorkspaceChange(async () => {
+  await stopRecording();
+  useRecorder.setState(IDLE_RECORDER);
+});
 
 // A session deletes its own job when it has no audio, and must not wait for itself.
 beforeJobDeletion(async jobId => {
