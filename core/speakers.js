@@ -1,7 +1,11 @@
 export const SAME_SPEAKER_COSINE = 0.75;
 export const MAX_SPEAKERS = 10;
-// A voiceprint from less speech than this is too unsteady to found a speaker.
-export const FOUNDING_SECONDS = 2;
+
+// A voiceprint from little speech is unsteady: a short turn founds a speaker only
+// when it is nothing like the others, and a very short one never does.
+const STEADY_SECONDS = 2;
+const LEAST_SECONDS = 0.4;
+const UNLIKE_COSINE = 0.6;
 
 const dot = (a, b) => a.reduce((sum, value, i) => sum + value * b[i], 0);
 
@@ -20,7 +24,8 @@ function nearest(speakers, voiceprint) {
   );
 }
 
-function averageIn(speaker, voice) {
+/** The speaker with the voice's speech in its running average. */
+export function averageIn(speaker, voice) {
   const seconds = speaker.seconds + voice.seconds;
   const share = seconds > 0 ? voice.seconds / seconds : 0;
   const voiceprint = speaker.voiceprint.map(
@@ -43,8 +48,8 @@ export function matchVoices(speakers, voices) {
       updated[index] = averageIn(updated[index], voice);
       return index;
     }
-    const founds =
-      voice.seconds >= FOUNDING_SECONDS && updated.length < MAX_SPEAKERS;
+    const needed = likeness < UNLIKE_COSINE ? LEAST_SECONDS : STEADY_SECONDS;
+    const founds = voice.seconds >= needed && updated.length < MAX_SPEAKERS;
     if (!founds && updated.length > 0) {
       return null;
     }
