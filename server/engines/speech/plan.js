@@ -6,23 +6,24 @@
  * is short, so that sound starts soon, and each may be as much longer as still
  * lets it be made while those before it play at double speed.
  */
-import { PAUSE_MS } from './prosody/phrasing.js';
+import { PAUSE_MS } from './prosody/sounds.js';
 
 const FIRST_PART_SEC = 1.5;
 const GROWTH = 0.35;
 const LONGEST_PART_SEC = 6;
 const SHORTEST_REMAINDER_SEC = 0.5;
-// At most about 300 of the 510 symbols that Kokoro takes.
+// Kokoro rushes longer ones.
 const LONGEST_UTTERANCE_SEC = 12;
 const LONGEST_WORD = 30;
 
-const SYLLABLE_SEC = 0.255;
+const SYLLABLE_SEC = 0.24;
 const EDGES_SEC = 0.2;
 const REST_SEC = { continuing: 0.08, sentence: 0.3, paragraph: 0.6, end: 0.1 };
 
 function secondsOf({ kind, text, length, spell }) {
   if (kind === 'english') {
-    return spell ? 0.2 * text.length : 0.09 + 0.055 * text.length;
+    const spelt = spell || !/[aeiouy]/i.test(text);
+    return spelt ? 0.2 * text.length : 0.06 + 0.052 * text.length;
   }
   return kind === 'pause' ? PAUSE_MS[length] / 1000 : SYLLABLE_SEC;
 }

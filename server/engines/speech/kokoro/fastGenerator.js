@@ -106,7 +106,9 @@ export function addFastGenerator(graph) {
     const products = op('MatMul', [
       reshape(times('input', count, size, blocks), [count, -1, channels]),
       // Constant, so worked out once as the model loads.
-      reshape(times('kernel', count, taps, kernel), [count, -1, channels]),
+      op('Einsum', [constant(matrices.kernel, [count, taps]), kernel], {
+        equation: 'pt,tio->pio',
+      }),
     ]);
     const rows = reshape(times('output', hop, count, products), [-1, channels]);
     return op('Gather', [rows, `${layout}/join`]);

@@ -22,9 +22,11 @@ export function createGraphEditor(graph) {
 
   function op(opType, input, attributes = {}, output = fresh()) {
     const attribute = Object.entries(attributes).map(([name, value]) =>
-      Array.isArray(value)
-        ? { name, type: onnx.AttributeProto.AttributeType.INTS, ints: value }
-        : { name, type: onnx.AttributeProto.AttributeType.INT, i: value },
+      typeof value === 'string'
+        ? { name, type: 3, s: Buffer.from(value) }
+        : Array.isArray(value)
+          ? { name, type: onnx.AttributeProto.AttributeType.INTS, ints: value }
+          : { name, type: onnx.AttributeProto.AttributeType.INT, i: value },
     );
     graph.node.push({ opType, input, output: [output], attribute });
     return output;

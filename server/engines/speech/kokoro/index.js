@@ -32,21 +32,33 @@ const WAVEFORM = 'waveform';
 const MIXER_WEIGHTS = 'onnx::MatMul_6993';
 const MIXER_BIAS = 'decoder.decoder.generator.m_source.l_linear.bias';
 
-/** Repeats each symbol's column of a [1, channels, symbols] tensor over its frames. */
-function spread({ data, dims: [, channels, symbols] }, symbolOfFrame) {
-  const frames = symbolOfFrame.length;
-  const columns = new Float32Array(channels * frames);
-  for (let channel = 0; channel < channels; channel++) {
-    for (let frame = 0; frame < frames; frame++) {
-      columns[channel * frames + frame] =
-        data[channel * symbols + symbolOfFrame[frame]];
+// The duration model has no positions for more.
+const MOST_SYMBOLS = 510;
+
+/** The column of each symbol in a [1, channels, symbols] tensor. */
+const columnsOf = ({ data, dims: [, channels, symbols] }) =>
+  Array.from({ length: symbols }, (_, symbol) => {
+    const column = new Float32Array(channels);
+    for (let channel = 0; channel < channels; channel++) {
+      column[channel] = data[channel * symbols + symbol];
     }
-  }
-  return floats(columns, 1, channels, frames);
+    return column;
+  });
+
+function tensorOf(columns) {
+  const channels = columns[0].length;
+  const data = new Float32Array(channels * columns.length);
+  columns.forEach((column, index) => {
+    for (let channel = 0; channel < channels; channel++) {
+      data[channel * columns.length + index] = column[channel];
+    }
+  });
+  return floats(data, 1, channels, columns.length);
 }
 
-const symbolsByFrame = frames =>
-  frames.flatMap((count, symbol) => Array(count).fill(symbol));
+/** Repeats each symbol's column for its frames. */
+const spread = (columns, frames) =>
+  frames.flatMap((count, symbol) => Array(count).fill(columns[symbol]));
 
 // Frees a buffer now: several hundred megabytes would wait for the collector.
 const release = bytes => bytes.buffer.transfer(0);
@@ -112,22 +124,29 @@ export async function openKokoro(folder, { fast = true, ...options }) {
   return {
     /** What `render` needs to know of the symbols. */
     async encode(symbols) {
-      return (await encoder.run({ [IDS]: idsOf(symbols) }))[TEXT];
+      return columnsOf((await encoder.run({ [IDS]: idsOf(symbols) }))[TEXT]);
     },
 
     /** The model's own frames for each symbol, and the context of `contours`. */
     async durations(symbols, style) {
-      const result = await timer.run({
-        [IDS]: idsOf(symbols),
-        [STYLE]: floats(style, 1, style.length),
-      });
-      return { frames: [...result[DURATIONS].data], context: result[CONTEXT] };
+      const frames = [];
+      const context = [];
+      // Only nonsense that has to be spelt out needs a second round.
+      for (let first = 0; first < symbols.length; first += MOST_SYMBOLS) {
+        const result = await timer.run({
+          [IDS]: idsOf(symbols.slice(first, first + MOST_SYMBOLS)),
+          [STYLE]: floats(style, 1, style.length),
+        });
+        frames.push(...result[DURATIONS].data);
+        context.push(...columnsOf(result[CONTEXT]));
+      }
+      return { frames, context };
     },
 
     /** The model's own pitch (Hz) and energy, when each symbol lasts `frames`. */
     async contours(context, frames, style) {
       const result = await intoner.run({
-        [CONTEXT_FRAMES]: spread(context, symbolsByFrame(frames)),
+        [CONTEXT_FRAMES]: tensorOf(spread(context, frames)),
         [STYLE]: floats(style, 1, style.length),
       });
       return { pitch: result[PITCH].data, energy: result[ENERGY].data };
@@ -142,7 +161,7 @@ export async function openKokoro(folder, { fast = true, ...options }) {
       const source = excitation(pitch, mixer, from, to);
       const voice = { [STYLE]: floats(style, 1, style.length) };
       const shape = await decoder.run({
-        [TEXT_FRAMES]: spread(text, symbolsByFrame(frames).slice(from, to)),
+        [TEXT_FRAMES]: tensorOf(spread(text, frames).slice(from, to)),
         [PITCH]: steps(pitch),
         [ENERGY]: steps(energy),
         ...voice,

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 const STYLE_SIZE = 256;
+const STYLES = 510;
 const FOLDER = new URL('../voices/', import.meta.resolve('kokoro-js'));
 
 async function readVoiceFile(name) {
@@ -16,7 +17,7 @@ export async function readStyles(names) {
   const files = await Promise.all(names.map(readVoiceFile));
   return symbolCount =>
     Float32Array.from({ length: STYLE_SIZE }, (_, index) => {
-      const at = (symbolCount - 2) * STYLE_SIZE + index;
+      const at = Math.min(symbolCount - 2, STYLES - 1) * STYLE_SIZE + index;
       return files.reduce((sum, file) => sum + file[at], 0) / files.length;
     });
 }

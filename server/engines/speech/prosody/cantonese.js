@@ -22,16 +22,21 @@ const RAISED_OR_LOWERED = {
 const JYUTPING =
   /^(ng|[gk]w|[bpmfdtnlgkhwzcsj])?(aa|oe|eo|yu|[aeiou]|m|ng)(ng|[iumnptk])?([1-6])$/;
 
+// A little further apart than people's medians, which blur as they are averaged.
 const TONES = {
-  1: [3.1, 3.3, 3.1],
-  2: [-1.5, -1.6, 2.7],
-  3: [0.4, 0, -0.3],
-  4: [-2, -4.2, -5.3],
-  5: [-1.7, -1.6, 0.1],
-  6: [-1, -1.6, -2.1],
+  1: [3, 3.1, 3],
+  2: [-1.4, -1.4, 2.7],
+  3: [0.4, 0, -0.2],
+  4: [-1.8, -4, -5],
+  5: [-1.5, -1.5, 0.3],
+  6: [-0.9, -1.6, -2],
 };
 const GLIDE_MS = 30;
 const SHARED_CLOSURE_MS = 20;
+const LIGHT_WORDS = /[嘅個咗啲唔係喺哋我你佢都就的了]/;
+const LIGHT_LENGTH = 0.85;
+const FINAL_PARTICLES = /[呀啊吖喇啦囉咯喎㗎嘛啫呢咩嘅啩噃]/;
+const PARTICLE_LENGTH = 1.2;
 
 // [vowel, coda] in milliseconds.
 function lengthsOf(nucleus, coda, short) {
@@ -44,14 +49,26 @@ function lengthsOf(nucleus, coda, short) {
   return short ? [83, 102] : [133, 70];
 }
 
-function syllable({ reading }, { previous, stretch }) {
+function stretchOf(text, coda, { following, stretch }) {
+  if (following.length > 0) {
+    return LIGHT_WORDS.test(text) ? LIGHT_LENGTH : 1;
+  }
+  // A checked syllable stays clipped even before a pause.
+  if (/[ptk]/.test(coda)) {
+    return Math.sqrt(stretch);
+  }
+  return stretch * (FINAL_PARTICLES.test(text) ? PARTICLE_LENGTH : 1);
+}
+
+function syllable({ text, reading }, place) {
   const [, initial = '', nucleus, coda = '', number] = reading.match(JYUTPING);
   const [consonant, consonantMs] = INITIALS[initial];
   const shifted = RAISED_OR_LOWERED[nucleus + coda];
   const short = Boolean(shifted) || nucleus === 'a' || nucleus === 'eo';
   const [vowelMs, codaMs] = lengthsOf(nucleus, coda, short);
+  const stretch = stretchOf(text, coda, place);
   const sharesClosure =
-    /^[ptkʦ]/.test(consonant) && /[ptk]\d$/.test(previous?.reading ?? '');
+    /^[ptkʦ]/.test(consonant) && /[ptk]\d$/.test(place.previous?.reading ?? '');
   const tone = { points: TONES[number] };
   const vowel = { energy: ENERGY.vowel, voiced: true, tone };
   const codaSymbol = nucleus + coda === 'eoi' ? 'y' : coda.replace('ng', 'ŋ');
@@ -76,6 +93,7 @@ export const CANTONESE = {
   borrowedTones: { before: TONES[3], stressed: TONES[1], after: TONES[4] },
   // A question that has one of these needs no rise to be heard as a question.
   asksByItself:
-    /[嗎吗咩呀啊呢㗎架未嘛吖啩話话喎啫嘅喇啦]$|[乜幾几誰谁哪]|咩|邊|點[解樣算知]|點$|(.)唔\1|(.)不\2|有[冇無]|[係系]咪|[什甚]麼|什么|如何|為何|是否|定係/u,
+    /[嗎吗呀啊呢㗎未嘛吖啩喎啫嘅喇啦]$|[乜幾几誰谁哪]|咩.|[邊边][個个度間间位啲]|點[解樣算知]|[點邊]$|(.)[唔不]\1|有[冇無]|[係系]咪|[什甚][麼么]|[如為为]何|是否|定係/u,
   rise: 6.5,
+  fall: 4.2,
 };

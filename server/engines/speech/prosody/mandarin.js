@@ -71,14 +71,14 @@ function createSyllable({ tones, merged }) {
     const [consonant, consonantMs] = INITIALS[merged[initial] ?? initial];
     const [, glide, nucleus, coda] = FINALS[final].match(/^([jwɥ]?)(.)(.?)$/);
     const length = stretch * (number === 5 ? NEUTRAL_LENGTH : 1);
-    const vowelMs = (coda ? 110 : 165) - (glide ? GLIDE_MS / 2 : 0);
+    const vowelMs = (coda ? 95 : 145) - (glide ? GLIDE_MS / 2 : 0);
     const arrow = ARROWS[number];
     const diphthong = /[iu]/.test(coda);
     return [
       ...onset(consonant, consonantMs),
       ...sounds(glide, GLIDE_MS, vowel),
       ...sounds(diphthong ? nucleus : nucleus + arrow, vowelMs * length, vowel),
-      ...sounds(diphthong ? coda + arrow : coda, 70 * length, {
+      ...sounds(diphthong ? coda + arrow : coda, 65 * length, {
         ...vowel,
         energy: ENERGY.coda,
       }),
@@ -94,16 +94,17 @@ function accent(features) {
     asksByItself:
       /[嗎吗呢吧啊呀]$|[誰谁哪幾几啥]|[什甚怎][麼么]|多少|如何|[為为]何|是否|[還还]是|(.)[不沒没]\1/u,
     rise: 3.5,
+    fall: 3.2,
   };
 }
 
 export const MANDARIN = accent({
   merged: {},
   tones: {
-    1: [3.6, 4, 3.8],
-    2: [-1.5, -1.2, 3.4],
-    3: [-2, -5, -5.5],
-    4: [5, 1.8, -3],
+    1: [3, 3.3, 3.2],
+    2: [-1.7, -1.5, 2.6],
+    3: [-2, -4.6, -5],
+    4: [4.2, 1.6, -2.6],
     5: [0, -1, -2],
     lastThird: [-2.5, -6, -2.5],
     neutralAfter: {
@@ -119,10 +120,10 @@ export const MANDARIN = accent({
 export const TAIWANESE_MANDARIN = accent({
   merged: { zh: 'z', ch: 'c', sh: 's' },
   tones: {
-    1: [2.6, 2.8, 2.7],
-    2: [-0.8, -1.4, 1.4],
-    3: [-1.2, -3.4, -4.4],
-    4: [3.6, 1.6, -1.8],
+    1: [2.2, 2.3, 2.3],
+    2: [-0.8, -1.3, 1.2],
+    3: [-0.8, -3.2, -4],
+    4: [3.4, 1.6, -1.5],
     5: [-0.5, -1.3, -1.8],
     neutralAfter: {},
   },

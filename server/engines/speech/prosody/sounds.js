@@ -6,6 +6,8 @@
  */
 export const TONE_POSITIONS = [0.1, 0.55, 1];
 
+export const PAUSE_MS = { short: 125, comma: 225, long: 350 };
+
 // On the scale of Kokoro's energy input.
 export const ENERGY = {
   vowel: 8.5,
