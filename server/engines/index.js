@@ -5,11 +5,15 @@
  */
 import { createRecognitionEngine } from './recognition/index.js';
 import { createSpeechEngine } from './speech/index.js';
+import { createSummaryEngine } from './summary/index.js';
+import { createTranslationEngine } from './translation/index.js';
 
 export function createEngines(settings, log) {
   const recognition = createRecognitionEngine(settings, log);
   return {
     recognition,
     speech: createSpeechEngine(settings, log),
+    summary: createSummaryEngine(settings, log),
+    translation: createTranslationEngine(settings, log, recognition),
   };
 }

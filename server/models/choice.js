@@ -33,10 +33,12 @@ export function createModelChoice({
     const folder = await store.ensure(model, { onProgress: report, signal });
     state = { ...state, progress: undefined };
     try {
-      return { model, folder, opened: await open(model, folder) };
+      return { model, folder, opened: await open(model, folder, report) };
     } catch (error) {
       signal.throwIfAborted();
-      throw new ModelUnavailable(`failed its self-check: ${error.message}`);
+      throw error instanceof HubUnreachable
+        ? error
+        : new ModelUnavailable(`failed its self-check: ${error.message}`);
     }
   }
 

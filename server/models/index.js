@@ -17,7 +17,8 @@
  * `createModelChoice({store, log, candidates, open})` takes the first candidate,
  * best first, that is present or downloads and for which `open(model, folder)`
  * resolves. `open` loads the model and runs its self-check; it throws to reject
- * it. To pin a model, pass only that one.
+ * it. If it fetches more, its third argument takes the progress. To pin a model,
+ * pass only that one.
  *   choose(onProgress?, signal?) → {model, folder, opened}, where `opened` is the result
  *     of `open`. The work is done once, however many ask. An unreachable hub
  *     rejects, skips nothing, and is tried again every 30 s. `signal` ends only

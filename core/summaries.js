@@ -1,0 +1,8 @@
+export const SUMMARY_FORMATS = [
+  'highlights',
+  'paragraph',
+  'bullets',
+  'qa',
+  'minutes',
+  'actions',
+];

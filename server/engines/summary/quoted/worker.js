@@ -1,0 +1,3 @@
+import { quoteSummary } from './index.js';
+
+export default () => ({ quote: quoteSummary });

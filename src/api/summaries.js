@@ -1,0 +1,5 @@
+import { http } from './http';
+
+/** `{summary}`, or `{progress}` while it is being written. */
+export const postSummary = async (request, signal) =>
+  (await http.post('/summaries', request, { signal })).data;

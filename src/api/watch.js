@@ -1,0 +1,32 @@
+import { http, prepareRequest } from './http';
+
+// The server may have to ask the platform, or finish a job's segment, first.
+const PATIENT_MS = 120000;
+
+/** `{spoken, targets, missingModel}`, or `{progress}` while the server fetches its models. */
+export const fetchLanguages = async () =>
+  (await http.get('/translate/languages')).data;
+
+/** `{url, title, durationSec, ticket}` */
+export const postWatch = async url =>
+  (await http.post('/watch', { url }, { timeout: PATIENT_MS })).data;
+
+export const mediaAddress = ticket =>
+  `${prepareRequest().serverUrl}/watch/media?ticket=${ticket}`;
+
+export const postLinkWindow = async (request, signal) =>
+  (
+    await http.post('/watch/translate', request, {
+      signal,
+      timeout: PATIENT_MS,
+    })
+  ).data;
+
+export const postAudioWindow = async (form, signal) =>
+  (
+    await http.post('/translate', form, {
+      signal,
+      timeout: PATIENT_MS,
+      headers: { 'Content-Type': 'multipart/form-data' },
+    })
+  ).data;

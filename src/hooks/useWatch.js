@@ -1,0 +1,92 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { inBackground } from '../services/resume';
+import {
+  createCaptioner,
+  lastWindowOf,
+  windowAt,
+} from '../services/watch/captioner';
+import {
+  fetchLanguages,
+  openLink,
+  openPicked,
+  pickVideo,
+} from '../services/watch/videos';
+import { useOnline, useSession, useSignedIn } from '../stores/session';
+import { useAction } from './useAction';
+
+const WHILE_PREPARING_MS = 1000;
+
+export function useLanguageOffer() {
+  const serverUrl = useSession(session => session.serverUrl);
+  // Disabling keeps the offer, so that a playing video survives going offline.
+  const canAsk = [useSignedIn(), useOnline()].every(Boolean);
+  return useQuery({
+    queryKey: ['languages', serverUrl],
+    queryFn: fetchLanguages,
+    enabled: ({ state }) => canAsk || state.status === 'pending',
+    refetchInterval: ({ state }) =>
+      state.status === 'success' && !state.data.targets && WHILE_PREPARING_MS,
+  });
+}
+
+/** The open video, if any, and the ways to open one. */
+export function useVideoChoice() {
+  const [video, setVideo] = useState(null);
+  const opening = useAction(open => open(), setVideo);
+  useEffect(
+    () => () => {
+      if (video) {
+        inBackground(video.close);
+      }
+    },
+    [video],
+  );
+  return {
+    video,
+    busy: opening.busy,
+    error: opening.error,
+    clearError: opening.clearError,
+    openLink: text => opening.run(() => openLink(text)),
+    pick: from =>
+      opening.run(async () => {
+        const picked = await pickVideo(from);
+        return picked && openPicked(picked);
+      }),
+    close: () => setVideo(null),
+  };
+}
+
+/**
+ * The `caption` at `seconds`. While `isLate`, it is on its way and worth waiting for;
+ * after an `error` it is not. Coming back to the screen or online tries again.
+ */
+export function useCaptions({ video, target, seconds, durationSec }) {
+  const captioner = useMemo(
+    () => createCaptioner(video, target),
+    [video, target],
+  );
+  const { captions, error } = useStore(captioner.store);
+  const last = lastWindowOf(durationSec);
+  const current = Math.min(windowAt(seconds), last);
+  const isReachable = [useIsFocused(), useOnline()].every(Boolean);
+  useEffect(() => captioner.stop, [captioner]);
+  useEffect(() => {
+    if (durationSec > 0) {
+      captioner.follow(current, last);
+    }
+  }, [captioner, current, last, durationSec]);
+  useEffect(() => {
+    if (isReachable && captioner.store.getState().error) {
+      captioner.retry();
+    }
+  }, [captioner, isReachable]);
+  return {
+    caption: captions[current],
+    isLate: !captions[current] && !error,
+    error,
+    retry: captioner.retry,
+  };
+}

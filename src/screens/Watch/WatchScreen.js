@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  Label,
+  OptionSheet,
+  Page,
+  ProgressBar,
+  Row,
+} from '../../components/common';
+import { usePreference } from '../../hooks/usePreference';
+import { useLanguageOffer, useVideoChoice } from '../../hooks/useWatch';
+import { CaptionedPlayer } from './CaptionedPlayer';
+import { VideoChooser } from './VideoChooser';
+
+function LanguageCard({ offer, target, onChoose }) {
+  const { t } = useTranslation('watch');
+  const [choosing, setChoosing] = useState(false);
+  const nameOf = id => t(`languages.${id}`, id);
+  const namesOf = ids => ids.map(nameOf).join(t('listSeparator'));
+  const understood = ({ from }) =>
+    from
+      ? t('understandsOnly', { languages: namesOf(from) })
+      : t('understands', { languages: namesOf(offer.spoken) });
+  return (
+    <Card>
+      <Row spread wrap>
+        <Label kind="heading">{t('target')}</Label>
+        <Button
+          kind="outline"
+          title={nameOf(target.id)}
+          aria-label={`${t('target')}: ${nameOf(target.id)}`}
+          onPress={() => setChoosing(true)}
+        />
+      </Row>
+      <Label kind="small" color="muted">
+        {understood(target)}
+      </Label>
+      <Label kind="small" color="muted">
+        {t('price')}
+      </Label>
+      <OptionSheet
+        visible={choosing}
+        title={t('target')}
+        options={offer.targets.map(option => ({
+          value: option.id,
+          title: nameOf(option.id),
+          detail: option.from && understood(option),
+        }))}
+        selected={target.id}
+        onSelect={onChoose}
+        onClose={() => setChoosing(false)}
+      />
+    </Card>
+  );
+}
+
+function Watching({ offer }) {
+  const { t, i18n } = useTranslation('watch');
+  const choice = useVideoChoice();
+  const [preferred, setPreferred] = usePreference('watchTarget', i18n.language);
+  const target =
+    offer.targets.find(({ id }) => id === preferred) ?? offer.targets[0];
+  const { video } = choice;
+  return (
+    <>
+      {video && (
+        <CaptionedPlayer
+          video={video}
+          target={target.id}
+          onReopen={video.link && (() => choice.openLink(video.link))}
+        />
+      )}
+      {video && <ErrorNotice error={choice.error} />}
+      <LanguageCard offer={offer} target={target} onChoose={setPreferred} />
+      {video ? (
+        <Button kind="quiet" title={t('another')} onPress={choice.close} />
+      ) : (
+        <VideoChooser choice={choice} />
+      )}
+    </>
+  );
+}
+
+function Preparing({ progress }) {
+  const { t } = useTranslation('watch');
+  const words = t(progress ? 'fetchingModels' : 'loading');
+  return (
+    <Card>
+      <Label role="status">{words}</Label>
+      {progress && (
+        <ProgressBar
+          share={progress.doneBytes / progress.totalBytes}
+          label={words}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function WatchScreen() {
+  const { t } = useTranslation('watch');
+  const { data, error, refetch } = useLanguageOffer();
+  return (
+    <Page title={t('title')}>
+      {data?.targets ? (
+        <Watching offer={data} />
+      ) : (
+        <>
+          <ErrorNotice error={error} onRetry={refetch} />
+          {!error && <Preparing progress={data?.progress} />}
+        </>
+      )}
+    </Page>
+  );
+}
