@@ -227,6 +227,23 @@ describe('native libraries', () => {
     );
   });
 
+  test('each patch is for the installed version, and applied', () => {
+    const patches = fs.readdirSync(path.join(root, 'patches'));
+    assert.equal(patches.length, 3);
+    for (const patch of patches) {
+      const [name, version] = path.basename(patch, '.patch').split('+');
+      const installed = JSON.parse(read(`node_modules/${name}/package.json`));
+      assert.equal(installed.version, version, name);
+      execFileSync(
+        'git',
+        ['apply', '--reverse', '--check', `patches/${patch}`],
+        {
+          cwd: root,
+        },
+      );
+    }
+  });
+
   test("the recorder's own FFmpeg is off, by names that it reads", () => {
     const switchedOff = [
       [

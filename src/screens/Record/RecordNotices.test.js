@@ -1,0 +1,55 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
+import { askForMicrophone } from '../../services/device/microphoneAccess';
+import { queryClient } from '../../services/queryClient';
+import { AudioManager, phone } from '../../testing/fakeMicrophone';
+import { MicrophoneNotice } from './RecordNotices';
+
+jest.mock('react-native-audio-api', () =>
+  require('../../testing/fakeMicrophone'),
+);
+jest.mock('../Transcript/JobProgress', () => ({}));
+
+const DENIED = 'The microphone is turned off for this app';
+
+async function show(permission) {
+  phone.permission = permission;
+  await render(
+    <QueryClientProvider client={queryClient}>
+      <MicrophoneNotice />
+    </QueryClientProvider>,
+  );
+}
+
+beforeAll(() => queryClient.setQueryDefaults([], { gcTime: 0 }));
+beforeEach(() => queryClient.clear());
+
+test('the microphone is explained before the system asks for it', async () => {
+  await show('Undetermined');
+  await screen.findByText('The microphone is needed');
+  expect(AudioManager.requestRecordingPermissions).not.toHaveBeenCalled();
+});
+
+test('a denied microphone links to Settings, and is noticed on coming back', async () => {
+  await show('Denied');
+  await screen.findByText(DENIED);
+  await fireEvent.press(screen.getByText('Open Settings'));
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  phone.permission = 'Granted';
+  await act(() => AppState.addEventListener.mock.lastCall[1]('active'));
+  await waitFor(() => expect(screen.queryByText(DENIED)).toBe(null));
+});
+
+test('refusing notifications does not stop a recording', async () => {
+  phone.permission = 'Granted';
+  expect(await askForMicrophone()).toBe('granted');
+  expect(AudioManager.requestNotificationPermissions).toHaveBeenCalled();
+});
