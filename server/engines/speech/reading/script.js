@@ -5,10 +5,23 @@ import { toHongKong } from '../../recognition/script/index.js';
 export const toSimplified = Converter({ from: 'tw', to: 'cn' });
 const withoutTraditional = Converter({ from: 't', to: 'cn' });
 
+const knownForms = new Map();
+function isSimplifiedForm(character) {
+  if (!knownForms.has(character)) {
+    // In Traditional company, a character of both scripts (吓, 晒, 里) is left alone.
+    const company = `這個${character}`;
+    knownForms.set(character, toHongKong(company) !== company);
+  }
+  return knownForms.get(character);
+}
+
+export const hasSimplified = text =>
+  (text.match(/[一-鿿]/g) ?? []).some(isSimplifiedForm);
+
 /** Text that could be either is taken to be in the script of the voice's readers. */
 export const isSimplified = (text, language) =>
   withoutTraditional(text) === text &&
-  (language === 'cmn' || toHongKong(text) !== text);
+  (language === 'cmn' || hasSimplified(text));
 
 /** A list of words parted by spaces, with the Simplified form of each. */
 export const inBothScripts = words =>

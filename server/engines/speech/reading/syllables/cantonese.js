@@ -1,5 +1,6 @@
 import { getJyutpingCandidates, getJyutpingList } from 'to-jyutping';
 import { toHongKong } from '../../../recognition/script/index.js';
+import { hasSimplified } from '../script.js';
 import { correctCantonese } from './cantoneseCorrections.js';
 
 // Everyday words that ICU's dictionary, which is Mandarin, takes for two.
@@ -29,9 +30,11 @@ export const cantonese = {
     (WORDS.has(a + b) ||
       readingsOf(a + b).join() !== [readingsOf(a), readingsOf(b)].join()),
 
-  read(typed, _, { simplified }) {
-    const characters = simplified
-      ? Array.from(toHongKong(typed.join('')))
+  read(typed) {
+    // 发 is 發 or 髮, and 只 is 只 or 隻: the Traditional form settles the reading.
+    const text = typed.join('');
+    const characters = hasSimplified(text)
+      ? Array.from(toHongKong(text))
       : typed;
     const readings = readingsOf(characters.join('')).map((reading, i) =>
       reading && !isOneSyllable(reading)

@@ -3,7 +3,7 @@ import { mandarin } from './mandarin.js';
 import { taiwanese } from './taiwanese.js';
 
 /**
- * Each has `read(characters, words, {simplified})`, a reading or null per character;
+ * Each has `read(characters, places)`, a reading or null per character;
  * `alternatives(character)`; and optionally `joins(a, b)` for words that ICU lacks.
  */
 const READERS = { yue: cantonese, cmn: mandarin, 'cmn-TW': taiwanese };
@@ -50,7 +50,7 @@ function applyChoices(syllables, said, choices, language) {
 }
 
 /** A syllable token for each code point of `said` that has a reading, else null. */
-export function readSyllables(said, { language, simplified, choices }) {
+export function readSyllables(said, { language, choices }) {
   const reader = READERS[language];
   if (!reader || !/\p{Script=Han}/u.test(said)) {
     return [];
@@ -59,19 +59,17 @@ export function readSyllables(said, { language, simplified, choices }) {
   const places = findWords(said, reader).flatMap(word =>
     Array.from(word, (_, at) => ({ word, at })),
   );
-  const syllables = reader
-    .read(characters, places, { simplified })
-    .map((reading, i) =>
-      reading
-        ? {
-            kind: 'syllable',
-            text: characters[i],
-            reading,
-            wordStart: places[i].at === 0,
-            ...places[i],
-          }
-        : null,
-    );
+  const syllables = reader.read(characters, places).map((reading, i) =>
+    reading
+      ? {
+          kind: 'syllable',
+          text: characters[i],
+          reading,
+          wordStart: places[i].at === 0,
+          ...places[i],
+        }
+      : null,
+  );
   applyChoices(syllables, said, choices, language);
   return syllables;
 }
