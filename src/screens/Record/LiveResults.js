@@ -1,9 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { GapMark } from '../../components/capture/GapMark';
 import { Card, Label, Pill } from '../../components/common';
 import { useGaps } from '../../hooks/useGaps';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLines } from '../../hooks/useLines';
 import { useSegments } from '../../hooks/useSegments';
 import { themedStyles } from '../../theme';
@@ -63,6 +64,7 @@ function SegmentChips({ jobId }) {
 export function LiveResults({ jobId }) {
   const { t } = useTranslation('record');
   const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * (useIsTablet() ? 0.6 : 0.3);
   const lines = useLines(jobId);
   const gaps = useGaps(jobId).map(gap => ({ start: gap.atSec, gap }));
   const rows = [...gaps, ...lines.slice(-LATEST_LINES)]
@@ -74,7 +76,7 @@ export function LiveResults({ jobId }) {
       {lines.length === 0 && <Label color="muted">{t('noTextYet')}</Label>}
       {rows.length > 0 && (
         <ScrollToNewest
-          style={styles.text}
+          style={{ maxHeight }}
           contentContainerStyle={styles.spaced}
         >
           {rows.map(({ id, start, text, gap }) =>
@@ -98,5 +100,4 @@ export function LiveResults({ jobId }) {
 const useStyles = themedStyles(({ space }) => ({
   chipRow: { flexGrow: 0 },
   spaced: { gap: space.sm },
-  text: { maxHeight: 280 },
 }));

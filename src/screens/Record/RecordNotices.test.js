@@ -9,12 +9,9 @@ import {
 import { AppState, Linking } from 'react-native';
 import { askForMicrophone } from '../../services/device/microphoneAccess';
 import { queryClient } from '../../services/queryClient';
-import { AudioManager, phone } from '../../testing/fakeMicrophone';
+import { AudioManager, phone } from 'react-native-audio-api';
 import { MicrophoneNotice } from './RecordNotices';
 
-jest.mock('react-native-audio-api', () =>
-  require('../../testing/fakeMicrophone'),
-);
 jest.mock('../Transcript/JobProgress', () => ({}));
 
 const DENIED = 'The microphone is turned off for this app';

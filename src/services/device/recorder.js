@@ -40,14 +40,15 @@ export async function openRecorder({ onAudio, onHalt, onFlow, notice }) {
   // Android plays silence into the microphone during a call. Losing audio
   // focus proves nothing by itself: a ringtone or music takes it too.
   let focusLost = false;
-  let silenced = false;
+  let halted = false;
+  let reopening = null;
 
   function receive({ buffer }) {
     const samples = buffer.getChannelData(0);
     const isBlank = focusLost && samples.every(sample => sample === 0);
-    if (isBlank !== silenced && !paused) {
-      silenced = isBlank;
-      (silenced ? onHalt : onFlow)('interrupted');
+    if (isBlank !== halted && !paused) {
+      halted = isBlank;
+      (halted ? onHalt : onFlow)('interrupted');
     }
     if (!isBlank) {
       onAudio(samples);
@@ -72,11 +73,11 @@ export async function openRecorder({ onAudio, onHalt, onFlow, notice }) {
 
   function notePause(nowPaused) {
     paused = nowPaused;
-    silenced = false;
+    halted = false;
     (paused ? onHalt : onFlow)('paused');
   }
 
-  async function reopen() {
+  async function restart() {
     // Stopping an idle recorder answers with an error that means nothing here.
     await recorder.stop();
     await start();
@@ -87,13 +88,22 @@ export async function openRecorder({ onAudio, onHalt, onFlow, notice }) {
     }
   }
 
+  const reopen = () =>
+    (reopening ??= restart().finally(() => (reopening = null)));
+
+  // Some faults pass by themselves, and the next block then says so.
+  function lose() {
+    halted = true;
+    onHalt('lost');
+  }
+
   function interrupted({ type }) {
     if (isAndroid) {
       focusLost = type === 'began';
     } else if (!paused && type === 'began') {
       onHalt('interrupted');
     } else if (!paused) {
-      reopen().catch(() => onHalt('lost'));
+      reopen().catch(lose);
     }
   }
 
@@ -128,7 +138,7 @@ export async function openRecorder({ onAudio, onHalt, onFlow, notice }) {
   }
 
   try {
-    recorder.onError(() => onHalt('lost'));
+    recorder.onError(lose);
     AudioManager.observeAudioInterruptions(true);
     await start();
     await showNotice(notice);

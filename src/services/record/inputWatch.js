@@ -27,6 +27,7 @@ export function createInputWatch(onGap) {
   let lastBlockAt = null;
   let lastSoundAt = clockSec();
   let reason = 'lost';
+  let isHalted = false;
   let suspect = null;
   let blankFromSec = null;
 
@@ -56,9 +57,11 @@ export function createInputWatch(onGap) {
     /** Names the cause of the gap that follows. */
     halted(cause) {
       reason = cause;
+      isHalted = true;
     },
 
     resumed() {
+      isHalted = false;
       lastSoundAt = clockSec();
     },
 
@@ -75,6 +78,8 @@ export function createInputWatch(onGap) {
           seenAt: now,
           cause: reason,
         };
+      }
+      if (!isHalted) {
         reason = 'lost';
       }
       if (samples.every(sample => sample === 0)) {

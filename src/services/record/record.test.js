@@ -4,8 +4,8 @@ import { FileSystem } from 'react-native-file-access';
 import { floatToPcm } from '../../../core/wav';
 import { useDialogs } from '../../stores/dialogs';
 import { useRecorder } from '../../stores/recorder';
-import { capturedAudio } from '../../testing/capturedAudio';
-import { phone } from '../../testing/fakeMicrophone';
+import { capturedAudio } from '../../../__tests__/capturedAudio';
+import { phone } from 'react-native-audio-api';
 import { readGaps } from '../capture/gaps';
 import { listFolder } from '../device/files';
 import { newId } from '../device/ids';
@@ -23,9 +23,6 @@ import {
   stopRecording,
 } from '.';
 
-jest.mock('react-native-audio-api', () =>
-  require('../../testing/fakeMicrophone'),
-);
 jest.mock('../jobs/sync');
 
 const BLOCK_MS = 100;
@@ -113,7 +110,7 @@ describe.each(['ios', 'android'])('on %s', os => {
     phone.breakInput();
     await speak(5);
     expect(trouble()).toBe('lost');
-    await resumeRecording();
+    await Promise.all([resumeRecording(), resumeRecording()]);
     await speak(2);
 
     const jobId = await stopRecording();

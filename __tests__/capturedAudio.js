@@ -1,9 +1,10 @@
-import { OVERLAP_SEC } from '../../core/segmentGrid';
-import { isSpeechWav, parseWav } from '../../core/wav';
-import { BYTES_PER_SEC } from '../services/capture/segmentCutter';
-import { readBytes } from '../services/device/files';
-import { readSegments } from '../services/jobs';
-import { workspace } from '../services/workspace';
+import { Buffer } from 'node:buffer';
+import { OVERLAP_SEC } from '../core/segmentGrid';
+import { isSpeechWav, parseWav } from '../core/wav';
+import { BYTES_PER_SEC } from '../src/services/capture/segmentCutter';
+import { readBytes } from '../src/services/device/files';
+import { readSegments } from '../src/services/jobs';
+import { workspace } from '../src/services/workspace';
 
 const OVERLAP_BYTES = OVERLAP_SEC * BYTES_PER_SEC;
 
