@@ -1,4 +1,4 @@
-import { corrections, wordList } from './corrections.js';
+import { corrections, where, wordList } from './corrections.js';
 
 // What a word list cannot know: readings that follow from grammar, and words it lacks.
 
@@ -10,8 +10,6 @@ const VERB =
   '[睇聽見搵揾買賣食飲做攞收搭趕追捉記諗估聞試問講傾玩學用考影贏賺慳借幫等行坐瞓寫讀查搞計教換整揀唞睞望摸著着]';
 const END = '(?![一-鿿㐀])';
 const TITLE = '(?:先生|小姐|太太|女士|醫生|老師|教授|經理|律師|校長|主任|同學)';
-
-const where = (source, readings) => [new RegExp(source), readings];
 
 const GRAMMAR = [
   // Verb endings.

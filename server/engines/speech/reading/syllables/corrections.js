@@ -25,10 +25,12 @@ export function corrections(pairs, { simplified = false } = {}) {
   };
 }
 
+export const where = (source, readings) => [new RegExp(source), readings];
+
 /** Pairs from entries such as `垃圾:le4,se4`, parted by white space. */
 export const wordList = entries =>
   entries
     .trim()
     .split(/\s+/)
     .map(entry => entry.split(':'))
-    .map(([word, said]) => [new RegExp(word), said.replaceAll(',', ' ')]);
+    .map(([word, said]) => where(word, said.replaceAll(',', ' ')));
