@@ -1,7 +1,15 @@
-import { getLlama, LlamaChatSession, resolveChatWrapper } from 'node-llama-cpp';
+import {
+  getLlama,
+  LlamaChatSession,
+  QwenChatWrapper,
+  resolveChatWrapper,
+} from 'node-llama-cpp';
 
 // Reasoning aloud would take minutes on a processor, and add nothing here.
-const NO_THINKING = { qwen: { thoughts: 'discourage' } };
+const chatWrapperFor = model =>
+  model.architecture === 'qwen35'
+    ? new QwenChatWrapper({ variation: '3.5', thoughts: 'discourage' })
+    : resolveChatWrapper(model);
 
 export default async function open({ modelPath, contextSize, threads }) {
   const llama = await getLlama({
@@ -12,9 +20,7 @@ export default async function open({ modelPath, contextSize, threads }) {
   const model = await llama.loadModel({ modelPath });
   const context = await model.createContext({ contextSize, threads });
   const contextSequence = context.getSequence();
-  const chatWrapper = resolveChatWrapper(model, {
-    customWrapperSettings: NO_THINKING,
-  });
+  const chatWrapper = chatWrapperFor(model);
 
   // The library tokenises a message as plain text, so it cannot hold control tokens.
   async function write({ system, prompt, ...sampling }, { signal }) {
@@ -26,7 +32,6 @@ export default async function open({ modelPath, contextSize, threads }) {
         prompt,
         {
           ...sampling,
-          budgets: { thoughtTokens: 0 },
           signal,
         },
       );

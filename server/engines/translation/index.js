@@ -97,7 +97,7 @@ export function createTranslationEngine(
       return translateText(writer, text, target, signal);
     }
     const task = target === 'en' ? 'translate' : 'written-chinese';
-    return (await hear({ audioPath, task, language }, signal)).text;
+    return (await hear({ audioPath, task }, signal)).text;
   }
 
   async function translate(request, { signal }) {
