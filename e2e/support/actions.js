@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 export const PASSWORD = 'correct horse battery';
 
 const TABS = ['Home', 'Library', 'Studio', 'Voice', 'Account'];
@@ -55,3 +57,21 @@ export async function callApi(url, endpoint, { token, body } = {}) {
   }
   return response.json();
 }
+
+/** Presses an export option, and resolves to the file's `{name, text}`. */
+export async function exportAs(page, option) {
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Export').click();
+  await button(page, option).click();
+  const download = await downloading;
+  return {
+    name: download.suggestedFilename(),
+    text: await readFile(await download.path(), 'utf8'),
+  };
+}
+
+export const chargesOf = ({ entries }) =>
+  entries
+    .filter(({ delta }) => delta < 0)
+    .map(({ refKey }) => refKey)
+    .reverse();

@@ -16,7 +16,7 @@ export * from './device.js';
 export const WEB_DIR =
   process.env.WEB_DIR ?? path.join(import.meta.dirname, '../../web/dist');
 
-export function productUnderTest() {
+export function productUnderTest(standInOptions) {
   const product = {
     /** An account: `ledger()` resolves to its `{balance, entries}`. */
     async newAccount(credits = 0) {
@@ -49,9 +49,10 @@ export function productUnderTest() {
     },
   };
   before(async () => {
-    product.standIn = await startStandIn({ webDir: WEB_DIR });
-    // The first account is the owner's, with its free pack.
-    await product.newAccount();
+    product.standIn = await startStandIn({
+      webDir: WEB_DIR,
+      ...standInOptions,
+    });
   });
   after(() => product.standIn.close());
   return product;

@@ -2,6 +2,7 @@ import {
   BottomTabBar,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
@@ -28,12 +29,17 @@ const ICONS = {
   Account: iconOf(CircleUser),
 };
 
-const tabBar = props => (
-  <>
-    <RecordingBar />
-    <BottomTabBar {...props} />
-  </>
-);
+function tabBar(props) {
+  const { routes, index } = props.state;
+  return (
+    <>
+      {getFocusedRouteNameFromRoute(routes[index]) !== 'Record' && (
+        <RecordingBar />
+      )}
+      <BottomTabBar {...props} />
+    </>
+  );
+}
 
 export function Tabs() {
   const { t } = useTranslation();

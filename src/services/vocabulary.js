@@ -3,7 +3,7 @@ import {
   MAX_VOCABULARY_TERM_CHARACTERS,
   MAX_VOCABULARY_TERMS,
 } from '../../core/limits';
-import { countCharacters } from '../../core/prices';
+import { countCharacters } from '../../core/speechText';
 import { workspace } from './workspace';
 
 export const readVocabulary = async (db = workspace().db) =>

@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { afterEach, test } from 'node:test';
+import { videoOfLength } from '../server/standIn/index.js';
+import {
+  button,
+  callApi,
+  chargesOf,
+  field,
+  openTab,
+  PASSWORD,
+  productUnderTest,
+  shown,
+  signIn,
+  transcribeLink,
+} from './support/index.js';
+import { assertWholeTranscript, untilDone } from './support/transcript.js';
+
+const product = productUnderTest();
+afterEach(() => product.standIn.faults.reset());
+
+async function signOut(page) {
+  await openTab(page, 'Account');
+  await button(page, 'Sign out').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+  await page.getByTestId('link').waitFor();
+  await button(page, 'Sign in').waitFor();
+}
+
+test('signing up shows each error beside its field', async t => {
+  const { page, email } = await product.newUser(t, { signedIn: false });
+  await openTab(page, 'Account');
+  await field(page, 'Email').fill(email);
+  await page.getByTestId('password').fill('not the password');
+  await button(page, 'Sign in').click();
+  await shown(page, 'The email or password is wrong.').waitFor();
+  await button(page, /Create an account/).click();
+  await button(page, 'Create account').click();
+  await shown(page, /already has an account/).waitFor();
+  await field(page, 'Email').fill(` New-${email} `);
+  await button(page, 'Create account').click();
+  await button(page, '0 credits').waitFor();
+  assert.ok(await page.getByTestId('link').isVisible());
+});
+
+test('a 401 leads to Account, loses nothing, and the job resumes after sign-in', async t => {
+  const { page, email } = await product.newUser(t);
+  const { faults } = product.standIn;
+  faults.holdSegments(2);
+  await transcribeLink(page, videoOfLength(180));
+  await shown(page, '2 of 6 parts').waitFor();
+  await faults.expireTokens(email);
+  faults.cutStreams();
+  await shown(page, /Please sign in again/).waitFor();
+  faults.releaseSegments();
+  await openTab(page, 'Home');
+  await assertWholeTranscript(page, 2);
+
+  await openTab(page, 'Account');
+  await page.getByTestId('password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await page.getByTestId('balance').waitFor();
+  await openTab(page, 'Home');
+  await untilDone(page);
+  await assertWholeTranscript(page, 6);
+});
+
+test('a second account on the device sees nothing of the first', async t => {
+  const { page, email } = await product.newUser(t);
+  await transcribeLink(page, videoOfLength(30));
+  await untilDone(page);
+  await signOut(page);
+  await signIn(page, (await product.newAccount(5)).email);
+  await button(page, '5 credits').waitFor();
+  await shown(page, 'Nothing yet. Paste a link or record.').waitFor();
+  assert.equal(await page.getByText(/煲湯/).count(), 0);
+  await signOut(page);
+  await signIn(page, email);
+  await button(page, /煲湯入門/).waitFor();
+});
+
+test('deleting works offline, and erases the server’s copy once online', async t => {
+  const { page, device, token, ledger } = await product.newUser(t);
+  await transcribeLink(page, videoOfLength(30));
+  await untilDone(page);
+  const [jobId] = chargesOf(await ledger())[0].split(':');
+  const onServer = () =>
+    callApi(product.standIn.url, `/jobs/${jobId}/segments?after=0`, { token });
+  await device.context.setOffline(true);
+  await button(page, 'More').click();
+  await button(page, 'Delete').click();
+  await shown(page, 'Delete this transcript?').waitFor();
+  await button(page, 'Delete').click();
+  await shown(page, 'Nothing yet. Paste a link or record.').waitFor();
+  assert.equal((await onServer()).segments.length, 1);
+
+  const deleting = page.waitForResponse(
+    response => response.request().method() === 'DELETE',
+  );
+  await device.context.setOffline(false);
+  await deleting;
+  await assert.rejects(onServer, /job_deleted/);
+});
+
+test('the chosen language survives a relaunch', async t => {
+  const { page, device } = await product.newUser(t, { signedIn: false });
+  await openTab(page, 'Account');
+  await page.getByRole('radio', { name: '繁體中文' }).click();
+  await shown(page, '我的詞彙').waitFor();
+  assert.ok(await button(await device.relaunch(), '開始轉錄').isVisible());
+});
