@@ -43,5 +43,5 @@ export function openEncoderVoices() {
     );
   }
 
-  return { id: ENCODER_VOICES.id, size, embed, sameCosine: 0.6, noiseSec: 0.5 };
+  return { id: ENCODER_VOICES.id, size, embed, sameCosine: 0.7, noiseSec: 0.7 };
 }
