@@ -20,7 +20,7 @@ const CONTRIB = 'com.microsoft';
 // Weights start on a boundary that every system can map into memory.
 const ALIGNMENT = 0x10000;
 
-function attribute([name, value]) {
+export function attribute([name, value]) {
   if (Array.isArray(value)) {
     return { name, type: AttributeType.INTS, ints: value };
   }

@@ -1,0 +1,135 @@
+/**
+ * Speech recognition, in child processes. docs/recognition.md has the details.
+ *
+ *   transcribe({audioPath, startSec, last, language, vocabulary, previous, voiceModel}, {signal, priority})
+ *     → {text, words: [{w, start, end, voice}], voiceprints, voiceModel, language, carry}
+ *   hear({audioPath, task}, {signal, priority}) → {text, language}
+ *     `task` is transcribe, translate (into English) or written-chinese.
+ *   prepare(task, onProgress) fetches, builds and checks the model for that task.
+ *   taskStatus(task) is its `{ready, model, skipped, problem?, progress?}`.
+ */
+import { createModelChoice, createModelStore } from '../../models/index.js';
+import { createEngineHost } from '../host/index.js';
+import { recognisers, WHISPER_SMALL, WHISPER_TURBO } from './catalogue.js';
+import { CAM_PLUS, ENCODER_VOICES } from './speakers/catalogue.js';
+
+const WORKER = new URL('./worker.js', import.meta.url);
+const IDLE_MS = 2 * 60 * 1000;
+const ONE_VOICE = { id: 'none', files: [] };
+
+export function createRecognitionEngine(
+  settings,
+  log,
+  { candidates = recognisers(settings.recogniser) } = {},
+) {
+  const store = createModelStore(settings, log);
+  const hosts = new Set();
+
+  async function startChecked(check, options, idleMs) {
+    const host = createEngineHost({
+      name: 'recognition',
+      module: WORKER,
+      options: { ...options, threads: settings.threads },
+      // Without it glibc keeps the memory that building and loading have freed.
+      env: { MALLOC_MMAP_THRESHOLD_: String(256 * 1024) },
+      idleMs,
+      log,
+    });
+    hosts.add(host);
+    await host.call(check).catch(async error => {
+      await host.stop();
+      throw error;
+    });
+    return host;
+  }
+
+  const voices = createModelChoice({
+    store,
+    log,
+    candidates: [CAM_PLUS, WHISPER_TURBO, ONE_VOICE],
+    async open(model, folder) {
+      if (model === CAM_PLUS) {
+        // A bad model ends its process, so it is tried in one of its own.
+        const options = { campPlusFolder: folder };
+        await (await startChecked('checkSpeakers', options)).stop();
+        return options;
+      }
+      return model === ONE_VOICE ? {} : { voiceEncoder: { model, folder } };
+    },
+  });
+
+  const main = createModelChoice({
+    // Fetched here, so that a lost connection is retried and rejects no recogniser.
+    store: {
+      async ensure(model, options) {
+        const folder = await store.ensure(model, options);
+        await voices.choose(options.onProgress);
+        return folder;
+      },
+    },
+    log,
+    candidates,
+    async open(model, folder) {
+      const { opened } = await voices.choose();
+      return startChecked('checkTranscription', { model, folder, ...opened });
+    },
+  });
+
+  const onDemand = (only, check) =>
+    createModelChoice({
+      store,
+      log,
+      candidates: [only],
+      open: (model, folder) => startChecked(check, { model, folder }, IDLE_MS),
+    });
+  const translator = onDemand(WHISPER_SMALL, 'checkTranslation');
+  const polyglot = onDemand(WHISPER_TURBO, 'checkTranscription');
+
+  // SenseVoice knows five languages, so hearing any other takes Whisper.
+  function choiceFor(task) {
+    if (task === 'translate') {
+      return translator;
+    }
+    const running = candidates.find(({ id }) => id === main.status().model);
+    return running?.kind === 'sensevoice' ? polyglot : main;
+  }
+
+  async function hostFor(task, onProgress) {
+    if (task !== 'translate') {
+      await main.choose(onProgress);
+    }
+    return (await choiceFor(task).choose(onProgress)).opened;
+  }
+
+  function status() {
+    const { model, skipped } = voices.status();
+    const state = main.status();
+    return {
+      ...state,
+      skipped: [...state.skipped, ...skipped],
+      speakerModel: model === WHISPER_TURBO.id ? ENCODER_VOICES.id : model,
+    };
+  }
+
+  return {
+    start: main.start,
+    status,
+    fetchModels: main.choose,
+    async transcribe(request, options) {
+      const { opened: host } = await main.choose();
+      return host.call('transcribe', request, options);
+    },
+    async hear(request, options) {
+      return (await hostFor(request.task)).call('hear', request, options);
+    },
+    async prepare(task, onProgress) {
+      await (await hostFor(task, onProgress)).call('prepare', task);
+    },
+    taskStatus: task => choiceFor(task).status(),
+    pids: () => [...hosts].map(host => host.pid()).filter(Boolean),
+    async stop() {
+      [main, voices, translator, polyglot].forEach(choice => choice.stop());
+      await Promise.all([...hosts].map(host => host.stop()));
+    },
+  };
+}

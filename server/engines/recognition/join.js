@@ -1,0 +1,75 @@
+import { OVERLAP_SEC, SEGMENT_SEC } from '../../../core/segmentGrid.js';
+import { quietestAt } from './audio.js';
+import { bodyOf, middleOf } from './words.js';
+
+// A word this near a segment's end may be cut off, so it is left to the next
+// segment, which has it whole in the overlap.
+const HELD_BACK_SEC = OVERLAP_SEC - 0.1;
+// How much of the previous segment is heard again, to start at a pause.
+export const LEAD_IN_SEC = 4;
+const LEAST_CONTEXT_SEC = 0.8;
+const MOST_CONTEXT_SEC = 2;
+// Two hearings of one word differ in time by less than this.
+const DRIFT_SEC = 0.25;
+const TAIL_WORDS = 4;
+
+/** The time from which words belong to the next segment. A short one has no next. */
+export function handoverAt({ last, startSec, endSec }) {
+  const isFull = endSec - startSec > SEGMENT_SEC - 0.01;
+  return last || !isFull ? Infinity : endSec - HELD_BACK_SEC;
+}
+
+/** The same time, as the segment that starts at `startSec` sees it. */
+export const takeoverAt = startSec =>
+  startSec > 0 ? startSec + OVERLAP_SEC - HELD_BACK_SEC : 0;
+
+/**
+ * Where to start listening so as to hear all that is said after `resumeAt`:
+ * at a pause if there is one near, or else with a few words of context.
+ */
+export function listenFrom(samples, spans, resumeAt) {
+  const index = spans.findIndex(span => span.end > resumeAt + DRIFT_SEC / 2);
+  if (index < 0) {
+    return Infinity;
+  }
+  const { start } = spans[index];
+  if (start < resumeAt - MOST_CONTEXT_SEC) {
+    return quietestAt(
+      samples,
+      resumeAt - MOST_CONTEXT_SEC,
+      resumeAt - LEAST_CONTEXT_SEC,
+    );
+  }
+  return index ? (spans[index - 1].end + start) / 2 : 0;
+}
+
+/** What the next segment needs in order to go on after the `kept` words. */
+export function tailOf(kept, handover) {
+  const earliest = handover - (LEAD_IN_SEC - MOST_CONTEXT_SEC);
+  const tail = kept
+    .slice(-TAIL_WORDS)
+    .map(({ w, start, end }) => ({ w, start, end }));
+  return { tail, resumeAt: Math.max(earliest, tail.at(-1)?.end ?? earliest) };
+}
+
+/**
+ * Drops the words that the previous segment gave. Time decides, so 慢慢 keeps
+ * both its syllables. Where two cuts are within the drift of word times, the
+ * one that follows the same words as `tail` wins.
+ */
+export function afterTail(words, { tail, resumeAt }) {
+  const merit = cut => {
+    const from = cut ? middleOf(words[cut - 1]) : -Infinity;
+    const to = cut < words.length ? middleOf(words[cut]) : Infinity;
+    const miss = Math.max(0, from - resumeAt, resumeAt - to);
+    const echoes = tail.filter((told, i) => {
+      const heard = words[cut - tail.length + i];
+      return heard && bodyOf(heard) === bodyOf(told);
+    });
+    return miss > DRIFT_SEC ? -Infinity : echoes.length - miss;
+  };
+  const merits = Array.from({ length: words.length + 1 }, (_, cut) =>
+    merit(cut),
+  );
+  return words.slice(merits.indexOf(Math.max(...merits)));
+}

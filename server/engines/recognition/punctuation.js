@@ -1,0 +1,73 @@
+import { bodyOf, isUnspaced, middleOf, partsOfWord } from './words.js';
+
+const SENTENCE_PAUSE_SEC = 0.8;
+const PHRASE_PAUSE_SEC = 0.45;
+const FULL_WIDTH = {
+  ',': '，',
+  '.': '。',
+  '?': '？',
+  '!': '！',
+  ':': '：',
+  ';': '；',
+};
+const ANY_STOP = /[，。？！：；、,.?!:;…]/;
+const QUESTION_ENDING = /(嗎|[咗過飽完得好].?未|係咪|好唔好|得唔得)$/u;
+
+function markFor(words, index, pause) {
+  if (pause < SENTENCE_PAUSE_SEC) {
+    return pause < PHRASE_PAUSE_SEC ? '' : ',';
+  }
+  const ending = words.slice(Math.max(0, index - 2), index + 1);
+  return QUESTION_ENDING.test(ending.map(bodyOf).join('')) ? '?' : '.';
+}
+
+// The longest silence between two words; after the last, until the audio ends.
+function pauseBetween(word, next, spans, endSec) {
+  const until = next ? middleOf(next) : Infinity;
+  const pauses = spans.map((span, i) => {
+    const resumes = spans[i + 1]?.start ?? endSec;
+    const isBetween =
+      span.end > middleOf(word) && (span.end + resumes) / 2 <= until;
+    return isBetween ? resumes - span.end : 0;
+  });
+  return Math.max(0, ...pauses);
+}
+
+/**
+ * Adds the stops that the recogniser left out at pauses, and sets marks and
+ * spaces as each script has them: full width and no spaces beside Chinese.
+ * `endSec` is where the audio ends, or Infinity when nothing will follow.
+ */
+export function punctuate(words, spans, endSec) {
+  return words.map((word, i) => {
+    const [previous, next] = [words[i - 1], words[i + 1]];
+    let { before, body, after } = partsOfWord(word);
+    const isChinese = isUnspaced(body);
+    if (!ANY_STOP.test(after)) {
+      const mark = markFor(words, i, pauseBetween(word, next, spans, endSec));
+      // English has commas by grammar, and its speakers pause anywhere.
+      after += isChinese || !next ? mark : '';
+    }
+    if (isChinese) {
+      after = after
+        .replace(/\.{2,}/, '…')
+        .replace(/[,.?!:;]/g, mark => FULL_WIDTH[mark]);
+    }
+    return {
+      ...word,
+      w: spaceAfter(previous, word) + before.trimStart() + body + after,
+    };
+  });
+}
+
+/** The space, or none, that belongs between two words. */
+export function spaceAfter(previous, word) {
+  if (
+    !previous ||
+    isUnspaced(previous.w) ||
+    /[，。？！：；、]$/.test(previous.w)
+  ) {
+    return '';
+  }
+  return isUnspaced(word.w) && !/[,.?!:;]$/.test(previous.w) ? '' : ' ';
+}

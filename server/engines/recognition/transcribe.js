@@ -1,0 +1,102 @@
+import { joinSamples, readSpeech, sampleAt, secondsOf } from './audio.js';
+import {
+  afterTail,
+  handoverAt,
+  LEAD_IN_SEC,
+  listenFrom,
+  tailOf,
+  takeoverAt,
+} from './join.js';
+import { listen, mainLanguage } from './listen.js';
+import { writeNumbers } from './numbers.js';
+import { punctuate, spaceAfter } from './punctuation.js';
+import { preferVocabulary } from './vocabulary.js';
+import { middleOf, textOf } from './words.js';
+
+const shifted = (words, seconds) =>
+  words.map(word => ({
+    ...word,
+    start: word.start + seconds,
+    end: word.end + seconds,
+  }));
+
+const rounded = seconds => Math.round(seconds * 100) / 100;
+
+async function readLeadIn(previous, startSec) {
+  if (!previous) {
+    return new Float32Array(0);
+  }
+  const samples = await readSpeech(previous.audioPath);
+  const end = sampleAt(startSec - previous.startSec);
+  return end > samples.length
+    ? new Float32Array(0)
+    : samples.subarray(Math.max(0, end - sampleAt(LEAD_IN_SEC)), end);
+}
+
+/** One grid segment's words and voices. docs/recognition.md gives the request and the result. */
+export async function transcribeSegment(
+  { recogniser, findSpeech, speakers },
+  request,
+  signal,
+) {
+  const { startSec, previous, language = 'auto' } = request;
+  const own = await readSpeech(request.audioPath);
+  const leadIn = await readLeadIn(previous, startSec);
+  const samples = joinSamples([leadIn, own]);
+  const spans = await findSpeech(samples);
+
+  // Until the result is made, times count from the first of `samples`.
+  const origin = startSec - secondsOf(leadIn);
+  const to = secondsOf(samples);
+  const handover = handoverAt({ ...request, endSec: origin + to });
+  const carry = previous?.carry;
+  const told = {
+    tail: shifted(carry?.tail ?? [], -origin),
+    resumeAt: (carry?.resumeAt ?? takeoverAt(startSec)) - origin,
+  };
+  const from = listenFrom(samples, spans, told.resumeAt);
+  const heard = await listen(
+    recogniser,
+    { samples, spans, from, to },
+    { language, task: 'transcribe', signal },
+  );
+
+  const punctuated = punctuate(
+    heard.words,
+    spans,
+    handover === Infinity ? Infinity : to,
+  );
+  const kept = afterTail(punctuated, told).filter(
+    word => middleOf(word) < handover - origin,
+  );
+  const words = writeNumbers(preferVocabulary(kept, request.vocabulary ?? []));
+  if (words.length) {
+    const earlier = told.tail.at(-1) ?? (startSec > 0 ? { w: '' } : undefined);
+    words[0].w = spaceAfter(earlier, words[0]) + words[0].w.trimStart();
+  }
+
+  const { voices, voiceprints, voiceModel, memory } = await speakers.label({
+    samples,
+    spans,
+    words,
+    states: heard.states,
+    voiceModel: request.voiceModel,
+    memory: carry?.memory,
+  });
+  return {
+    text: textOf(words),
+    words: shifted(words, origin).map(({ w, start, end }, i) => ({
+      w,
+      start: rounded(start),
+      end: rounded(end),
+      voice: voices[i],
+    })),
+    voiceprints,
+    voiceModel,
+    language: mainLanguage(words),
+    carry:
+      handover === Infinity
+        ? null
+        : { ...tailOf(shifted(kept, origin), handover), memory },
+  };
+}

@@ -1,0 +1,75 @@
+import { byteProduct } from '../../onnx/quantise.js';
+import { logMel } from './melGraph.js';
+import { layerNorm } from './weights.js';
+
+const GELU_FLOOR = -0.17;
+
+function encoderLayer(graph, weights, config, x, layer) {
+  const product = (input, name, floor) =>
+    byteProduct(graph, input, ...weights.linear(`${layer}.${name}`), floor);
+  const linear = (...args) => graph.op('Add', product(...args));
+  const norm = (input, name) =>
+    layerNorm(graph, weights, input, `${layer}.${name}`);
+
+  const normed = norm(x, 'self_attn_layer_norm');
+  const mixed = graph.contrib(
+    'MultiHeadAttention',
+    ['q', 'k', 'v'].map(part =>
+      graph.op('Unsqueeze', [
+        linear(normed, `self_attn.${part}_proj`),
+        graph.indexes(0),
+      ]),
+    ),
+    { num_heads: config.encoder_attention_heads },
+  );
+  const attended = graph.op('Add', [
+    x,
+    linear(
+      graph.op('Squeeze', [mixed, graph.indexes(0)]),
+      'self_attn.out_proj',
+    ),
+  ]);
+  const hidden = graph.contrib(
+    'BiasGelu',
+    product(norm(attended, 'final_layer_norm'), 'fc1'),
+  );
+  return graph.op('Add', [attended, linear(hidden, 'fc2', GELU_FLOOR)]);
+}
+
+/** Samples to `[frames, width]`, 50 frames a second. */
+function stem(graph, weights, config) {
+  const samples = graph.input('x', [1, 'samples']);
+  let x = logMel(graph, samples, config.num_mel_bins);
+  for (const n of [1, 2]) {
+    const convolved = graph.op(
+      'Conv',
+      [x, ...weights.constants(graph, `encoder.conv${n}`)],
+      { pads: [1, 1], strides: [n] },
+    );
+    x = graph.contrib('Gelu', [convolved]);
+  }
+  const frames = graph.op('Transpose', [
+    graph.op('Squeeze', [x, graph.indexes(0)]),
+  ]);
+  const positions = graph.op('Slice', [
+    graph.constant(weights.read('encoder.embed_positions.weight')),
+    graph.indexes(0),
+    graph.op('Shape', [frames], { end: 1 }),
+  ]);
+  return graph.op('Add', [frames, positions]);
+}
+
+/** Encoder layers `from` to `to`. The first stage takes samples; the last ends with the norm. */
+export function writeEncoderStage(graph, weights, config, { from, to }) {
+  let x =
+    from === 0
+      ? stem(graph, weights, config)
+      : graph.input('x', ['frames', config.d_model]);
+  for (let n = from; n < to; n++) {
+    x = encoderLayer(graph, weights, config, x, `encoder.layers.${n}`);
+  }
+  const isLast = to === config.encoder_layers;
+  graph.finish({
+    y: isLast ? layerNorm(graph, weights, x, 'encoder.layer_norm') : x,
+  });
+}

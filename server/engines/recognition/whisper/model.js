@@ -1,0 +1,86 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { floats, openSession } from '../../onnx/session.js';
+import { FRAME_SEC } from './alignment.js';
+import { writeDecoder, writeListener } from './decoderGraphs.js';
+import { writeEncoderStage } from './encoderGraphs.js';
+import { cachedGraph } from './graphCache.js';
+import { openTokens } from './tokens.js';
+import { TokenTree } from './tokenTree.js';
+
+const SAMPLES_PER_FRAME = 320;
+// The adapter was trained to do without the silence that fills Whisper's 30 s.
+const PADDING_SEC = +process.env.W_PAD || 1.5;
+
+/** Any Whisper checkpoint in the hub's layout, with its graphs cached beside it. */
+export async function openModel({ model, folder, threads }) {
+  const json = async name =>
+    JSON.parse(await readFile(join(folder, `${name}.json`), 'utf8'));
+  const config = {
+    ...(await json('config')),
+    ...(await json('generation_config')),
+  };
+  const tokens = openTokens(
+    await json('tokenizer'),
+    await json('tokenizer_config'),
+    config,
+  );
+  const width = config.d_model;
+
+  async function open(name, write, adapterPath) {
+    const path = await cachedGraph(join(folder, 'graphs'), name, {
+      recipe: model.revision,
+      checkpointPath: join(folder, 'model.safetensors'),
+      adapterPath,
+      write: (graph, weights) => write(graph, weights, config),
+    });
+    return openSession(path, { threads });
+  }
+
+  const stage = (from, to) =>
+    open(`encoder-${from}-${to}`, (...source) =>
+      writeEncoderStage(...source, { from, to }),
+    );
+  const quarter = config.encoder_layers / 4;
+  const early = await stage(0, quarter);
+  let late;
+
+  /** The first quarter of the layers, whose states tell voices apart. */
+  async function encodeEarly(samples, paddingSec = PADDING_SEC) {
+    const heard = Math.ceil(samples.length / SAMPLES_PER_FRAME);
+    const frames = Math.min(
+      config.max_source_positions,
+      heard + Math.round(paddingSec / FRAME_SEC),
+    );
+    const padded = new Float32Array(frames * SAMPLES_PER_FRAME);
+    padded.set(samples);
+    const { y } = await early.run({ x: floats(padded, 1, padded.length) });
+    return {
+      states: y,
+      voiceStates: { data: y.data.subarray(0, heard * width), width },
+    };
+  }
+
+  /** The states of `samples` and of `paddingSec` of silence after them. */
+  async function encode(samples, paddingSec) {
+    late ??= await stage(quarter, config.encoder_layers);
+    const { states, voiceStates } = await encodeEarly(samples, paddingSec);
+    const { y } = await late.run({ x: states });
+    return { states: y, voiceStates, sizes: Array(y.dims[0]).fill(1) };
+  }
+
+  /** A function from encoder states to a TokenTree. */
+  async function openDecoder(adapterPath) {
+    const variant = adapterPath ? 'adapted' : 'plain';
+    const listener = await open(
+      `listener-${variant}`,
+      writeListener,
+      adapterPath,
+    );
+    const decoder = await open(`decoder-${variant}`, writeDecoder, adapterPath);
+    return async states =>
+      new TokenTree(decoder, config, await listener.run({ x: states }));
+  }
+
+  return { config, tokens, encodeEarly, encode, openDecoder };
+}

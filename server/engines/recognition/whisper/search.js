@@ -1,0 +1,116 @@
+import { endingLoop } from '../repeats.js';
+import { speechSeconds } from '../windows.js';
+import { advance, focusOf, rewoundAt, START } from './progress.js';
+import { appendBytes } from './tokens.js';
+import { after, chain } from './tokenTree.js';
+
+const BEAMS = +process.env.W_BEAMS || 3;
+// A rival this far behind the leader, in log-probability, is dropped. Where the
+// model is sure, the beam thus costs no more than a greedy search.
+const MARGIN = +process.env.W_MARGIN || 2;
+// The spare candidates stand in for those that would break a character.
+const CANDIDATES = BEAMS + 4;
+const LEAST_LOOP_TOKENS = 14;
+// What a text loses for each second of speech that it stops short of, once past
+// the time that its last few tokens take.
+const COST_OF_SECOND_LEFT = 4;
+const LAST_TOKENS_SEC = 1.2;
+
+function likeliest(scores, tokens) {
+  const best = [];
+  let least = -Infinity;
+  for (let id = 0; id <= tokens.end; id++) {
+    if (scores[id] > least && tokens.isAllowed(id)) {
+      best.push(id);
+      best.sort((a, b) => scores[b] - scores[a]);
+      best.length = Math.min(best.length, CANDIDATES);
+      least = best.length < CANDIDATES ? least : scores[best.at(-1)];
+    }
+  }
+  return best;
+}
+
+function continuations(beam, scores, { tokens, spans, leaning }) {
+  // The attention that chooses a token is that of the node before it.
+  const { attention } = beam.node;
+  const focus = focusOf(attention, spans.at(-1).end);
+  const pending = beam.steps.at(-1)?.pending;
+  return likeliest(scores, tokens).flatMap(token => {
+    const score = beam.score + scores[token];
+    if (token === tokens.end) {
+      return pending?.length ? [] : [{ ...beam, score, isEnded: true }];
+    }
+    const written = appendBytes(pending, tokens.bytesOf(token));
+    if (!written) {
+      return [];
+    }
+    const step = { token, attention, focus, ...written };
+    return {
+      node: after(beam.node, token),
+      steps: [...beam.steps, step],
+      score: score + leaning(step.text),
+      progress: advance(beam.progress, step, beam.steps.length),
+    };
+  });
+}
+
+/**
+ * The likeliest text after the `opening` tokens, as steps `{text, attention}`,
+ * by a narrow beam search. It writes only whole characters and stops at a loop.
+ * `leaning(text)` is added to a token's score. A text that is `inOrder` follows
+ * the speech: it may not go back over it, nor stop short without cost.
+ */
+export async function search(tree, options) {
+  const { opening, audioMask, spans, inOrder, mostTokens, signal } = options;
+  const shortfall = ({ progress }) =>
+    inOrder
+      ? COST_OF_SECOND_LEFT *
+        Math.max(
+          0,
+          speechSeconds(spans, progress.reach, Infinity) - LAST_TOKENS_SEC,
+        )
+      : 0;
+  const merit = beam => beam.score - (beam.isEnded ? shortfall(beam) : 0);
+  const byMerit = (a, b) => merit(b) - merit(a);
+
+  function endIfAstray(beam) {
+    const keep =
+      (inOrder ? rewoundAt(beam.progress) : undefined) ??
+      endingLoop(
+        beam.steps.map(step => step.token),
+        LEAST_LOOP_TOKENS,
+      )?.keep ??
+      (beam.steps.length < mostTokens ? undefined : mostTokens);
+    return keep === undefined
+      ? beam
+      : { ...beam, steps: beam.steps.slice(0, keep), isEnded: true };
+  }
+
+  let fresh = chain(null, opening);
+  let beams = [{ node: fresh.at(-1), steps: [], score: 0, progress: START }];
+  let best;
+  while (beams.length) {
+    signal?.throwIfAborted();
+    const scores = await tree.grow(
+      fresh,
+      audioMask,
+      beams.map(beam => beam.node),
+    );
+    const ranked = beams
+      .flatMap((beam, i) => continuations(beam, scores[i], options))
+      .sort(byMerit);
+    const kept = ranked.length
+      ? ranked
+          .slice(0, BEAMS)
+          .filter(beam => merit(beam) > merit(ranked[0]) - MARGIN)
+          .map(endIfAstray)
+      : [{ ...beams[0], isEnded: true }];
+    [best] = [best, ...kept].filter(beam => beam?.isEnded).sort(byMerit);
+    beams = kept.filter(
+      beam => !beam.isEnded && (!best || beam.score > merit(best)),
+    );
+    fresh = beams.map(beam => beam.node);
+  }
+  globalThis.onSearch?.(best.steps, best.node);
+  return best.steps;
+}

@@ -1,0 +1,27 @@
+import { hearRecording } from './hear.js';
+import { checkTranscription, checkTranslation } from './selfCheck.js';
+import { openSenseVoice } from './senseVoice.js';
+import { createSpeakerFinder } from './speakers/index.js';
+import { transcribeSegment } from './transcribe.js';
+import { openVoiceActivity } from './voiceActivity.js';
+import { openWhisper } from './whisper/index.js';
+
+const OPENERS = { sensevoice: openSenseVoice, whisper: openWhisper };
+
+export default async function open(options) {
+  const parts = {
+    speakers: await createSpeakerFinder(options),
+    findSpeech: await openVoiceActivity(),
+    recogniser: options.model && (await OPENERS[options.model.kind](options)),
+  };
+  return {
+    // Opening the speaker finder was its check.
+    checkSpeakers() {},
+    checkTranscription: () => checkTranscription(parts),
+    checkTranslation: () => checkTranslation(parts),
+    prepare: task => parts.recogniser.prepare(task),
+    transcribe: (request, { signal }) =>
+      transcribeSegment(parts, request, signal),
+    hear: (request, { signal }) => hearRecording(parts, request, signal),
+  };
+}
