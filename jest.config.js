@@ -3,6 +3,7 @@ const ES_MODULES = [
   '@react-native',
   '@react-navigation',
   '@shopify',
+  'eventsource-parser',
   'lucide-react-native',
   'opencc-js',
   'p-limit',

@@ -29,7 +29,7 @@ export default defineConfig({
   build: {
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: { checks: { pluginTimings: false }, onLog },
+    rolldownOptions: { checks: { bundlerTimings: false }, onLog },
     reportCompressedSize: false,
   },
 });

@@ -4,6 +4,9 @@ import path from 'node:path';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/setUp/findProgram.js';
 
+export const WEB_DIR =
+  process.env.WEB_DIR ?? path.join(import.meta.dirname, '../../web/dist');
+
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 1366 };
 

@@ -4,17 +4,13 @@
 // `product.standIn` is the file's server. The app comes from web/dist, or WEB_DIR.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 import { after, before } from 'node:test';
 import { startStandIn } from '../../server/standIn/index.js';
 import { callApi, PASSWORD, signIn } from './actions.js';
-import { openDevice } from './device.js';
+import { openDevice, WEB_DIR } from './device.js';
 
 export * from './actions.js';
 export * from './device.js';
-
-export const WEB_DIR =
-  process.env.WEB_DIR ?? path.join(import.meta.dirname, '../../web/dist');
 
 export function productUnderTest(standInOptions) {
   const product = {

@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, without which "1 點" would fall back to English.
+import 'intl-pluralrules';
 import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { readSetting, writeSetting } from '../services/device/settings';
