@@ -17,3 +17,6 @@ export const MIN_SPEED = 0.5;
 export const MAX_SPEED = 2;
 
 export const findVoice = id => VOICES.find(voice => voice.id === id);
+
+/** Of every voice, in hertz. */
+export const VOICE_SAMPLE_RATE = 24000;

@@ -1,0 +1,66 @@
+import { AudioContext } from 'react-native-audio-api';
+import { VOICE_SAMPLE_RATE } from '../../../core/voices';
+
+const PROGRESS_MS = 100;
+
+/**
+ * Plays mono samples end to end as they are added, at any rate and the same pitch.
+ * `onProgress(seconds)` tells how much has been played since `restart`, and gives
+ * exactly the seconds added once all of it has.
+ */
+export function openSpeechOutput(onProgress) {
+  const context = new AudioContext({ sampleRate: VOICE_SAMPLE_RATE });
+  let queue = null;
+  let rate = 1;
+
+  function restart() {
+    if (queue) {
+      queue.node.onPositionChanged = null;
+      queue.node.onBufferEnded = null;
+      queue.node.stop();
+      queue.node.disconnect();
+    }
+    queue = null;
+  }
+
+  function openQueue() {
+    const node = context.createBufferQueueSource({ pitchCorrection: true });
+    const opened = { node, samples: 0, lastId: null };
+    const report = seconds =>
+      opened === queue &&
+      onProgress(Math.min(seconds, opened.samples / VOICE_SAMPLE_RATE));
+    node.playbackRate.value = rate;
+    node.onPositionChangedInterval = PROGRESS_MS;
+    node.onPositionChanged = ({ value }) => report(value);
+    // An empty queue reports no position.
+    node.onBufferEnded = ({ bufferId }) =>
+      bufferId === opened.lastId && report(Infinity);
+    node.connect(context.destination);
+    // The library refuses its own default offset of -1.
+    node.start(0, 0);
+    return opened;
+  }
+
+  return {
+    add(samples) {
+      queue = queue ?? openQueue();
+      const buffer = context.createBuffer(1, samples.length, VOICE_SAMPLE_RATE);
+      buffer.copyToChannel(samples, 0);
+      queue.samples += samples.length;
+      queue.lastId = queue.node.enqueueBuffer(buffer);
+    },
+    setRate(next) {
+      rate = next;
+      if (queue) {
+        queue.node.playbackRate.value = rate;
+      }
+    },
+    restart,
+    pause: () => context.suspend(),
+    resume: () => context.resume(),
+    close() {
+      restart();
+      return context.close();
+    },
+  };
+}
