@@ -1,5 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_SUMMARY_REQUEST_CHARACTERS } from '../../../core/limits';
 import { SUMMARY_PRICE } from '../../../core/prices';
@@ -83,43 +83,46 @@ export function SummaryScreen({ route: { params } }) {
     params.jobId,
     params.summaryId,
   );
+  const form = (
+    <SummaryForm key="form" job={job} isWriting={isWriting} start={start} />
+  );
+  const results = (
+    <Fragment key="results">
+      {open ? (
+        <SummaryCard
+          summary={open}
+          title={job?.title}
+          isWriting={isWriting}
+          onRegenerate={() =>
+            start.run({ format: open.format, request: open.request })
+          }
+        />
+      ) : (
+        <EmptyCard message={t('none')} />
+      )}
+      {others.map(({ id, format, request, text, createdAt }) => (
+        <ItemRow
+          key={id}
+          icon={ListChecks}
+          tone={text ? 'success' : 'waiting'}
+          title={t(`formats.${format}`)}
+          excerpt={request}
+          detail={
+            text ? formatMoment(createdAt, i18n.language) : t('notFinished')
+          }
+          onPress={() => show(id)}
+        />
+      ))}
+    </Fragment>
+  );
+  // Opened from Library, the summary itself comes first.
+  const columns = params.summaryId ? [results, form] : [form, results];
   return (
     <Page wide title={t('title')}>
       {job === null ? (
         <EmptyCard message={t('jobGone')} />
       ) : (
-        <Columns>
-          <SummaryForm job={job} isWriting={isWriting} start={start} />
-          <>
-            {open ? (
-              <SummaryCard
-                summary={open}
-                title={job?.title}
-                isWriting={isWriting}
-                onRegenerate={() =>
-                  start.run({ format: open.format, request: open.request })
-                }
-              />
-            ) : (
-              <EmptyCard message={t('none')} />
-            )}
-            {others.map(({ id, format, request, text, createdAt }) => (
-              <ItemRow
-                key={id}
-                icon={ListChecks}
-                tone={text ? 'success' : 'waiting'}
-                title={t(`formats.${format}`)}
-                excerpt={request}
-                detail={
-                  text
-                    ? formatMoment(createdAt, i18n.language)
-                    : t('notFinished')
-                }
-                onPress={() => show(id)}
-              />
-            ))}
-          </>
-        </Columns>
+        <Columns>{columns}</Columns>
       )}
     </Page>
   );

@@ -15,6 +15,12 @@ import { useLanguageOffer, useVideoChoice } from '../../hooks/useWatch';
 import { CaptionedPlayer } from './CaptionedPlayer';
 import { VideoChooser } from './VideoChooser';
 
+/** The interface's language if any speech can reach it, or else one that any can. */
+function defaultTarget({ targets }, language) {
+  const open = targets.filter(({ from }) => !from);
+  return open.find(({ id }) => id === language) ?? open[0];
+}
+
 function LanguageCard({ offer, target, onChoose }) {
   const { t } = useTranslation('watch');
   const [choosing, setChoosing] = useState(false);
@@ -60,9 +66,10 @@ function LanguageCard({ offer, target, onChoose }) {
 function Watching({ offer }) {
   const { t, i18n } = useTranslation('watch');
   const choice = useVideoChoice();
-  const [preferred, setPreferred] = usePreference('watchTarget', i18n.language);
+  const [preferred, setPreferred] = usePreference('watchTarget', null);
   const target =
-    offer.targets.find(({ id }) => id === preferred) ?? offer.targets[0];
+    offer.targets.find(({ id }) => id === preferred) ??
+    defaultTarget(offer, i18n.language);
   const { video } = choice;
   return (
     <>

@@ -22,8 +22,10 @@ const REQUEST = new RegExp(
   `(?:(?<![^，])(?:[咁噉]?(?:麻煩|唔該|請(?!問))|(?:你哋?|大家)?記得)|可唔可以幫|你幫[手我])${GAP}${VERB}|\\b(?:please|can you|could you|remember to|make sure)\\b`,
   'iu',
 );
+// What follows a person in "阿明聽日交" or "我要喺月底之前寫".
+const BY_A_DATE = `[要會]?[喺在]?(?:${DEADLINE.source})(?!.{0,2}[唔不冇先])[^，。]{0,6}?${VERB}`;
 const OWN_PROMISE = new RegExp(
-  `(?:(?<![^，])(?:等我|由我)(?:嚟|來|去|${VERB})|交[畀俾給]我|我(?![哋們])${GAP}(?:負責|跟進)|我(?![哋們])(?:會|嚟|來)(?:[喺在同]${GAP}|去|幫[你手])?${VERB})|\\bI(?:['’]ll| will| can| am going to)\\b`,
+  `(?:(?<![^，])(?:等我|由我)(?:嚟|來|去|${VERB})|交[畀俾給]我|我${BY_A_DATE}|我(?![哋們])${GAP}(?:負責|跟進)|我(?![哋們])(?:會|嚟|來)(?:[喺在同]${GAP}|去|幫[你手])?${VERB})|\\bI(?:['’]ll| will| can| am going to)\\b`,
   'u',
 );
 const INTENTION = new RegExp(
@@ -46,6 +48,9 @@ const ownerPatternsFor = names =>
     `(?:交[畀俾給] ?|(?:麻煩|唔該|請|由) ?(?=${GAP}${VERB}))(${names})`,
     `(${names})[，, ]*(?:你(?:嚟|去|幫[手我]|負責|可唔可以幫|${GAP}之前)|麻煩|唔該|請你|can you|could you|please)`,
     `(${names})(?: (?:will|is going to|needs to|has to|should|is (?:in charge|responsible))\\b|${GAP}(?:負責|跟進)| ?會(?:[喺在同]${GAP}|去)?${VERB})`,
+    `(${names})[，, ]*你?${BY_A_DATE}`,
+    // Any short name will do when it opens its clause.
+    '(?<![^，咁噉由])(?![咁噉由就都]|.{0,2}[我你佢邊係要會]|大家)(\\p{sc=Han}{2,3}?)就?負責',
   ].map(pattern => new RegExp(pattern, 'gu'));
 
 const namedOwner = (text, patterns) =>

@@ -55,6 +55,21 @@ test('actions have their owners and deadlines, and leave out what is done or onl
   ]);
 });
 
+test('an owner is found in the usual ways of giving and taking a task', () => {
+  for (const [sentence, owner] of [
+    ['阿珍你聽日打畀供應商。', '阿珍'],
+    ['陳小姐要喺十五號之前提交報告。', '陳小姐'],
+    ['咁小美負責訂場。', '小美'],
+    ['份合約交畀 Peter 跟進。', 'Peter'],
+    ['我聽日去街市買齊啲材料。', 'Host'],
+  ]) {
+    assert.match(
+      summarise('actions', '', `Host: ${sentence}`),
+      new RegExp(`^• ${owner}：`),
+    );
+  }
+});
+
 test('minutes list the decisions that were made, and not one that was put off', () => {
   const decisions = points(
     summarise('minutes')
