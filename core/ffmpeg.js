@@ -15,6 +15,8 @@ export const ffmpegCancelled = () => new Failure('cancelled');
 
 export function ffmpegFailed(log) {
   const lines = (log ?? '').split('\n').filter(line => line.trim());
-  const reason = lines.filter(line => line !== 'Aborted()').slice(-2);
-  return new Failure('ffmpeg_failed', reason.join(' ') || 'unreadable file');
+  const reason =
+    lines.find(line => /error|invalid|no space|unknown encoder/i.test(line)) ??
+    lines.at(-1);
+  return new Failure('ffmpeg_failed', reason ?? 'unreadable file');
 }

@@ -15,6 +15,10 @@ function createBreaker(words, rowWidth) {
   const costs = breakCosts(words);
   const edges = [0];
   words.forEach(word => edges.push(edges.at(-1) + widthOf(word.w)));
+  const rowNumbers = [];
+  words.forEach(({ w }, i) =>
+    rowNumbers.push((rowNumbers[i - 1] ?? 0) + Number(w.startsWith('\n'))),
+  );
   const width = (from, to) => edges[to] - edges[from];
 
   function cheapest(from, to, allowed = () => true) {
@@ -33,7 +37,9 @@ function createBreaker(words, rowWidth) {
     return best;
   }
 
-  const fitsRow = (from, to) => width(from, to) <= rowWidth;
+  // A break that the person typed is kept.
+  const fitsRow = (from, to) =>
+    width(from, to) <= rowWidth && rowNumbers[from] === rowNumbers[to - 1];
   const rowBreak = (from, to) =>
     cheapest(from, to, at => fitsRow(from, at) && fitsRow(at, to));
   return { costs, cheapest, fitsRow, rowBreak };
@@ -42,7 +48,7 @@ function createBreaker(words, rowWidth) {
 function toLine(words, secondRow) {
   const rows = words.map((word, i) => {
     const bare = word.w.trimStart();
-    const w = i === 0 ? bare : word.w.replace(/\s+/g, ' ');
+    const w = i === 0 ? bare : word.w;
     return { ...word, w: i === secondRow ? `\n${bare}` : w };
   });
   return {
@@ -60,8 +66,7 @@ function splitRun(words, rowWidth) {
   function split(from, to) {
     const brief = words[to - 1].end - words[from].start <= MAX_LINE_SEC;
     const cut = cheapest(from, to);
-    const asked = cut !== null && words[cut].w.startsWith('\n');
-    if (cut === null || (brief && !asked && fitsRow(from, to))) {
+    if (cut === null || (brief && fitsRow(from, to))) {
       return [line(from, to, -1)];
     }
     const row = brief ? rowBreak(from, to) : null;

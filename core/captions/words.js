@@ -11,6 +11,10 @@ const WORD = new RegExp(
 
 export const textOf = words => words.map(word => word.w).join('');
 
+/** A line's text on one row, with a space only where its script needs one. */
+export const oneRow = text =>
+  text.replace(/([!-~])\n/g, '$1 ').replace(/\n/g, '');
+
 /** At most single spaces and single line breaks, and no control characters. */
 export const tidyText = text =>
   text

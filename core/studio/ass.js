@@ -1,5 +1,6 @@
 // Captions as an Advanced SubStation script, which libass burns in.
 import { WORD_JOINER, timestamp } from '../captions/subtitles.js';
+import { textOf } from '../captions/words.js';
 import { ANIMATION_SEC, BOX_OPACITY, POP_FROM, layOutLine } from './layout.js';
 import { placeLines } from './timeline.js';
 
@@ -56,9 +57,10 @@ function eventsOf(frame, layer, depth, line) {
   const sized = length => number(length * layer.scale);
   const [x, y] = [layer.x * frame.width, layer.y * frame.height].map(number);
 
+  // Even a box names a font: the browser's libass draws nothing without one.
   const event = (level, row, tags, body) =>
     `Dialogue: ${2 * depth + level},${clock(line.start)},${clock(line.end)},Default,` +
-    `{\\org(${x},${y})\\pos(${x},${number(y + sized(row.y))})\\frz${-layer.rotation}` +
+    `{\\fn${font.name}\\org(${x},${y})\\pos(${x},${number(y + sized(row.y))})\\frz${-layer.rotation}` +
     `${tags}${ENTRANCES[layer.animation] ?? ''}}${body}\n`;
 
   function box(row) {
@@ -75,11 +77,9 @@ function eventsOf(frame, layer, depth, line) {
     event(
       1,
       row,
-      `\\fn${font.name}\\fs${sized(em * (font.ascent + font.descent))}\\bord${sized(outline)}` +
+      `\\fs${sized(em * (font.ascent + font.descent))}\\bord${sized(outline)}` +
         `\\1c${colour(spoken ?? color)}\\2c${colour(color)}\\3c${colour(backing)}`,
-      spoken
-        ? spokenText(line, row.words)
-        : plain(row.words.map(word => word.w).join('')),
+      spoken ? spokenText(line, row.words) : plain(textOf(row.words)),
     );
 
   return rows.map(row => (row.box ? box(row) : '') + text(row)).join('');
@@ -95,10 +95,14 @@ export const toAss = project =>
     )
     .join('');
 
+// A missing glyph that the next line of the log finds in no other font.
+const UNDRAWN =
+  /Glyph 0x(\w+) not found, selecting one more font for \((.+?),.*\n(?!.*fontselect: .*\(\2,.*->)/g;
+
 /** The characters that libass's log says no font could draw. */
 export const undrawnCharacters = log => [
   ...new Set(
-    [...log.matchAll(/failed to find any fallback with glyph 0x(\w+)/g)]
+    [...log.matchAll(UNDRAWN)]
       .map(([, code]) => String.fromCodePoint(parseInt(code, 16)))
       .filter(character => !/[\p{C}\p{M}]/u.test(character)),
   ),

@@ -1,8 +1,10 @@
 import { endsSentence } from '../captions/breaks.js';
 import { roundMs } from '../captions/lines.js';
+import { oneRow } from '../captions/words.js';
 import { Failure } from '../failures.js';
 import { QUIET, flags } from '../ffmpeg.js';
 import { mean } from './frames.js';
+import { mainLayer } from './project.js';
 import { mergeSpans } from './timeline.js';
 
 export const TARGET_SEC = { min: 3, max: 180 };
@@ -31,7 +33,7 @@ function spokenPassages(lines, longest, duration) {
     const room = gap => Math.min(PASSAGE_SEC.margin, gap);
     const end = line.end + room((lines[i + 1]?.start ?? duration) - line.end);
     if (continues) {
-      Object.assign(open, { end, text: `${open.text} ${line.text}` });
+      Object.assign(open, { end, text: `${open.text}\n${line.text}` });
     } else {
       const start = line.start - room(line.start - (before?.end ?? 0));
       passages.push({ start, end, text: line.text });
@@ -105,9 +107,9 @@ function ranked(passages, power) {
  */
 export function proposeHighlights(project, power, targetSec) {
   const { durationSec } = project.video;
-  const lines = project.layers
-    .map(layer => layer.lines.filter(line => line.start < durationSec))
-    .reduce((most, other) => (other.length > most.length ? other : most));
+  const lines = mainLayer(project).lines.filter(
+    line => line.start < durationSec,
+  );
   const longest = Math.min(PASSAGE_SEC.longest, targetSec);
   // A title or two says nothing about the rest of the video.
   const isCaptioned = lines.length > 2;
@@ -137,7 +139,7 @@ export function proposeHighlights(project, power, targetSec) {
     end: roundMs(Math.min(end, durationSec)),
     text: chosen
       .filter(passage => passage.start >= start && passage.end <= end)
-      .map(passage => passage.text.replace(/\n/g, ' '))
+      .map(passage => oneRow(passage.text))
       .join(' ')
       .trim(),
   }));

@@ -1,6 +1,6 @@
 // Where and how a line is drawn. The preview and the export both draw from
 // this, in the video's own pixels.
-import { widthOf } from '../captions/words.js';
+import { textOf, widthOf } from '../captions/words.js';
 import { clamp } from './project.js';
 import { FONTS, TEMPLATES, backingOf, highlightOf } from './templates.js';
 
@@ -36,7 +36,7 @@ function rowsOf(words) {
  */
 export function layOutLine(frame, style, line) {
   const rows = rowsOf(line.words);
-  const widths = rows.map(row => widthOf(row.map(word => word.w).join('')));
+  const widths = rows.map(row => widthOf(textOf(row)));
   const em = Math.min(
     emOf(frame),
     (frame.width * SAFE_WIDTH) / Math.max(...widths),

@@ -55,6 +55,12 @@ export const newProject = ({ id, title, videoPath, video }, newId) => ({
   },
 });
 
+/** The layer with the most lines: the captions, where others are titles. */
+export const mainLayer = ({ layers }) =>
+  layers.reduce((most, layer) =>
+    layer.lines.length > most.lines.length ? layer : most,
+  );
+
 function ratio(text = '') {
   const [above, below] = text.split(/[:/]/).map(Number);
   return above > 0 && below > 0 ? above / below : null;

@@ -121,6 +121,8 @@ export function renderPlan(
     reads: [subtitlesPath, ...clips.map(clip => clip.src)],
     args: [
       ...QUIET,
+      // Only at this level does libass name the glyphs that it lacks.
+      ...flags('-v info'),
       ...clips.flatMap(clip => [
         ...flags(`-ss ${clip.in} -t ${lengthOf(clip)} -i`),
         locate(clip.src),

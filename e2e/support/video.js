@@ -150,3 +150,20 @@ export async function soundOf(file) {
       ),
   };
 }
+
+/** A subtitle file's `{start, end, text}`, as FFmpeg parses and decodes it. */
+export async function cuesIn(file) {
+  const report = await execa('ffprobe', [...probeArgs(file), '-show_packets']);
+  // FFmpeg decodes every subtitle format to ASS.
+  const script = new TextDecoder().decode(
+    await ffmpeg('-i', file, flags('-f ass -')),
+  );
+  const texts = [...script.matchAll(/^Dialogue:(?:[^,]*,){9}(.*)/gm)].map(
+    ([, text]) => text.replace(/\\N/g, '\n').replace(/\\([{}])/g, '$1'),
+  );
+  return JSON.parse(report.stdout).packets.map(({ pts, duration }, i) => ({
+    start: pts / 1000,
+    end: (pts + duration) / 1000,
+    text: texts[i],
+  }));
+}

@@ -1,12 +1,11 @@
 import { G, Rect, TSpan, Text } from 'react-native-svg';
+import { textOf } from '../../../core/captions/words';
 import {
   BOX_OPACITY,
   animationAt,
   layOutLine,
 } from '../../../core/studio/layout';
 import { fontFamilyOf } from '../../services/device/captionFonts';
-
-const joined = words => words.map(word => word.w).join('');
 
 /** SVG for one line at `time`, centred on 0,0 and sized for `frame`. */
 export function CaptionArt({ frame, look, line, time }) {
@@ -46,12 +45,12 @@ export function CaptionArt({ frame, look, line, time }) {
             strokeWidth={2 * outline}
             strokeLinejoin="round"
           >
-            {joined(words)}
+            {textOf(words)}
           </Text>
         )}
         <Text {...type} fill={color}>
-          {said.length > 0 && <TSpan fill={spoken}>{joined(said)}</TSpan>}
-          <TSpan>{joined(words.slice(said.length))}</TSpan>
+          {said.length > 0 && <TSpan fill={spoken}>{textOf(said)}</TSpan>}
+          <TSpan>{textOf(words.slice(said.length))}</TSpan>
         </Text>
       </G>
     );

@@ -1,11 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { mainLayer } from '../../../core/studio/project';
 import { estimatedBytes } from '../../../core/studio/render';
 import { placeLines } from '../../../core/studio/timeline';
 import { useExport } from '../../hooks/useStudioTools';
 import { megabytes } from '../../services/studio/exporting';
 import { confirm } from '../../stores/dialogs';
-import { selectLayer, useProject, useSelectedLayer } from '../../stores/editor';
+import { useProject } from '../../stores/editor';
 import {
   Button,
   Card,
@@ -63,7 +65,7 @@ function VideoExport({ project, video, share, sharing }) {
 
 function SubtitleExport({ project, subtitles }) {
   const { t } = useTranslation('studio');
-  const layer = useSelectedLayer();
+  const [layer, setLayer] = useState(mainLayer(project));
   const count = placeLines(project, layer).length;
   return (
     <Card title={t('exportSubtitles')}>
@@ -73,8 +75,8 @@ function SubtitleExport({ project, subtitles }) {
             <Chip
               key={other.id}
               title={layerName(t, other)}
-              selected={other === layer}
-              onPress={() => selectLayer(other.id)}
+              selected={other.id === layer.id}
+              onPress={() => setLayer(other)}
             />
           ))}
         </Row>

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { oneRow } from '../../../core/captions/words';
 import {
   LAYER_RANGES,
   addLayer,
@@ -30,7 +31,7 @@ const SLIDERS = {
 };
 
 export const layerName = (t, layer) =>
-  layer.lines[0]?.text.replace('\n', ' ') ?? t('emptyLayer');
+  layer.lines.length > 0 ? oneRow(layer.lines[0].text) : t('emptyLayer');
 
 /** The layers, topmost first, and sliders that do what the gestures do. */
 export function LayerPanel({ onAdded }) {

@@ -31,11 +31,20 @@ export function LineSheet({ line, shift, onClose }) {
   });
   const word = picked && words[picked.index];
 
-  function finish(lastWords) {
-    if (lastWords !== words || (draft !== line && (line.id || words.length))) {
-      const next = { ...draft, words: lastWords };
-      edit(current => saveLine(current, layer.id, next, newId));
+  const store = kept =>
+    edit(current =>
+      saveLine(current, layer.id, { ...draft, words: kept }, newId),
+    );
+
+  function finish() {
+    if (line.id ? draft !== line : words.length > 0) {
+      store(words);
     }
+    onClose();
+  }
+
+  function remove() {
+    store([]);
     onClose();
   }
 
@@ -47,11 +56,11 @@ export function LineSheet({ line, shift, onClose }) {
       after: textOf(words.slice(index + 1)),
     });
 
-  const timeFields = (prefix, span, limits, onChange) => (
-    <Row wrap>
+  const timeFields = (prefix, span, limits, onChange, key) => (
+    <Row wrap key={key}>
       {ENDS.map(end => (
         <TimeField
-          key={`${prefix === 'word' && picked.index}:${end}`}
+          key={end}
           label={t(`${prefix}.${end}`)}
           value={span[end]}
           limits={limits[end]}
@@ -63,10 +72,7 @@ export function LineSheet({ line, shift, onClose }) {
   );
 
   return (
-    <Sheet
-      title={t(line.id ? 'editLine' : 'addLine')}
-      onClose={() => finish(words)}
-    >
+    <Sheet title={t(line.id ? 'editLine' : 'addLine')} onClose={finish}>
       <Field
         label={t('line.text')}
         hint={t('line.hint')}
@@ -117,14 +123,11 @@ export function LineSheet({ line, shift, onClose }) {
           word,
           wordLimits({ ...draft, words }, picked.index),
           times => change({ words: retimeWord(words, picked.index, times) }),
+          picked.index,
         )}
-      <Button title={t('done')} onPress={() => finish(words)} />
+      <Button title={t('done')} onPress={finish} />
       {line.id && (
-        <Button
-          title={t('deleteLine')}
-          kind="quiet"
-          onPress={() => finish([])}
-        />
+        <Button title={t('deleteLine')} kind="quiet" onPress={remove} />
       )}
     </Sheet>
   );

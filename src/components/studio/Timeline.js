@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
+import { oneRow } from '../../../core/captions/words';
 import { clipEnd, durationOf, placeLines } from '../../../core/studio/timeline';
 import { useEditor, useProject, useSelectedLayer } from '../../stores/editor';
 import { themedStyles, useTheme } from '../../theme';
@@ -110,7 +111,7 @@ export function Timeline({ onOpenClip, onOpenLine }) {
     kind === 'captions'
       ? lines.map(line => ({
           ...line,
-          title: line.text.replace('\n', ' '),
+          title: oneRow(line.text),
           onPress: () => onOpenLine(line),
         }))
       : project.tracks[kind].map(clip => ({

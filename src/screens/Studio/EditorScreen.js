@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard, ErrorNotice, Page } from '../../components/common';
-import { Editor } from '../../components/studio/Editor';
 import { VideoChoice } from '../../components/studio/VideoChoice';
 import { Working } from '../../components/studio/Working';
 import {
@@ -10,6 +9,7 @@ import {
   useProjectLink,
   useProjectOfJob,
 } from '../../hooks/useProjects';
+import { Editor } from './Editor';
 
 function Opening({ error, children }) {
   const { t } = useTranslation('studio');

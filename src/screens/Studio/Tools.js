@@ -16,15 +16,17 @@ import { pause, useProject, useSelectedLayer } from '../../stores/editor';
 import { useTheme } from '../../theme';
 import {
   Button,
+  Card,
   ErrorNotice,
   IconBadge,
   Label,
   Notice,
   Touchable,
-} from '../common';
-import { HighlightSheet } from './HighlightSheet';
-import { MusicSheet } from './MusicSheet';
-import { VoiceOverSheet } from './VoiceOverSheet';
+} from '../../components/common';
+import { HighlightSheet } from '../../components/studio/HighlightSheet';
+import { MusicSheet } from '../../components/studio/MusicSheet';
+import { VoiceOverSheet } from '../../components/studio/VoiceOverSheet';
+import { JobProgress } from '../Transcript/JobProgress';
 
 const BADGE = 40;
 
@@ -52,36 +54,13 @@ function Tool({ name, icon, tone, busy = false, onPress }) {
 
 function TranscriptWait({ job, onTakeReady }) {
   const { t } = useTranslation('studio');
-  const navigation = useNavigation();
-  const isStuck = job.status === 'failed' || job.troubled.length > 0;
-  const { done } = job.counts;
-  const progress = t('transcribing', { done, total: job.segmentCount ?? '…' });
   return (
-    <Notice
-      tone={job.needsCredit || isStuck ? 'waiting' : 'info'}
-      message={
-        job.needsCredit
-          ? t('errors.insufficient_credit')
-          : isStuck
-            ? t('transcriptStuck')
-            : progress
-      }
-    >
-      {Boolean(job.needsCredit) && (
-        <Button
-          title={t('topUp')}
-          onPress={() => navigation.navigate('TopUp')}
-        />
+    <Card title={t('transcribing')}>
+      <JobProgress job={job} />
+      {job.counts.done > 0 && (
+        <Button title={t('takeReady')} kind="quiet" onPress={onTakeReady} />
       )}
-      <Button
-        title={t('openTranscript')}
-        kind="outline"
-        onPress={() => navigation.push('Transcript', { jobId: job.id })}
-      />
-      {done > 0 && (
-        <Button title={t('takeReady')} kind="outline" onPress={onTakeReady} />
-      )}
-    </Notice>
+    </Card>
   );
 }
 
