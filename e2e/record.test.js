@@ -15,6 +15,8 @@ import {
   loudness,
   mediaFolder,
   microphonePlaying,
+  startRecording,
+  timerAt,
   withoutOverlaps,
 } from './support/media.js';
 
@@ -33,26 +35,6 @@ before(async () => {
 });
 
 const openingOf = index => new RegExp(scriptedSegment(index).text.slice(0, 6));
-
-async function startRecording(page) {
-  await button(page, 'Record').click();
-  await button(page, 'Start recording').click();
-  await button(page, 'Stop').waitFor();
-}
-
-/** Waits for the timer to reach `seconds`, and resolves to what it shows. */
-async function timerAt(page, seconds) {
-  const reading = await page.waitForFunction(
-    least => {
-      const timer = document.querySelector('[role="timer"]');
-      const [minutes, rest] = timer.textContent.split(':').map(Number);
-      return minutes * 60 + rest >= least && minutes * 60 + rest;
-    },
-    seconds,
-    { timeout: 180_000, polling: 50 },
-  );
-  return reading.jsonValue();
-}
 
 // Recording takes real time, so the short tests run beside the long one.
 describe('Record', { concurrency: 2 }, () => {

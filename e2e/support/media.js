@@ -93,3 +93,23 @@ export async function upload(page, file) {
   await source.click();
   await (await chooser).setFiles(file);
 }
+
+export async function startRecording(page) {
+  await button(page, 'Record').click();
+  await button(page, 'Start recording').click();
+  await button(page, 'Stop').waitFor();
+}
+
+/** Waits for the timer to reach `seconds`, and resolves to what it shows. */
+export async function timerAt(page, seconds) {
+  const reading = await page.waitForFunction(
+    least => {
+      const timer = document.querySelector('[role="timer"]');
+      const [minutes, rest] = timer.textContent.split(':').map(Number);
+      return minutes * 60 + rest >= least && minutes * 60 + rest;
+    },
+    seconds,
+    { timeout: 180_000, polling: 50 },
+  );
+  return reading.jsonValue();
+}
