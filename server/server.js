@@ -76,7 +76,7 @@ export async function startServer({
       extend?.(app);
       url = await listen(app, settings);
     }
-    background.push(workers.run(), runUpkeep(context));
+    background.push(workers.run(), runUpkeep(context, database));
     if (worker) {
       background.push(runWorker(context));
     }

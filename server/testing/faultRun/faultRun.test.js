@@ -1,0 +1,146 @@
+// Real processes, databases, yt-dlp and ffmpeg, under random faults. FAULT_KILLS
+// and FAULT_REQUESTS set the least that each database must go through.
+import assert from 'node:assert/strict';
+import { mkdtemp, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { describe, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startLoopbackPlatform } from '../../links/testing/loopbackPlatform.js';
+import { remove } from '../../storage/files.js';
+import { createClient, newAccount, until, wavOf } from '../client.js';
+import { API, BOTH, startCluster, WORKER } from '../cluster.js';
+import { startPostgres } from '../postgres.js';
+import { createBadNetwork } from './badNetwork.js';
+import { createDice } from './dice.js';
+import { createSabotage } from './sabotage.js';
+import { link, LINK_SECONDS, QUICK_STORIES } from './stories.js';
+
+const KILLS = Number(process.env.FAULT_KILLS ?? 4);
+const REQUESTS = Number(process.env.FAULT_REQUESTS ?? 100);
+const SEED = process.env.FAULT_SEED ?? '1';
+const REQUESTS_BETWEEN_FAULTS = 15;
+const PATIENCE_MS = 120_000;
+const LIMITS = {
+  retryDelaysSec: [0.05, 0.1, 0.2],
+  requestLeaseSec: 3,
+  abandonedRequestSec: 1,
+  sweepSec: 0.5,
+  segmentWaitSec: 2,
+  linksPerMinute: 10_000,
+};
+
+async function servedLink(t) {
+  const platform = await startLoopbackPlatform();
+  const folder = await mkdtemp(path.join(tmpdir(), 'cantonese-faults-'));
+  t.after(() => Promise.all([platform.close(), remove(folder)]));
+  const file = path.join(folder, 'talk.wav');
+  await writeFile(file, wavOf(LINK_SECONDS));
+  return {
+    url: await platform.add('k3Vx9LmQw7A', { file }),
+    ytDlp: platform.ytDlp,
+  };
+}
+
+async function causeFaults(run) {
+  const { tally } = run;
+  const requests = () => tally.duplicated + tally.dropped;
+  const isEnough = () => tally.kills >= KILLS && requests() >= REQUESTS;
+  const once = async ([name, fault]) => {
+    // So that each fault meets work in flight, and not the last one's recovery.
+    const due = requests() + REQUESTS_BETWEEN_FAULTS;
+    await run.patiently(() => requests() >= due, 'traffic');
+    await sleep(run.dice.below(500));
+    const dead = run.cluster.members.find(({ isAlive }) => !isAlive());
+    assert.equal(dead, undefined, `A server ended by itself:\n${dead?.log}`);
+    await fault();
+    tally.faults[name] = (tally.faults[name] ?? 0) + 1;
+  };
+  for (let round = 0; !isEnough(); round++) {
+    for (const kill of Object.entries(kills)) {
+      await once(kill);
+      tally.kills += 1;
+    }
+    for (const other of round % 3 === 0 ? Object.entries(others) : []) {
+      await once(other);
+    }
+  }
+}
+
+async function faultRun(t, roles, env) {
+  const video = await servedLink(t);
+  const cluster = await startCluster({
+    roles,
+    env: { ...env, YT_DLP: video.ytDlp },
+    segmentMs: 40,
+    limits: LIMITS,
+  });
+  t.after(cluster.close);
+  await newAccount(cluster);
+  const tally = {
+    kills: 0,
+    duplicated: 0,
+    dropped: 0,
+    cutStreams: 0,
+    diskFullReplies: 0,
+    faults: {},
+    refunds: new Set(),
+  };
+  const failed = new AbortController();
+  const patiently = (check, what) =>
+    until(() => failed.signal.throwIfAborted() ?? check(), what, PATIENCE_MS);
+  const run = {
+    cluster,
+    tally,
+    patiently,
+    dice: createDice(SEED),
+    link: video.url,
+  };
+  run.network = createBadNetwork(run);
+
+  const checks = [];
+  let isCalm = false;
+  async function keepTelling(stories) {
+    do {
+      for (const story of stories) {
+        const check = await story(run);
+        await check();
+        checks.push(check);
+      }
+    } while (!isCalm);
+  }
+  const parts = [
+    causeFaults(run).then(() => (isCalm = true)),
+    ...[[link], QUICK_STORIES, QUICK_STORIES.toReversed()].map(keepTelling),
+  ];
+  await Promise.all(
+    parts.map(part => part.catch(error => failed.abort(error))),
+  );
+  failed.signal.throwIfAborted();
+
+  const operator = createClient(cluster.url, cluster.operatorToken);
+  await until(async () => (await operator.get('/unsettled')).work.length === 0);
+  const summary = { ...tally, stories: checks.length };
+  for (const check of checks) {
+    await check();
+  }
+  assert.deepEqual((await operator.get('/operator/audit')).faults, []);
+  t.diagnostic(JSON.stringify({ ...summary, refunds: tally.refunds.size }));
+}
+
+describe(
+  'nothing is charged twice, charged for nothing or lost',
+  { concurrency: true },
+  () => {
+    test('by one process on the embedded database', t => faultRun(t, [BOTH]));
+
+    test('by several on PostgreSQL', async t => {
+      const postgres = await startPostgres();
+      try {
+        await faultRun(t, [API, BOTH, WORKER], { DATABASE_URL: postgres.url });
+      } finally {
+        t.after(postgres.close);
+      }
+    });
+  },
+);
