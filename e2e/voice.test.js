@@ -1,0 +1,216 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import {
+  TABLET,
+  button,
+  chargesOf,
+  openTab,
+  productUnderTest,
+  shown,
+} from './support/index.js';
+import {
+  chooseVoice,
+  listenTo,
+  pitchOf,
+  setSpeed,
+  slider,
+  spokenSentence,
+  textBox,
+  trimmed,
+  type,
+  untilSound,
+} from './support/speech.js';
+import { probe, soundOf } from './support/video.js';
+
+const product = productUnderTest();
+beforeEach(() => product.standIn.faults.reset());
+
+const THREE = ['今日天氣好好。', '我哋去銀行攞錢。', '跟住一齊去飲茶。'];
+const untilSaved = page => shown(page, 'Saved to Library').waitFor();
+const untilIdle = page => button(page, 'Play').waitFor();
+
+const near = (actual, wanted, share) =>
+  assert.ok(
+    Math.abs(actual / wanted - 1) <= share,
+    `${actual} is not near ${wanted}`,
+  );
+
+async function exported(page) {
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Export').click();
+  const download = await downloading;
+  return { name: download.suggestedFilename(), file: await download.path() };
+}
+
+test('check 8: 600 characters in an English voice at 1.5× play, are saved and cost 2 credits', async t => {
+  const { page, ledger, device } = await product.newUser(t);
+  await listenTo(page);
+  await openTab(page, 'Voice');
+  assert.equal(await textBox(page).inputValue(), '');
+  assert.ok(await button(page, 'Play').isDisabled());
+
+  const text = `${'The ferry leaves at noon. '.repeat(23)}Go`;
+  await textBox(page).fill(text);
+  await shown(page, '600 / 5,000 · 2 credits').waitFor();
+  await chooseVoice(page, /Grace, English/);
+  await setSpeed(page, 1.5);
+  assert.equal(
+    await slider(page, 'Speed').getAttribute('aria-valuetext'),
+    '1.5×',
+  );
+  await button(page, 'Play').click();
+  await untilSound(page);
+  await untilSaved(page);
+  await shown(page, /· 1\.5×$/).waitFor();
+  const credits = await ledger();
+  assert.equal(credits.balance, 18);
+  assert.equal(chargesOf(credits).length, 1);
+
+  const again = await device.relaunch();
+  await openTab(again, 'Voice');
+  assert.equal(await textBox(again).inputValue(), text);
+  await button(again, 'Voice: Grace, English').waitFor();
+  assert.equal(
+    await slider(again, 'Speed').getAttribute('aria-valuenow'),
+    '1.5',
+  );
+  await shown(again, '600 / 5,000 · Already paid for').waitFor();
+
+  await device.context.setOffline(true);
+  await openTab(again, 'Library');
+  await button(again, /The ferry leaves at noon/).click();
+  await button(again, 'Play').click();
+  await again.waitForFunction(
+    () => document.querySelector('video')?.currentTime > 0.3,
+  );
+  assert.equal(await spokenSentence(again).count(), 1);
+  const { name, file } = await exported(again);
+  assert.match(name, /^The ferry leaves at noon.*\.m4a$/);
+  assert.equal((await probe(file)).streams[0].codec_name, 'aac');
+  assert.equal((await ledger()).balance, 18);
+});
+
+test('sound starts before the rest is made, and pause, seek and stop follow the sentences', async t => {
+  const { page } = await product.newUser(t);
+  const heard = await listenTo(page);
+  product.standIn.faults.holdSpeech(1);
+  await type(page, THREE.join(''));
+  await setSpeed(page, 0.5);
+  await button(page, 'Play').click();
+  await untilSound(page);
+  assert.equal(await spokenSentence(page).innerText(), THREE[0]);
+  await shown(page, 'Making speech…').waitFor();
+  await shown(page, 'Saving…').waitFor();
+
+  await button(page, 'Pause').click();
+  product.standIn.faults.releaseSpeech();
+  await untilSaved(page);
+  await heard();
+  await button(page, THREE[2]).click();
+  await spokenSentence(page).getByText(THREE[2]).waitFor();
+  await slider(page, 'Position').press('Home');
+  await spokenSentence(page).getByText(THREE[0]).waitFor();
+  assert.equal(trimmed((await heard()).samples).length, 0);
+
+  await button(page, 'Resume').click();
+  await spokenSentence(page).getByText(THREE[1]).waitFor();
+  await button(page, 'Stop').click();
+  assert.equal(await textBox(page).inputValue(), THREE.join(''));
+});
+
+test('parts meet with no gap, and the slider changes the pace at once, free, at the same pitch', async t => {
+  const { page, ledger } = await product.newUser(t);
+  const heard = await listenTo(page);
+  // Pausing first lets every part arrive, so that a busy machine cannot cause a gap.
+  async function hearAt(speed) {
+    product.standIn.faults.holdSpeech();
+    await button(page, 'Play').click();
+    await button(page, 'Pause').click();
+    product.standIn.faults.releaseSpeech();
+    await untilSaved(page);
+    await setSpeed(page, speed);
+    await heard();
+    await button(page, 'Resume').click();
+    await untilIdle(page);
+    const { samples, rate } = await heard();
+    return { seconds: trimmed(samples).length / rate, samples, rate };
+  }
+  await type(page, THREE.join(''));
+  const normal = await hearAt(1);
+  const clip = await soundOf((await exported(page)).file);
+  near(normal.seconds, clip.seconds, 0.1);
+  assert.ok(normal.seconds <= clip.seconds);
+
+  await textBox(page).fill(THREE.toReversed().join(''));
+  const fast = await hearAt(2);
+  near(fast.seconds, normal.seconds / 2, 0.05);
+  near(pitchOf(fast), pitchOf(normal), 0.01);
+  assert.equal((await ledger()).balance, 18);
+});
+
+test('one sentence saved at 0.5×, 1× and 2× lasts as its speed implies, for one charge', async t => {
+  const { page, ledger } = await product.newUser(t);
+  await type(page, '今日天氣好好，我哋去銀行攞錢，跟住一齊去飲茶。');
+  const seconds = {};
+  for (const speed of [1, 0.5, 2]) {
+    await setSpeed(page, speed);
+    await button(page, speed === 2 ? 'Save at 2.0×, free' : 'Play').click();
+    await shown(page, new RegExp(`· ${speed.toFixed(1)}×$`)).waitFor();
+    const { format } = await probe((await exported(page)).file);
+    seconds[speed] = Number(format.duration);
+    await page.getByRole('button', { name: /^(Stop|Play)$/ }).waitFor();
+    await button(page, 'Stop').or(textBox(page)).first().click();
+  }
+  near(seconds[0.5], seconds[1] * 2, 0.05);
+  near(seconds[2], seconds[1] / 2, 0.05);
+  assert.equal((await ledger()).balance, 19);
+});
+
+test('the reading is shown free, and a chosen reading is remembered for its word', async t => {
+  const { page, ledger, device } = await product.newUser(t);
+  await type(page, '我去銀行攞$2');
+  await button(page, 'How it will be read').click();
+  await button(page, '兩 loeng5').waitFor();
+  await button(page, '行 hong4').click();
+  await shown(page, 'Reading of 行 in 銀行').waitFor();
+  await button(page, 'hong2').click();
+  await button(page, '行 hong2').waitFor();
+
+  const again = await device.relaunch();
+  await type(again, '行去銀行');
+  await button(again, '行 haang4').waitFor();
+  await button(again, '行 hong2').waitFor();
+  assert.equal((await ledger()).balance, 20);
+  await button(again, 'Play').click();
+  await untilSaved(again);
+  const { tokens } =
+    product.standIn.engines.speech.spoken.at(-1).parts[0].utterance;
+  assert.equal(tokens.at(-1).reading, 'hong2');
+
+  await button(again, '行 hong2').click();
+  await button(again, 'Go back to the usual reading').click();
+  await button(again, '行 hong4').waitFor();
+});
+
+test('a tablet lists the voices by language, and a sample is free without signing in', async t => {
+  const { page } = await product.newUser(t, {
+    signedIn: false,
+    viewport: TABLET,
+  });
+  await openTab(page, 'Voice');
+  for (const name of [
+    'Cantonese',
+    'Mandarin',
+    'Taiwanese Mandarin',
+    'English',
+  ]) {
+    const group = page.getByRole('radiogroup', { name, exact: true });
+    await group.waitFor();
+    assert.equal(await group.getByRole('radio').count(), 2);
+  }
+  await button(page, 'Hear Chi Ho').click();
+  await page.waitForFunction(
+    () => document.querySelector('video')?.currentTime > 0.2,
+  );
+  await button(page, 'Hear Chi Ho').waitFor();
+});
