@@ -2,7 +2,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MAX_AUDIO_SEC } from '../../core/limits.js';
-import { decodeMedia, PCM_BYTES_PER_SEC } from './decode.js';
+import { decodeMedia, lastPacketSec, PCM_BYTES_PER_SEC } from './decode.js';
 import { faultFromYtDlp, linkFault } from './faults.js';
 
 // Platforms round a video's length, and its sound may stop a moment early.
@@ -68,6 +68,9 @@ export async function* fetchAudio({
     folder,
     signal: AbortSignal.any([signal, finished.signal]),
   };
+  // A video's sound may end well before its picture, which then shows that it is whole.
+  const listPackets = video.formats.every(({ vcodec }) => vcodec !== 'none');
+  const isShort = length => length < video.duration - LENGTH_TOLERANCE_SEC;
   let download;
   let source;
   let seconds = 0;
@@ -76,12 +79,24 @@ export async function* fetchAudio({
     await writeFile(infoPath, JSON.stringify(video), { mode: 0o600 });
     download = ytDlp.download({ infoPath, url, ...tools });
     source = watchDownload(download);
-    for await (const pcm of decodeMedia(source.chunks, tools)) {
+    for await (const pcm of decodeMedia(source.chunks, {
+      ...tools,
+      listPackets,
+    })) {
       seconds += pcm.length / PCM_BYTES_PER_SEC;
       if (seconds > MAX_AUDIO_SEC + LENGTH_TOLERANCE_SEC) {
         throw linkFault('tooLong');
       }
       yield pcm;
+    }
+    if (
+      isShort(seconds) &&
+      (!listPackets || isShort(await lastPacketSec(folder)))
+    ) {
+      throw linkFault(
+        'cut',
+        `${seconds.toFixed(1)} s of ${video.duration} were decoded.`,
+      );
     }
   } catch (error) {
     signal.throwIfAborted();
@@ -93,12 +108,6 @@ export async function* fetchAudio({
   }
   if (source.fault()) {
     throw source.fault();
-  }
-  if (seconds < (video.duration ?? 0) - LENGTH_TOLERANCE_SEC) {
-    throw linkFault(
-      'cut',
-      `${seconds.toFixed(1)} s of ${video.duration} were decoded.`,
-    );
   }
   if (seconds === 0) {
     throw linkFault('silent');

@@ -106,6 +106,15 @@ test('a WebM cut off at half gives its first half and then fails', async () => {
 test('a clean file that is shorter than the video fails', () =>
   assertHeard({ file: webm, duration: 180 }, 120, 'download_cut'));
 
+test('sound that ends before its picture is whole only if the picture is', async () => {
+  const file = await makeMedia('quiet-end.mp4', [
+    'sine=d=5',
+    'color=s=32x32:d=20',
+  ]);
+  await assertHeard({ file }, 5);
+  await assertHeard({ file, duration: 40 }, 5, 'download_cut');
+});
+
 test('a dropped connection is resumed', () => {
   const serve = (request, response, serveWhole) =>
     request.headers.range

@@ -1,4 +1,5 @@
 import { createWriteStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -12,7 +13,10 @@ const URGENT_BYTES = 61 * PCM_BYTES_PER_SEC;
 const LONGEST_PREAMBLE = 1 << 20;
 
 /** ffmpeg, decoding the sound of `input` to raw speech samples on its output. */
-export const startDecoder = (ffmpeg, { input, inputArgs, ...options }) =>
+export const startDecoder = (
+  ffmpeg,
+  { input, inputArgs, otherOutput = [], ...options },
+) =>
   execa(
     ffmpeg,
     [
@@ -22,6 +26,7 @@ export const startDecoder = (ffmpeg, { input, inputArgs, ...options }) =>
       ...inputArgs,
       ...['-i', input, '-map', '0:a:0', '-ac', '1', '-ar', SPEECH_RATE],
       ...['-f', 's16le', 'pipe:1'],
+      ...otherOutput,
     ],
     { reject: false, killSignal: 'SIGKILL', ...options },
   );
@@ -74,8 +79,25 @@ function giveWay(pid) {
   }
 }
 
+const packetList = folder => join(folder, 'packets');
+
+/** Where the last packet of picture or sound lay, after decoding with `listPackets`. */
+export async function lastPacketSec(folder) {
+  const list = (await readFile(packetList(folder), 'latin1')).trimEnd();
+  const [stream, time, , length] = list
+    .slice(list.lastIndexOf('\n'))
+    .split(',')
+    .map(Number);
+  const [, ticks, perSecond] =
+    new RegExp(`#tb ${stream}: (\\d+)/(\\d+)`).exec(list) ?? [];
+  return ((time + length) * ticks) / perSecond || 0;
+}
+
 /** Decodes a media file to PCM as its `chunks` arrive, in whole samples. */
-export async function* decodeMedia(chunks, { ffmpeg, folder, signal }) {
+export async function* decodeMedia(
+  chunks,
+  { ffmpeg, folder, listPackets, signal },
+) {
   const { needsSeeking, media } = await sniff(chunks);
   // From a pipe, ffmpeg would decode none of such a file, and still exit 0.
   const input = needsSeeking ? join(folder, 'media') : 'pipe:0';
@@ -85,6 +107,19 @@ export async function* decodeMedia(chunks, { ffmpeg, folder, signal }) {
   const decoder = startDecoder(ffmpeg, {
     input,
     inputArgs: ['-protocol_whitelist', 'file,pipe'],
+    otherOutput: listPackets
+      ? [
+          '-map',
+          '0:v:0?',
+          '-map',
+          '0:a:0',
+          '-c',
+          'copy',
+          '-f',
+          'framecrc',
+          packetList(folder),
+        ]
+      : [],
     stdin: needsSeeking ? 'ignore' : [media],
     buffer: { stdout: false },
     cancelSignal: signal,
