@@ -7,13 +7,14 @@ const { DataType, DataLocation } = TensorProto;
 const { AttributeType } = AttributeProto;
 
 export const FLOAT = DataType.FLOAT;
+export const UINT8 = DataType.UINT8;
 export const INT64 = DataType.INT64;
 
 const DATA_TYPES = new Map([
   [Float32Array, FLOAT],
   [Uint16Array, DataType.FLOAT16],
   [Int8Array, DataType.INT8],
-  [Uint8Array, DataType.UINT8],
+  [Uint8Array, UINT8],
   [BigInt64Array, INT64],
 ]);
 const CONTRIB = 'com.microsoft';

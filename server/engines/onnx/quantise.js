@@ -1,3 +1,4 @@
+import { UINT8 } from './graphWriter.js';
 import { toFloats } from './safetensors.js';
 
 const BLOCK = 128;
@@ -37,40 +38,60 @@ export function quantiseRows({ data, shape: [rows, columns] }) {
   return { bytes, scales, sums };
 }
 
-/**
- * `x · weightᵀ` on bytes, the fastest product for many rows. Each row of `x`
- * has its own scale, so that one outlying frame does not coarsen the others.
- * `floor` is the least value that `x` can take, where that is known; it frees
- * the sign bit. Returns the product and the bias that is still to be added.
- */
-export function byteProduct(graph, x, weight, bias, floor) {
-  const { bytes, scales, sums } = quantiseRows(weight);
-  const signed = floor === undefined;
-  const shifted = signed ? x : graph.op('Sub', [x, graph.scalar(floor)]);
-  const reach = graph.op(
-    'ReduceMax',
-    [signed ? graph.op('Abs', [x]) : shifted],
-    { axes: [1], keepdims: 0 },
-  );
-  const steps = graph.op('Div', [reach, graph.scalar(signed ? 127 : 255)]);
-  const zero = signed ? 128 : 0;
-  const zeros = graph.op('Expand', [
-    graph.scalar(zero, Uint8Array),
-    graph.op('Shape', [steps]),
-  ]);
-  const product = graph.contrib('MatMulIntegerToFloat', [
-    graph.op('QuantizeLinear', [shifted, steps, zeros], { axis: 0 }),
+const rowMax = (graph, x) =>
+  graph.op('ReduceMax', [x], { axes: [1], keepdims: 0 });
+
+const asColumn = (graph, x) => graph.op('Unsqueeze', [x, graph.indexes(1)]);
+
+function multiplyBytes(graph, weight, { bytes, scales }, inputs, zero) {
+  return graph.contrib('MatMulIntegerToFloat', [
+    graph.op('QuantizeLinear', inputs, { axis: 0 }),
     graph.constant({ data: bytes, shape: weight.shape.toReversed() }),
     graph.scalar(1),
     graph.constant({ data: scales }),
-    graph.scalar(zero, Uint8Array),
+    ...(zero ? [zero] : []),
   ]);
-  const rowSteps = graph.op('Unsqueeze', [steps, graph.indexes(1)]);
-  const offsets = bias.map((value, i) => value + (floor ?? 0) * sums[i]);
-  return [
-    graph.op('Mul', [product, rowSteps]),
-    graph.constant({ data: offsets }),
-  ];
+}
+
+/**
+ * `x · weightᵀ` on bytes, the fastest product for many rows. Each row of `x`
+ * has its own scale, so that one outlying frame does not coarsen the others.
+ */
+export function byteProduct(graph, x, weight) {
+  const reach = rowMax(graph, graph.op('Abs', [x]));
+  const steps = graph.op('Div', [reach, graph.scalar(127)]);
+  const zero = graph.scalar(128, Uint8Array);
+  const zeros = graph.op('Expand', [zero, graph.op('Shape', [steps])]);
+  const product = multiplyBytes(
+    graph,
+    weight,
+    quantiseRows(weight),
+    [x, steps, zeros],
+    zero,
+  );
+  return graph.op('Mul', [product, asColumn(graph, steps)]);
+}
+
+/**
+ * The same for an `x` that is never below `-depth`, which frees most of the sign
+ * bit. Zero must stay a whole step: after a GELU most values are near it, and
+ * would all be rounded the same way.
+ */
+export function lopsidedByteProduct(graph, x, weight, depth) {
+  const quantised = quantiseRows(weight);
+  const below = graph.scalar(depth);
+  const range = graph.op('Add', [graph.op('Relu', [rowMax(graph, x)]), below]);
+  const steps = graph.op('Div', [range, graph.scalar(254)]);
+  const zeros = graph.op('Ceil', [graph.op('Div', [below, steps])]);
+  const inputs = [x, steps, graph.op('Cast', [zeros], { to: UINT8 })];
+  const product = graph.op('Sub', [
+    multiplyBytes(graph, weight, quantised, inputs),
+    graph.op('Mul', [
+      asColumn(graph, zeros),
+      graph.constant({ data: quantised.sums }),
+    ]),
+  ]);
+  return graph.op('Mul', [product, asColumn(graph, steps)]);
 }
 
 /** `x · weightᵀ + bias` on blocks of bytes: nearly exact, and fast on few rows. */

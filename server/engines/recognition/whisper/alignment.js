@@ -17,9 +17,9 @@ function piecesOf(steps) {
 }
 
 // The heads' attention for one piece, as a share of each 20 ms frame.
-function profileOf({ steps }, sizes) {
+function profileOf({ steps }) {
   const rows = steps.flatMap(step => step.attention);
-  const profile = new Float32Array(sizes.length);
+  const profile = new Float32Array(rows[0].length);
   for (const row of rows) {
     const norm = Math.sqrt(
       row.reduce((sum, share) => sum + share * share, 1e-12),
@@ -28,7 +28,7 @@ function profileOf({ steps }, sizes) {
       (share, frame) => (profile[frame] += share / norm / rows.length),
     );
   }
-  return sizes.flatMap((size, frame) => Array(size).fill(profile[frame]));
+  return profile;
 }
 
 /** Gives each frame to one profile, in order, so that the most attention is collected. */
@@ -53,14 +53,14 @@ function firstFrames(profiles, frames) {
 
 const overlap = (a, b) => Math.min(a.end, b.end) - Math.max(a.start, b.start);
 
-export function timePieces(steps, sizes, spans) {
+export function timePieces(steps, spans) {
   const pieces = piecesOf(steps);
   const said = pieces.filter(piece => isSaid(piece.text));
   if (!said.length) {
     return [];
   }
   const frames = Math.ceil(spans.at(-1).end / FRAME_SEC);
-  const profiles = said.map(piece => profileOf(piece, sizes));
+  const profiles = said.map(piece => profileOf(piece));
   const firsts = [...firstFrames(profiles, frames), frames];
   said.forEach((piece, i) => {
     const own = profiles[i].slice(firsts[i], firsts[i + 1]);

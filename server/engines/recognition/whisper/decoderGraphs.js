@@ -24,7 +24,11 @@ export function writeListener(graph, weights, config) {
   const states = graph.input('x', ['frames', config.d_model]);
   const outputs = cacheNames(config).map(name => {
     const layer = `decoder.layers.${name.slice(1)}.encoder_attn.${name[0]}_proj`;
-    const product = byteProduct(graph, states, ...weights.linear(layer));
+    const [weight, bias] = weights.linear(layer);
+    const product = [
+      byteProduct(graph, states, weight),
+      graph.constant({ data: bias }),
+    ];
     return [
       `audio_${name}`,
       splitHeads(graph, config, graph.op('Add', product)),

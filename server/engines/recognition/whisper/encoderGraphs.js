@@ -1,12 +1,16 @@
-import { byteProduct } from '../../onnx/quantise.js';
+import { byteProduct, lopsidedByteProduct } from '../../onnx/quantise.js';
 import { logMel } from './melGraph.js';
 import { layerNorm } from './weights.js';
 
-const GELU_FLOOR = -0.17;
+const GELU_DEPTH = 0.17;
+const afterGelu = (...args) => lopsidedByteProduct(...args, GELU_DEPTH);
 
 function encoderLayer(graph, weights, config, x, layer) {
-  const product = (input, name, floor) =>
-    byteProduct(graph, input, ...weights.linear(`${layer}.${name}`), floor);
+  // The product, and the bias that is still to be added.
+  function product(input, name, multiply = byteProduct) {
+    const [weight, bias] = weights.linear(`${layer}.${name}`);
+    return [multiply(graph, input, weight), graph.constant({ data: bias })];
+  }
   const linear = (...args) => graph.op('Add', product(...args));
   const norm = (input, name) =>
     layerNorm(graph, weights, input, `${layer}.${name}`);
@@ -33,7 +37,7 @@ function encoderLayer(graph, weights, config, x, layer) {
     'BiasGelu',
     product(norm(attended, 'final_layer_norm'), 'fc1'),
   );
-  return graph.op('Add', [attended, linear(hidden, 'fc2', GELU_FLOOR)]);
+  return graph.op('Add', [attended, linear(hidden, 'fc2', afterGelu)]);
 }
 
 /** Samples to `[frames, width]`, 50 frames a second. */

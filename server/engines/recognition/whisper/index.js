@@ -27,7 +27,7 @@ export function createRecogniser(
       adapterPath ? undefined : 30,
     );
     const tree = await (await decoderFor(task))(states);
-    const audioMask = new Float32Array(sizes.length);
+    const audioMask = new Float32Array(states.dims[0]);
     const [scores] = await tree.grow(
       [after(null, config.decoder_start_token_id)],
       audioMask,
@@ -60,7 +60,7 @@ export function createRecogniser(
       signal,
     });
     return {
-      turns: [{ language: code, pieces: timePieces(steps, sizes, spans) }],
+      turns: [{ language: code, pieces: timePieces(steps, spans) }],
       voiceStates,
     };
   }

@@ -12,19 +12,14 @@ function addProduct(weight, up, down) {
   }
 }
 
-function concatenate(arrays) {
-  const all = new Float32Array(arrays.length * arrays[0].length);
-  arrays.forEach((array, i) => all.set(array, i * array.length));
-  return all;
-}
-
 /** A checkpoint's weights, as `W + up · down` wherever the adapter has such a pair. */
 export function openWeights(checkpointPath, adapterPath) {
   const checkpoint = openSafetensors(checkpointPath);
   const adapter = adapterPath && openSafetensors(adapterPath);
   const read = name => checkpoint.read(`model.${name}`);
 
-  function layer(name) {
+  /** `[weight, bias]` of a linear layer. */
+  function linear(name) {
     const weight = read(`${name}.weight`);
     if (adapter?.has(`${name}.up`)) {
       addProduct(
@@ -42,19 +37,7 @@ export function openWeights(checkpointPath, adapterPath) {
   return {
     read,
     stored: name => checkpoint.stored(`model.${name}`),
-    /** `[weight, bias]` of a linear layer, or of several stacked as one. */
-    linear(...names) {
-      if (names.length === 1) {
-        return layer(names[0]);
-      }
-      const layers = names.map(layer);
-      const [rows, columns] = layers[0][0].shape;
-      const data = concatenate(layers.map(([weight]) => weight.data));
-      return [
-        { data, shape: [rows * names.length, columns] },
-        concatenate(layers.map(([, bias]) => bias)),
-      ];
-    },
+    linear,
     /** A norm's or a convolution's weight and bias, as constants of `graph`. */
     constants: (graph, name) =>
       ['weight', 'bias'].map(part => graph.constant(read(`${name}.${part}`))),
