@@ -11,13 +11,15 @@ export const findJob = (db, key) =>
 export const watchJob = ({ db, signals }, key, signal) =>
   signals.watch(key, () => findJob(db, key), { signal });
 
-export async function assertNotDeleted(db, key) {
-  const tombstone = await db
+export const isDeleted = (db, key) =>
+  db
     .selectFrom('deletedJobs')
     .select('key')
     .where('key', '=', key)
     .executeTakeFirst();
-  if (tombstone) {
+
+export async function assertNotDeleted(db, key) {
+  if (await isDeleted(db, key)) {
     throw jobDeleted();
   }
 }

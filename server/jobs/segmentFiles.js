@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../errors.js';
 import { remove, sha256, writeDurably } from '../storage/files.js';
+import { isDeleted } from './lookups.js';
 
 /**
  * Makes a segment's audio durable, then calls `record({file, fingerprint})`,
@@ -8,21 +9,23 @@ import { remove, sha256, writeDurably } from '../storage/files.js';
  * of its own, so that a racing duplicate never touches a file in use.
  */
 export async function storeSegmentAudio(
-  { storage },
+  { db, storage },
   { key, index, wav },
   record,
 ) {
   const file = `${index}-${randomUUID()}.wav`;
-  const location = storage.audio(key, file);
-  await writeDurably(location, wav);
+  // Writing may have made a deleted job's folder again.
+  const discard = async () =>
+    remove(storage.audio(key, (await isDeleted(db, key)) ? '' : file));
+  await writeDurably(storage.audio(key, file), wav);
   try {
     if (!(await record({ file, fingerprint: sha256(wav) }))) {
-      await remove(location);
+      await discard();
     }
   } catch (error) {
     // After any other error the commit may have landed, so the file stays.
     if (error instanceof ApiError) {
-      await remove(location);
+      await discard();
     }
     throw error;
   }

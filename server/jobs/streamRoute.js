@@ -84,18 +84,22 @@ export async function streamRoute(app, { context }) {
       if (reply.raw.destroyed) {
         return;
       }
-      const closed = new AbortController();
       const countOut = open(userId);
+      const closed = new AbortController();
+      const signal = AbortSignal.any([closed.signal, context.stopping]);
+      const after = Number(reply.sse.lastEventId);
+      const events = jobEvents(context, job, after, signal);
       reply.raw.once('close', () => {
         countOut();
         closed.abort();
+        // The plugin waits for ever on a write that a closed socket never drains.
+        events.return();
       });
       reply.hijack();
       reply.sse.sendHeaders();
       reply.raw.flushHeaders();
-      const signal = AbortSignal.any([closed.signal, context.stopping]);
       await reply.sse
-        .send(jobEvents(context, job, Number(reply.sse.lastEventId), signal))
+        .send(events)
         .catch(err => log.warn({ err }, 'A stream broke off'));
     },
   );

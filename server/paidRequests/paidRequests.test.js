@@ -6,9 +6,9 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { ApiError } from '../errors.js';
 import { ownedKey, writeDurably } from '../storage/files.js';
+import { removeStrayFiles } from '../storage/strayFiles.js';
 import { until } from '../testing/client.js';
 import { range, spending, useStandIn } from '../testing/standInSuite.js';
-import { removeStrayFiles } from '../upkeep.js';
 import { refundAbandoned, releaseAllAttempts } from './records.js';
 
 const server = useStandIn({

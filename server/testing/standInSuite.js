@@ -46,3 +46,6 @@ export const spending = async account =>
 export const refusal = ({ status, code }) => [status, code];
 
 export const range = count => Array.from({ length: count }, (_, i) => i);
+
+export const segmentsOf = events =>
+  events.filter(({ event }) => event === 'segment').map(({ data }) => data);

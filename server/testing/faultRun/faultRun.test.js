@@ -19,7 +19,7 @@ import { link, LINK_SECONDS, QUICK_STORIES } from './stories.js';
 const KILLS = Number(process.env.FAULT_KILLS ?? 4);
 const REQUESTS = Number(process.env.FAULT_REQUESTS ?? 100);
 const SEED = process.env.FAULT_SEED ?? '1';
-const REQUESTS_BETWEEN_FAULTS = 15;
+const REQUESTS_BETWEEN_FAULTS = REQUESTS / KILLS;
 const PATIENCE_MS = 120_000;
 const LIMITS = {
   retryDelaysSec: [0.05, 0.1, 0.2],
@@ -44,6 +44,7 @@ async function servedLink(t) {
 
 async function causeFaults(run) {
   const { tally } = run;
+  const { kills, others } = createSabotage(run);
   const requests = () => tally.duplicated + tally.dropped;
   const isEnough = () => tally.kills >= KILLS && requests() >= REQUESTS;
   const once = async ([name, fault]) => {

@@ -145,11 +145,12 @@ async function deleteRacingTheFinish(run) {
   await person.upload('job', 0, true, false);
   await sleep(run.dice.below(100));
   assert.equal((await person.send(['DELETE', '/jobs/job'])).status, 204);
-  assert.ok(
-    !existsSync(
-      path.join(run.cluster.dataDir, 'audio', ownedKey(person.id, 'job')),
-    ),
+  const audio = path.join(
+    run.cluster.dataDir,
+    'audio',
+    ownedKey(person.id, 'job'),
   );
+  await run.patiently(() => !existsSync(audio), 'the audio to be erased');
   return async () => {
     assert.equal((await person.upload('job', 0, true)).status, 410);
     assert.deepEqual((await person.charges()).charged, ['job:0']);
