@@ -43,7 +43,7 @@ export const useClip = id =>
     read: () => readClip(id),
   }).data;
 
-/** A request for each of `texts`, the clip of each that has one, and the price of the rest. */
+/** A request for each of `texts`, the clip of each or null, and the price of the rest. */
 export function useSpeechRequests(texts, { voice, choices }) {
   const requests = useMemo(
     () => texts.map(text => ({ text, voiceId: voice.id, choices })),
@@ -59,7 +59,7 @@ export function useSpeechRequests(texts, { voice, choices }) {
   const price = texts
     .filter((_, i) => !clips[i] || clips[i].error)
     .reduce((sum, text) => sum + speechPrice(text), 0);
-  return { requests, clips: clips.filter(Boolean), price };
+  return { requests, clips, price };
 }
 
 /** How a request will be read, asked for once the typing rests. */

@@ -62,23 +62,26 @@ export function Speaking({ title, texts, children }) {
       onPress={part => playback.seek(totalSeconds(parts.slice(0, part)))}
     />
   );
-  const savedCount = clips.filter(({ filePath }) => filePath).length;
-  const clipCards = clips.map(clip => (
-    <ClipCard
-      key={clip.id}
-      clip={clip}
-      speed={speed}
-      showsError={!hasFailed}
-      title={
-        texts.length > 1
-          ? t('partOf', {
-              part: texts.indexOf(clip.text) + 1,
-              of: texts.length,
-            })
-          : undefined
-      }
-    />
-  ));
+  const savedCount = clips.filter(clip => clip?.filePath).length;
+  const clipCards = clips.map(
+    (clip, index) =>
+      clip && (
+        <ClipCard
+          key={`${index}:${clip.id}`}
+          clip={clip}
+          speed={speed}
+          showsError={!hasFailed}
+          title={
+            texts.length > 1
+              ? t('partOf', {
+                  part: index + 1,
+                  of: texts.length,
+                })
+              : undefined
+          }
+        />
+      ),
+  );
   const footer = (
     <>
       <PlaybackNotice

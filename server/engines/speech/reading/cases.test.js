@@ -2,14 +2,13 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { describeReading } from './index.js';
+import { bare } from './testing.js';
 
 // Model-labelled: typed text with each acceptable spoken form, or one character's reading.
 const cases = readFileSync(new URL('cases.jsonl', import.meta.url), 'utf8')
   .trim()
   .split('\n')
   .map(line => JSON.parse(line));
-
-const bare = text => text.replace(/[\s\p{P}]/gu, '').toLowerCase();
 
 for (const { language, input, accept, char, reading } of cases) {
   test(`${language}: ${JSON.stringify(input)}`, () => {

@@ -12,7 +12,8 @@ import { spokenForm, tokenise } from './tokens.js';
 const isEnglish = (sentence, language) =>
   language === 'en' ||
   (!/\p{Script=Han}/u.test(sentence) &&
-    /[A-Za-z]{2,} +[A-Za-z]{2,}/.test(sentence));
+    /\b[a-z]{3}/.test(sentence) &&
+    /[A-Za-z]{2}\W.*\b[A-Za-z]{2}/.test(sentence));
 
 /**
  * What to say for typed text: `{sentences, unsayable}`.

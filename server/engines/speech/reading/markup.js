@@ -52,6 +52,7 @@ const STEPS = [
   [/(?<=^\0*)-(?=\p{Script=Han})/gmu, silence],
   [/(!?\[)([^[\]\n]*)(\]\([^()\n]*(?:\([^()\n]*\)[^()\n]*)?\))/g, keepInside],
   [/\[\^\w{1,20}\]:?/g, silence],
+  [/&nbsp;|(?<=&)amp;/g, silence],
   [/<br ?\/?>/gi, part],
   [
     /<\/?(?:[abipu]|em|strong|span|div|su[bp]|h\d|[uo]l|li)(?: \w+="[^"<>]*")*>/g,

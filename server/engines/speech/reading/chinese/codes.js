@@ -6,8 +6,8 @@ import { MEASURE, cardinal, digits, words } from './numerals.js';
 
 const LEAD_IN = String.raw`(?:${words('號碼 號 係 是 為 去 畀 俾 給 我')}|[ :：.]){0,4}$`;
 const PHONE_BEFORE = pattern`(?:${words('電話 手機 手提 熱線 傳真 分機 內線 致電 撥 撥打 打 報警')}|[Tt]el|[Ff]ax|[Cc]all|[Ww]hats[Aa]pp)${LEAD_IN}`;
-const CODE_BEFORE = pattern`(?:${words('密碼 驗證碼 編號 號碼 代號 代碼 編碼 單號 房號 學號 郵編 區號 帳號 賬號 戶口 尾號 車牌 航班 訂單 股票')}|[Rr]oom|Rm|[Ff]lat|[Cc]ode|PIN|ID)${LEAD_IN}`;
-const CODE_AFTER = pattern`^[A-Z]?${words('室 房 號房 號巴士 號小巴 巴士 路公交 路公車 路車 次列車 航班 熱線 報警')}`;
+const CODE_BEFORE = pattern`(?:${words('密碼 驗證碼 編號 號碼 代號 代碼 編碼 單號 房號 學號 郵編 區號 帳號 賬號 戶口 尾號 車牌 航班 訂單 股票 台北 臺北')}|[Rr]oom|Rm|[Ff]lat|[Cc]ode|PIN|ID)${LEAD_IN}`;
+const CODE_AFTER = pattern`^[A-Z]?${words('室 房 號房 號巴士 號小巴 巴士 路公交 路公車 路車 次列車 航班 熱線 報警 大樓 高校')}`;
 const COUNT_AFTER = pattern`^[多幾几餘余]?${MEASURE}`;
 const NOT_A_COUNT = pattern`^${words('打 轉 分機 就 部門 人工 大家 小姐 本人 下單 地址')}`;
 
@@ -89,9 +89,7 @@ export const CODE_RULES = [
       return null;
     }
     if (CODE_AFTER.test(style.after)) {
-      return /^[室房]|^[號号]房/.test(style.after) || figure.length > 2
-        ? dialled(figure, style)
-        : null;
+      return dialled(figure, style);
     }
     if (isCount(style)) {
       return null;

@@ -6,7 +6,7 @@ const SPAN_BEFORE = pattern`${words('有 超過 長達 歷時 距今 足足 將�
 const SPAN_AFTER = pattern`^[嘅的]?${words('歷史 文化 文明 之久 咁耐 咁多 那麼久')}`;
 const YEAR_AFTER = pattern`^(?:\d\d?月|[一二三四五六七八九十]+月|${words('出世 出生 回歸 畢業 度 尾 底 初 頭 嗰陣 嗰年 那年')})`;
 const DATE_BEFORE = pattern`${words('日期 喺 於 在 由 從 到 至 截至 截止 生日 定 改 今日 今天 聽日 明天 限期')}[係是為为:：]?$`;
-const DATE_AFTER = pattern`^(?: ?\(?${words('星期 禮拜 週 周')}|\([一二三四五六日]\)| ?\d\d?:| ?${words('截止 前 之前 起 開始 至 到 號 日 當日 當天 嗰日 那天 朝早 上晝 下晝 夜晚 早上 上午 下午 晚 放假 開 見 出發 生效')})`;
+const DATE_AFTER = pattern`^(?: ?\(?${words('星期 禮拜 週 周')}|\([一二三四五六日]\)| ?\d\d?:| ?${words('截止 前 之前 起 開始 至 到 號 日 當日 當天 嗰日 那天 朝早 上晝 下晝 夜晚 早上 上午 下午 晚 放假 開 見 出發 生效 國慶 聖誕 元旦 除夕 開學 開幕 到期 交 出世 出生 生日')})`;
 const PORTION_AFTER = pattern`^[嘅的]?${words('杯 茶匙 湯匙 匙 碗 個 人 斤 磅 吋 寸 以上 以下 左右')}`;
 const SCORE_BEFORE = pattern`${words('比分 比數 比例 比率 贏 輸 勝 負 賽果')}[係是為为咗了 :：]?$`;
 const SCORE_AFTER = pattern`^[嘅的]?${words('比例 比分 比數 贏 輸 勝 擊敗 戰勝 險勝 不敵 領先 落後')}`;
@@ -28,14 +28,19 @@ const sixtieths = (value, style) =>
   (value > 0 && value < 10 ? '零' : '') + cardinal(value, style);
 
 function sayTime(time, style) {
-  const { hour, minute, second, halfDay } = time;
+  const { hour, minute, second } = time;
+  const hasPeriod = DAY_PERIOD.test(style.before);
+  // Cantonese has no 24-hour clock in speech.
+  const isFolded =
+    hour > 12 && hour < 24 && (style.language === 'yue' || hasPeriod);
+  const halfDay = isFolded ? 'p' : time.halfDay;
   const period =
-    halfDay && !DAY_PERIOD.test(style.before) ? periodOf(time, style) : '';
+    halfDay && !hasPeriod ? periodOf({ hour, halfDay }, style) : '';
   const lead = `${period}${count(halfDay && hour > 12 ? hour - 12 : hour, style)}點`;
   if (second) {
     return `${lead}${sixtieths(minute, style)}分${sixtieths(second, style)}秒`;
   }
-  if (minute === 0 || minute === 30) {
+  if (minute === 0 || (minute === 30 && (halfDay || hour <= 12))) {
     return minute ? `${lead}半` : lead;
   }
   return `${lead}${sixtieths(minute, style)}分`;
@@ -54,11 +59,22 @@ function isCalendarYear(figure, { before, after }) {
   }
   const isSpan =
     SPAN_AFTER.test(after) ||
+    (figure.endsWith('000') && /^[前後后多]/.test(after)) ||
     (figure.endsWith('00') && SPAN_BEFORE.test(before));
   return figure.length === 4 && figure > '1000' && figure < '2200' && !isSpan;
 }
 
 export const DATE_RULES = [
+  rule(/(?<=[\d日號号]) ?\(([一二三四五六日])\)/, ([, weekday], { before }) =>
+    /[月/.-]\d\d?[日號号]?$/.test(before) ? ` 星期${weekday}` : null,
+  ),
+  rule(
+    /(?<![\d/.-])(\d\d?)-(\d\d?)\/(1[0-2]|[1-9])(?![\d/])/,
+    ([, from, to, month], { dayFirst }) =>
+      dayFirst && Number(from) < to && to <= 31
+        ? `${month}月${from}至${to}號`
+        : null,
+  ),
   ...fullDateRules(
     (date, style) => `${digits(date.year)}年${sayDay(date, style)}`,
   ),

@@ -55,6 +55,7 @@ function sayMoney({ sign, amounts, typed }, style) {
     withName(
       amounts.map(amount => sayAmount(amount, style)).join(rangeWord(style)),
       name,
+      style,
     )
   );
 }
@@ -64,6 +65,7 @@ const PER = words(
 );
 
 export const MONEY_RULES = [
+  rule(/(?<![\w萬万千蚊元] ?)-(?=[A-Z]{0,3}[$¥€£]\d)/, () => '負'),
   rule(
     pattern`((?:[A-Z]{0,3}[$¥€£])${NUMBER}[萬万kK]?|${NUMBER}[萬万]?[蚊元塊块])\/(${PER})`,
     ([, price, per]) => `每${per}${price}`,

@@ -12,7 +12,8 @@ import {
 
 const MINUS = String.raw`(?<![A-Za-z\d%°)])-`;
 const ORDINAL_BEFORE = pattern`(?:${words('第 星期 禮拜 週 周 初 其')}|[\d一二三四五六七八九十]點|第\d+[-~至到、])$`;
-const ORDINAL_AFTER = pattern`^${words('年級 年班 班房 班同學 級地震 級警 期工程 手 分之 星級 次元 次方 人世界 大爺 號 月 樓')}`;
+// 2座 and 2期 with nothing counted after them are part of an address.
+const ORDINAL_AFTER = pattern`^[座期](?!${HAN})|^${words('年級 年班 班房 班同學 級地震 級警 期工程 手 分之 星級 次元 次方 人世界 大爺 號 月 樓')}`;
 const COUNT_AFTER = pattern`^(?:(?:${DASH}|[至到或、])\d+)?[多幾几]?${MEASURE}`;
 
 const isCount = ({ before, after }) =>
@@ -31,7 +32,7 @@ function sayMeasured(
     (name.endsWith('之#') ? cardinal : count)(figure, style);
   const named = (sign, amount, unitSign) =>
     (sign && !isTemperature ? '負' : '') +
-    withName(amount, unitName(unitSign, style.language));
+    withName(amount, unitName(unitSign, style.language), style);
   if (!from) {
     return named(toMinus, say(toMinus, to), unit);
   }
@@ -88,6 +89,7 @@ export const QUANTITY_RULES = [
     pattern`(?<![A-Za-z])(${NUMBER})(?:k|(?<![^\d][48]|^[48])K)(?![A-Za-z])`,
     ([, figure], style) => cardinal(Math.round(valueOf(figure) * 1000), style),
   ),
+  rule(/(?<=\d0)\+(?![\d(])/, () => '多'),
   rule(/(?<!\d)24\/7(?!\d)/, () => ' twenty four seven '),
   rule(
     /(?<![\d/.])(?:(\d+) )?(\d+)\/(\d+)(?![\d/]|\.\d)/,

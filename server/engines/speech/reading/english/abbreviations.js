@@ -1,4 +1,5 @@
 import { anyOf, pattern, rule } from '../rules.js';
+import { cardinal, ordinal } from './numerals.js';
 
 const TITLES = {
   Mr: 'Mister',
@@ -40,10 +41,14 @@ const OTHERS = {
   'and/or': 'and or',
 };
 
+const ROMAN = 'I II III IV V VI VII VIII IX X XI XII'.split(' ');
+const RULERS =
+  /(?:Henry|Elizabeth|Charles|George|Edward|William|Richard|James|Louis|Paul) $/;
+
 const keys = table => anyOf(Object.keys(table));
 
 export const TITLE_RULE = rule(
-  pattern`\b(${keys(TITLES)})(?:\. ?| )(?=[A-Z\p{Script=Han}])`,
+  pattern`\b(${keys(TITLES)})(?:(?:\. ?| )(?=[A-Z\p{Script=Han}])|(?<=Mrs?)\b\.?)`,
   ([, title]) => `${TITLES[title]} `,
 );
 
@@ -58,6 +63,13 @@ export const ABBREVIATION_RULES = [
     ([, short]) => `${BEFORE_FIGURES[short]} `,
   ),
   rule(pattern`\b(${keys(OTHERS)})\b\.?`, ([, short]) => OTHERS[short]),
+  rule(
+    /(?<=\b[A-Z][a-z]+ )(?:I{2,3}|IV|VI{1,3}|IX|XI{1,2})\b/,
+    ([numeral], { before }) => {
+      const value = ROMAN.indexOf(numeral) + 1;
+      return RULERS.test(before) ? `the ${ordinal(value)}` : cardinal(value);
+    },
+  ),
   rule(/\bCo\./, () => 'Company'),
   rule(/\b(?:[A-Z]\.){2,}/, ([dotted]) => dotted.replaceAll('.', ' ')),
   rule(/\b([A-Z])\.(?= [A-Z])/, ([, initial]) => initial),

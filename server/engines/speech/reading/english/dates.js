@@ -16,7 +16,7 @@ const inFull = (names, short) => names.find(name => name.startsWith(short));
 const MONTH = written(MONTHS);
 const WEEKDAY = written(WEEKDAYS);
 const DAY = String.raw`(?<![\d:$.,])(0?[1-9]|[12]\d|3[01])(?:st|nd|rd|th)?(?![\d:]|[.,]\d|[A-Za-z])`;
-const YEAR = String.raw`(?:1[1-9]|20)\d\d(?![\d%]|[.,]\d)`;
+const YEAR = String.raw`(?:1\d|20)\d\d(?![\d%]|[.,]\d)`;
 const YEAR_BEFORE = pattern`(?:\b(?:[Ii]n|[Ss]ince|[Bb]y|[Ff]rom|[Uu]ntil|[Bb]efore|[Aa]fter|[Dd]uring|of|year|early|late|mid)|${MONTH}(?: [a-z-]+)?,?)[ -]$`;
 const COUNTED =
   /^ (?:people|feet|men|women|children|(?!was|is|has|as)[a-z]+s)\b/;
@@ -39,6 +39,11 @@ function sayTime({ hour, minute, second, halfDay }) {
     .join(' ');
 }
 
+export const WEEKDAYS_RULE = rule(
+  pattern`(${WEEKDAY})\.?${DASH}(${WEEKDAY})`,
+  ([, from, to]) => `${inFull(WEEKDAYS, from)} to ${inFull(WEEKDAYS, to)}`,
+);
+
 export const DATE_RULES = [
   ...fullDateRules((date, context) => sayDay(date, context) + year(date.year)),
   rule(
@@ -48,10 +53,7 @@ export const DATE_RULES = [
       return date && sayDay(date, context);
     },
   ),
-  rule(
-    pattern`(${WEEKDAY})\.?${DASH}(${WEEKDAY})`,
-    ([, from, to]) => `${inFull(WEEKDAYS, from)} to ${inFull(WEEKDAYS, to)}`,
-  ),
+
   rule(pattern`(${WEEKDAY})\.?(?=,? (?:\d|${MONTH}))`, ([, day]) =>
     inFull(WEEKDAYS, day),
   ),

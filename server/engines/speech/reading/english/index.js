@@ -10,7 +10,7 @@ import {
 import { DASH, NUMBER, applyRules, pattern, rule, valueOf } from '../rules.js';
 import { UNIT, unitName } from '../units.js';
 import { ABBREVIATION_RULES } from './abbreviations.js';
-import { DATE_RULES, YEAR_RULE } from './dates.js';
+import { DATE_RULES, WEEKDAYS_RULE, YEAR_RULE } from './dates.js';
 import { ORDINAL_RULE, cardinal, digits, ordinal } from './numerals.js';
 
 const SCALES = { k: 'thousand', m: 'million', b: 'billion', bn: 'billion' };
@@ -87,6 +87,10 @@ function fraction(top, bottom) {
 }
 
 const QUANTITY_RULES = [
+  rule(
+    /(?<!\d)(\d)' ?(\d\d?)["”]/,
+    ([, feet, inches]) => `${feet} foot ${inches}`,
+  ),
   rule(/(?<=\d) ?- ?(?=\d+ ?=)/, () => ' minus '),
   rule(/(?<=\d) ?[*x×] ?(?=\d)|(?<=\d)[x×](?![A-Za-z])/, () => ' times '),
   rule(/(?<=\d)\^(\d+)/, ([, power]) =>
@@ -181,6 +185,7 @@ export const writeOutEnglish = sentence =>
     [
       ...LATIN_RULES,
       ...ABBREVIATION_RULES,
+      WEEKDAYS_RULE,
       ...(HAS_FIGURES.test(sentence) ? FIGURE_RULES : []),
       ...SIGN_RULES,
     ],

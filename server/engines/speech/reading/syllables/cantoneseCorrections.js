@@ -66,7 +66,7 @@ const GRAMMAR = [
   where('(?<=[好幾咁太])近(?![年期來日代視])', 'kan5'),
   where(`(?<=${PRONOUN}|好似)當(?=${PRONOUN}|自己)`, 'dong3'),
   where('(?<=傾.{0,2})偈', 'gai2'),
-  where('(?<=放.{0,3})假(?![如設的嘅])', 'gaa3'),
+  where('(?<=放[咗緊完個幾日一二兩三四五]{1,3})假(?![如設的嘅])', 'gaa3'),
   where('(?<=[啲張幅疊影])相(?![信關同反當對比似處識遇愛差機])', 'soeng2'),
   where('(?<=\\1([^我你佢人]))[哋地](?![方點區址鐵下圖產球])', 'dei2'),
   where(
@@ -114,7 +114,8 @@ const GRAMMAR = [
 
 const WORDS = wordList(`
   因為:_,wai6 樓下:lau4,_ 無名:_,ming4 好奇怪:hou2,_,_
-  不嬲:_,lau1 同樣:_,joeng6 重蹈:cung4,_ 重審:cung4,_ 重溫:cung4,_ 重播:cung4,_ 重睇:cung4,_ 蝕晒:sit6,_ 蝕本:sit6,_
+  不嬲:_,lau1 銀行行長:_,hong4,hong4,zoeng2 數一數:sou2,_,sou2 干部:gon3,_ 干嘛:gon3,_ 能干:_,gon3
+  同樣:_,joeng6 重蹈:cung4,_ 重審:cung4,_ 重溫:cung4,_ 重播:cung4,_ 重睇:cung4,_ 蝕晒:sit6,_ 蝕本:sit6,_
   勞工處:_,_,cyu3 之處:_,cyu3 鋪頭:pou3,_ 商鋪:_,pou3 訂枱:deng6,_ 訂位:deng6,wai2 沈迷:cam4,_
   度身:dok6,_ 度橋:dok6,kiu2 度吓:dok6,_ 嗰排:_,paai4 聽聞:ting3,_ 雙人房:_,_,fong2 單人房:_,_,fong2`);
 

@@ -47,7 +47,7 @@ const GRAMMAR = [
   where('(?<=[看听受吃忘走做去少]不)了', 'liao3'),
   where('(?<=睡.{0,2})觉(?!得)', 'jiao4'),
   where('(?<=[睡找猜]不?)着(?=[了觉，。]|$)', 'zhao2'),
-  where('(?<=[请放休].{0,3})假(?![如设装的话])', 'jia4'),
+  where('(?<=[请放休][了个几天一两三四五]{0,3})假(?![如设装的话])', 'jia4'),
   where('干(?=[什嘛吗啥活完])', 'gan4'),
   where('(?<=[资计累数用总产销流重])量(?![一体身血])', 'liang4'),
   where('量(?=一[下量]|体温|血压|身高)', 'liang2'),
@@ -83,6 +83,6 @@ const GRAMMAR = [
 const WORDS = wordList(`
   朝鲜:chao2,xian3 挨打:ai2,_ 挨饿:ai2,_ 挣脱:zheng4,_ 畜牧:xu4,_ 高句丽:_,gou1,li2 东莞:_,guan3
   葵涌:_,chong1 东涌:_,chong1 喀什:_,shi2 薄膜:bo2,_ 相差:_,cha1 阆中:lang4,_ 范蠡:_,li3 冷轧:_,zha2
-  热轧:_,zha2 贴吧:_,ba1 幺:yao1`);
+  热轧:_,zha2 对不起:_,bu5,_ 数一数:shu3,_,shu3 贴吧:_,ba1 幺:yao1`);
 
 export const correctMandarin = corrections([...GRAMMAR, ...WORDS]);
