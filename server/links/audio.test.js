@@ -181,3 +181,22 @@ test('a playable link relays ranges, and gives the sound of any window', async (
     },
   );
 });
+
+test('a window whose download breaks off fails', async () => {
+  const file = await makeMedia(
+    'broken.mp4',
+    ['sine=d=20', 'color=s=32x32:d=20'],
+    ['-movflags', 'faststart'],
+  );
+  const bytes = await readFile(file);
+  const serve = (_, response) =>
+    response
+      .writeHead(200, { 'content-length': bytes.length })
+      .write(bytes.subarray(0, bytes.length >> 2), () => response.socket.end());
+  const media = await source.media(
+    parseLink(await platform.add(ID, { file, serve })),
+  );
+  await assert.rejects(media.samples({ startSec: 0, durationSec: 10 }), {
+    status: 503,
+  });
+});

@@ -31,6 +31,10 @@ export const startDecoder = (
     { reject: false, killSignal: 'SIGKILL', ...options },
   );
 
+// ffmpeg exits 0 on input that stops short, and only says so in words.
+export const decodingFailed = ({ failed, stderr }) =>
+  failed || /end(ed|s) prematurely|partial file/i.test(stderr);
+
 export function decoderFault({ stderr, code, signal }) {
   const text = String(stderr || (code ?? signal));
   if (/matches no streams/.test(text)) {
@@ -138,7 +142,7 @@ export async function* decodeMedia(
     yield pcm.subarray(0, whole);
   }
   const result = await decoder;
-  if (result.failed || /ended prematurely|partial file/i.test(result.stderr)) {
+  if (decodingFailed(result)) {
     throw decoderFault(result);
   }
 }

@@ -16,7 +16,9 @@ export function createHealth({ settings, log, ytDlp, signal }) {
     const onInstall = () => log.info('Installing yt-dlp');
     const version = await installYtDlp(settings, { signal, onInstall }).catch(
       error => {
-        throw new Error(`yt-dlp is not usable. ${error.message.trim()}`);
+        throw new Error(
+          `yt-dlp is not usable. ${error.message.trim().split('\n').at(-1)}`,
+        );
       },
     );
     await execa(settings.ffmpeg, ['-version']).catch(() => {

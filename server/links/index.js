@@ -35,7 +35,14 @@ const SCRATCH_KEPT_MS = 24 * 60 * 60_000;
 
 // Media addresses work only from the address that extracted them, so the same
 // proxy carries both.
-function fetchThrough(proxy) {
+function fetchThrough(typed) {
+  // yt-dlp also takes a bare host, and socks5h, which is how undici's socks5 works.
+  const proxy = typed
+    ?.replace(/^socks5h:/, 'socks5:')
+    .replace(/^(?!\w+:\/\/)/, 'http://');
+  if (proxy && !/^(https?|socks5):/.test(proxy)) {
+    throw new Error('YT_DLP_PROXY must be an http, https or socks5 address.');
+  }
   const dispatcher = new EnvHttpProxyAgent({
     httpProxy: proxy,
     httpsProxy: proxy,

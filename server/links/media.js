@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Readable } from 'node:stream';
-import { decoderFault, startDecoder } from './decode.js';
+import { decoderFault, decodingFailed, startDecoder } from './decode.js';
 import { linkFault } from './faults.js';
 
 const RELAYED_HEADERS = ['content-length', 'content-range', 'accept-ranges'];
@@ -63,7 +63,6 @@ export function openMedia(format, { fetchPlatform, ffmpeg }) {
     const result = await startDecoder(ffmpeg, {
       input: `http://127.0.0.1:${server.address().port}/`,
       inputArgs: [
-        '-xerror',
         '-protocol_whitelist',
         'http,tcp',
         '-ss',
@@ -79,11 +78,9 @@ export function openMedia(format, { fetchPlatform, ffmpeg }) {
     });
     server.close();
     server.closeAllConnections();
-    if (result.failed) {
-      throw (
-        fault ??
-        decoderFault({ ...result, stderr: Buffer.from(result.stderr ?? '') })
-      );
+    const outcome = { ...result, stderr: Buffer.from(result.stderr ?? '') };
+    if (fault || decodingFailed(outcome)) {
+      throw fault ?? decoderFault(outcome);
     }
     return result.stdout;
   }

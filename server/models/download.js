@@ -1,10 +1,14 @@
 import { open, rm } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { EnvHttpProxyAgent, fetch } from 'undici';
 import { sha256Of, sizeOf } from './disk.js';
 import { HubUnreachable, ModelUnavailable } from './errors.js';
 
 // The hub answers 401 for a repository that is gated or gone.
 const REFUSALS = [401, 403, 404, 410, 451];
+
+// Node's own fetch ignores HTTPS_PROXY. A plain-HTTP hub is a local one.
+const dispatcher = new EnvHttpProxyAgent({ httpProxy: '' });
 
 function asUnreachable(error, url, signal) {
   signal?.throwIfAborted();
@@ -24,6 +28,7 @@ async function* bodyOf(response, url, signal) {
 async function request(url, offset, signal) {
   const response = await fetch(url, {
     headers: { 'accept-encoding': 'identity', range: `bytes=${offset}-` },
+    dispatcher,
     signal,
   }).catch(error => {
     throw asUnreachable(error, url, signal);

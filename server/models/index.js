@@ -12,7 +12,7 @@
  *     stopped, processes may share the folder, and a file is hashed only once.
  *     Throws ModelUnavailable for a refusal (remembered for a day) and
  *     HubUnreachable when retries bring nothing.
- *   isPresent(model) → whether its files are there, without hashing or fetching.
+ *   knownRefusal(model) → why it cannot be had, if that is known without asking.
  *
  * `createModelChoice({store, log, candidates, open})` takes the first candidate,
  * best first, that is present or downloads and for which `open(model, folder)`

@@ -135,13 +135,6 @@ export function createModelStore(
     return folderOf(model);
   }
 
-  async function isPresent(model) {
-    const sizes = await Promise.all(
-      model.files.map(file => sizeOf(join(folderOf(model), file.path))),
-    );
-    return model.files.every((file, index) => sizes[index] === file.bytes);
-  }
-
   async function knownRefusal(model) {
     for (const file of model.files) {
       const path = join(folderOf(model), file.path);
@@ -153,5 +146,5 @@ export function createModelStore(
     }
   }
 
-  return { ensure, isPresent, knownRefusal };
+  return { ensure, knownRefusal };
 }
