@@ -70,8 +70,9 @@ export async function translateWindow(
 
   try {
     // Only the speech can say whether the pair is offered, so it is heard before the charge.
+    // Listening also starts the engines, which a process without a worker has not.
     const heardFirst =
-      (await paid.wouldStart(request)) &&
+      (await paid.wouldStart({ ...request, assertReady() {} })) &&
       (await listen(AbortSignal.timeout(LISTEN_TIMEOUT_MS)));
     const { result } = await paid.run(request, async ({ signal }) => {
       const heard = heardFirst || (await listen(signal));

@@ -60,6 +60,7 @@ export function createTranslationEngine(
   });
 
   async function open(model, folder, onProgress) {
+    await recognition.prepare('transcribe', onProgress);
     if (model !== WHISPER) {
       return writers.open(model, folder);
     }
