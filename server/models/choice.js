@@ -109,7 +109,7 @@ export function createModelChoice({
               ready: false,
               model: model.id,
               skipped,
-              onFirstUse: model.files.length > 0,
+              onFirstUse: true,
             };
         return;
       }
