@@ -3,6 +3,7 @@ import { speechPrice } from '../../core/prices.js';
 import {
   cleanSpeechText,
   countCharacters,
+  MAX_READING_CHOICES,
   MAX_SPEECH_CHARACTERS,
 } from '../../core/speechText.js';
 import { findVoice, MAX_SPEED, MIN_SPEED, VOICES } from '../../core/voices.js';
@@ -11,7 +12,6 @@ import { readText } from '../engines/speech/reading/index.js';
 import { ApiError } from '../errors.js';
 import { fields } from '../http/schemas.js';
 
-const MAX_CHOICES = 500;
 const LISTED_CHARACTERS = 20;
 const short = { type: 'string', maxLength: 64 };
 
@@ -22,7 +22,7 @@ export const TEXT_FIELDS = {
 export const READING_OPTIONS = {
   choices: {
     type: 'array',
-    maxItems: MAX_CHOICES,
+    maxItems: MAX_READING_CHOICES,
     items: fields({
       word: short,
       at: { type: 'integer', minimum: 0 },

@@ -208,13 +208,18 @@ export async function speechRoutes(
         return askAgain(reply);
       }
       const pcm = readParts(state.folder, state.result.partSeconds.length);
-      const clip = await encoding.add(
-        () => encodeClip(pcm, { ffmpeg, speed, signal }),
-        {
-          signal,
-        },
-      );
-      return reply.type(CLIP_TYPE).send(clip);
+      try {
+        const encode = () => encodeClip(pcm, { ffmpeg, speed, signal });
+        return reply
+          .type(CLIP_TYPE)
+          .send(await encoding.add(encode, { signal }));
+      } catch (error) {
+        // A caller who has left is no fault.
+        if (signal.aborted) {
+          return askAgain(reply);
+        }
+        throw error;
+      }
     },
   );
 }

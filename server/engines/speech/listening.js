@@ -88,3 +88,33 @@ export async function wholeSpeech(made) {
   }
   return { samples: joinSamples(parts), words };
 }
+
+export const ffmpegOn = (samples, ...args) =>
+  execa(
+    'ffmpeg',
+    [
+      '-nostats',
+      '-y',
+      '-f',
+      'f32le',
+      '-ar',
+      String(SAMPLE_RATE),
+      '-i',
+      'pipe:0',
+      ...args,
+    ],
+    { input: new Uint8Array(samples.buffer) },
+  );
+
+/** Integrated loudness (EBU R 128). */
+export async function lufsOf(samples) {
+  const { stderr } = await ffmpegOn(
+    samples,
+    '-af',
+    'ebur128=framelog=verbose',
+    '-f',
+    'null',
+    '-',
+  );
+  return Number(stderr.match(/I: +(\S+) LUFS/)[1]);
+}

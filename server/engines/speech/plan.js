@@ -17,7 +17,7 @@ const LONGEST_UTTERANCE_SEC = 12;
 const LONGEST_WORD = 30;
 
 const SYLLABLE_SEC = 0.24;
-const EDGES_SEC = 0.2;
+const EDGES_SEC = 0.25;
 const REST_SEC = { continuing: 0.08, sentence: 0.3, paragraph: 0.6, end: 0.1 };
 
 function secondsOf({ kind, text, length, spell }) {

@@ -8,6 +8,8 @@ import { predictedScore } from './prosody/predictedScore.js';
 // Rendered beyond a cut and thrown away, so that the cut itself sounds unbroken.
 const CONTEXT_FRAMES = 6;
 const FADE_SAMPLES = FRAME_SAMPLES / 2;
+// Styles vary with an utterance's length. A drawn voice keeps the one for this many symbols.
+const STEADY_STYLE = 80;
 const LIMITER_KNEE = 0.7;
 
 function limit(sample) {
@@ -31,11 +33,12 @@ export async function createSpeaker(
     // The parts of one utterance come in turn, and share its score.
     const key = JSON.stringify(utterance);
     if (latest.key !== key) {
-      const score = utterance.tokens.some(({ kind }) => kind === 'syllable')
+      const drawn = utterance.tokens.some(({ kind }) => kind === 'syllable');
+      const score = drawn
         ? drawnScore(drawnSounds(utterance, accent), baseHz)
         : await predictedScore(utterance, kokoro, styleFor);
-      const text = await kokoro.encode(score.symbols);
-      const style = styleFor(score.symbols.length);
+      const text = await kokoro.encode(score.symbols, score.blends);
+      const style = styleFor(drawn ? STEADY_STYLE : score.symbols.length);
       latest = { key, score: { ...score, text, style } };
     }
     return latest.score;

@@ -1,4 +1,5 @@
 import onnxProto from 'onnx-proto';
+import { attribute } from '../../onnx/graphWriter.js';
 
 const { onnx } = onnxProto;
 export const { FLOAT, INT32, INT64 } = onnx.TensorProto.DataType;
@@ -21,14 +22,12 @@ export function createGraphEditor(graph) {
   }
 
   function op(opType, input, attributes = {}, output = fresh()) {
-    const attribute = Object.entries(attributes).map(([name, value]) =>
-      typeof value === 'string'
-        ? { name, type: 3, s: Buffer.from(value) }
-        : Array.isArray(value)
-          ? { name, type: onnx.AttributeProto.AttributeType.INTS, ints: value }
-          : { name, type: onnx.AttributeProto.AttributeType.INT, i: value },
-    );
-    graph.node.push({ opType, input, output: [output], attribute });
+    graph.node.push({
+      opType,
+      input,
+      output: [output],
+      attribute: Object.entries(attributes).map(attribute),
+    });
     return output;
   }
 

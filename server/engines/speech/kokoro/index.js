@@ -122,9 +122,17 @@ export async function openKokoro(folder, { fast = true, ...options }) {
   }
 
   return {
-    /** What `render` needs to know of the symbols. */
-    async encode(symbols) {
-      return columnsOf((await encoder.run({ [IDS]: idsOf(symbols) }))[TEXT]);
+    /** What `render` needs to know of the symbols, each taken halfway to its blend. */
+    async encode(symbols, blends = symbols) {
+      const encoded = async list =>
+        (await encoder.run({ [IDS]: idsOf(list) }))[TEXT];
+      const { data, dims } = await encoded(symbols);
+      const same = blends.every((blend, index) => blend === symbols[index]);
+      const other = same ? data : (await encoded(blends)).data;
+      return columnsOf({
+        dims,
+        data: data.map((value, index) => (value + other[index]) / 2),
+      });
     },
 
     /** The model's own frames for each symbol, and the context of `contours`. */

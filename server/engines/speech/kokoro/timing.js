@@ -1,4 +1,4 @@
-export const SAMPLE_RATE = 24000;
+export { VOICE_SAMPLE_RATE as SAMPLE_RATE } from '../../../../core/voices.js';
 
 // Kokoro counts durations in frames, and takes pitch and energy twice a frame.
 export const FRAME_MS = 25;

@@ -13,12 +13,22 @@ const INITIALS = {
 // prettier-ignore
 const VOWELS = {
   aa: 'a', a: 'ʌ', e: 'ɛ', i: 'i', o: 'ɔ', u: 'u', oe: 'œ', eo: 'œ', yu: 'y',
-  m: 'm', ng: 'ŋ',
 };
+const NASALS = { m: 'mm', ng: 'nŋ' };
 // prettier-ignore
 const RAISED_OR_LOWERED = {
   ei: 'e', ing: 'e', ik: 'e', ou: 'o', ung: 'o', uk: 'o',
 };
+// Alone, Kokoro's p t k are heard as aspirated and its œ as unrounded.
+const BLENDS = {
+  b: { p: 'b' },
+  d: { t: 'd' },
+  g: { k: 'ɡ' },
+  gw: { k: 'ɡ' },
+  oe: { œ: 'ɔ' },
+  eo: { œ: 'ʊ' },
+};
+const ROUNDED = ['oe', 'eo', 'yu'];
 const JYUTPING =
   /^(ng|[gk]w|[bpmfdtnlgkhwzcsj])?(aa|oe|eo|yu|[aeiou]|m|ng)(ng|[iumnptk])?([1-6])$/;
 
@@ -41,7 +51,7 @@ const PARTICLE_LENGTH = 1.2;
 // [vowel, coda] in milliseconds.
 function lengthsOf(nucleus, coda, short) {
   if (!coda) {
-    return [/^(m|ng)$/.test(nucleus) ? 148 : 167, 0];
+    return [nucleus in NASALS ? 148 : 167, 0];
   }
   if (/[ptk]/.test(coda)) {
     return [short ? 80 : 130, 70];
@@ -73,10 +83,22 @@ function syllable({ text, reading }, place) {
   const vowel = { energy: ENERGY.vowel, voiced: true, tone };
   const codaSymbol = nucleus + coda === 'eoi' ? 'y' : coda.replace('ng', 'ŋ');
 
+  // A stress mark clears a vowel, but would put one before a lone nasal.
+  const core = NASALS[nucleus] ?? `ˈ${shifted ?? VOWELS[nucleus]}`;
+  // In Hong Kong, z and c are said further back before a rounded vowel.
+  const placed = ROUNDED.includes(nucleus)
+    ? consonant.replace('ʦ', 'ʧ')
+    : consonant;
+  const blended = (said, name) =>
+    said.map(sound => ({ ...sound, blend: BLENDS[name]?.[sound.symbol] }));
+
   return [
-    ...onset(consonant, consonantMs - (sharesClosure ? SHARED_CLOSURE_MS : 0)),
+    ...blended(
+      onset(placed, consonantMs - (sharesClosure ? SHARED_CLOSURE_MS : 0)),
+      initial,
+    ),
     ...sounds(/^[gk]w$/.test(initial) ? 'w' : '', GLIDE_MS, vowel),
-    ...sounds(`ˈ${shifted ?? VOWELS[nucleus]}`, vowelMs * stretch, vowel),
+    ...blended(sounds(core, vowelMs * stretch, vowel), nucleus),
     ...sounds(
       codaSymbol,
       codaMs * stretch,
@@ -95,5 +117,5 @@ export const CANTONESE = {
   asksByItself:
     /[嗎吗呀啊呢㗎未嘛吖啩喎啫嘅喇啦]$|[乜幾几誰谁哪]|咩.|[邊边][個个度間间位啲]|點[解樣算知]|[點邊]$|(.)[唔不]\1|有[冇無]|[係系]咪|[什甚][麼么]|[如為为]何|是否|定係/u,
   rise: 6.5,
-  fall: 4.2,
+  fall: 3.7,
 };

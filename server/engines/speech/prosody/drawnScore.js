@@ -2,7 +2,8 @@
 import { FRAME_MS, STEPS_PER_FRAME } from '../kokoro/timing.js';
 import { ENERGY, TONE_POSITIONS } from './sounds.js';
 
-const EDGE_FRAMES = 3;
+const EDGE_FRAMES = 4;
+const RELEASE = [4, 0, -4];
 const PITCH_SMOOTHING_STEPS = 1.3;
 const ENERGY_SMOOTHING_STEPS = 0.8;
 
@@ -61,6 +62,17 @@ function semitonesOf(steps) {
   });
 }
 
+/** A voice dies away into a pause. Cut off at once, it ends in a click. */
+function withReleases(steps) {
+  return steps.map((sound, step) => {
+    const ago =
+      sound.voiced || sound.token !== undefined
+        ? -1
+        : RELEASE.findIndex((_, back) => steps[step - back - 1]?.voiced);
+    return ago < 0 ? sound : { energy: RELEASE[ago], voiced: true };
+  });
+}
+
 export function drawnScore([space, first, ...rest], baseHz) {
   // Only later syllables follow a space.
   const said = [{ ...first, ms: first.ms + space.ms }, ...rest];
@@ -68,13 +80,13 @@ export function drawnScore([space, first, ...rest], baseHz) {
   const edge = Array(EDGE_FRAMES * STEPS_PER_FRAME).fill({
     energy: ENERGY.silence,
   });
-  const steps = [
+  const steps = withReleases([
     ...edge,
     ...said.flatMap((sound, index) =>
       Array(planned[index] * STEPS_PER_FRAME).fill(sound),
     ),
     ...edge,
-  ];
+  ]);
   const isVoiced = step => [-1, 0, 1].some(near => steps[step + near]?.voiced);
   // Kokoro sounds each symbol during the frames of the one before it.
   const frames = [
@@ -88,6 +100,7 @@ export function drawnScore([space, first, ...rest], baseHz) {
   let frame = EDGE_FRAMES;
   return {
     symbols: ['$', ...said.map(sound => sound.symbol), '.', '$'],
+    blends: ['$', ...said.map(({ symbol, blend = symbol }) => blend), '.', '$'],
     frames,
     pitch: smooth(semitonesOf(steps), PITCH_SMOOTHING_STEPS).map(
       (semitones, step) =>

@@ -15,7 +15,7 @@ const INITIALS = {
 const FINALS = {
   a: 'a', ai: 'ai', an: 'an', ang: 'aŋ', ao: 'au', e: 'ɤ', ei: 'ei', en: 'ən',
   eng: 'əŋ', er: 'ɚ', o: 'o', ong: 'ʊŋ', ou: 'ou', ih: 'ɨ',
-  i: 'i', ia: 'ja', ian: 'jɛn', iang: 'jaŋ', iao: 'jau', ie: 'je', in: 'in',
+  i: 'i', ia: 'ja', iai: 'jai', ian: 'jɛn', iang: 'jaŋ', iao: 'jau', ie: 'je', in: 'in',
   ing: 'iŋ', io: 'jo', iong: 'jʊŋ', iou: 'jou', iu: 'jou',
   u: 'u', ua: 'wa', uai: 'wai', uan: 'wan', uang: 'waŋ', uei: 'wei', ui: 'wei',
   uen: 'wən', un: 'wən', ueng: 'wəŋ', uo: 'wo',
@@ -51,9 +51,9 @@ function risesBySandhi(following) {
   return !(next.wordStart && toneOf(afterNext) === 3 && !afterNext.wordStart);
 }
 
-function createSyllable({ tones, merged }) {
+function createSyllable({ tones, initials, spellings }) {
   return function syllable(token, { previous, following, stretch }) {
-    const spelt = SPELLINGS.reduce(
+    const spelt = spellings.reduce(
       (text, rule) => text.replace(...rule),
       token.reading.slice(0, -1),
     );
@@ -68,7 +68,7 @@ function createSyllable({ tones, merged }) {
       return sounds(FINALS.r, ERHUA_MS * stretch, vowel);
     }
 
-    const [consonant, consonantMs] = INITIALS[merged[initial] ?? initial];
+    const [consonant, consonantMs] = initials[initial];
     const [, glide, nucleus, coda] = FINALS[final].match(/^([jwɥ]?)(.)(.?)$/);
     const length = stretch * (number === 5 ? NEUTRAL_LENGTH : 1);
     const vowelMs = (coda ? 95 : 145) - (glide ? GLIDE_MS / 2 : 0);
@@ -99,7 +99,8 @@ function accent(features) {
 }
 
 export const MANDARIN = accent({
-  merged: {},
+  initials: INITIALS,
+  spellings: SPELLINGS,
   tones: {
     1: [3, 3.3, 3.2],
     2: [-1.7, -1.5, 2.6],
@@ -116,9 +117,18 @@ export const MANDARIN = accent({
   },
 });
 
-// No retroflexes, a narrower range, a late shallow rise and a third tone that stays low.
+// No curled tongue, a soft h, 風 as fong, a narrower range, a late shallow rise
+// and a third tone that stays low.
 export const TAIWANESE_MANDARIN = accent({
-  merged: { zh: 'z', ch: 'c', sh: 's' },
+  initials: {
+    ...INITIALS,
+    zh: ['ʧ', 75],
+    ch: ['ʧʰ', 120],
+    sh: ['ʃ', 110],
+    r: ['ɹ', 60],
+    h: ['h', 85],
+  },
+  spellings: [...SPELLINGS, [/^([bpmf])eng$/, '$1ong']],
   tones: {
     1: [2.2, 2.3, 2.3],
     2: [-0.8, -1.3, 1.2],

@@ -1,6 +1,7 @@
 /**
  * A sound is one of Kokoro's symbols with how it is to be said:
- * `{symbol, ms, energy, voiced, tone?}`. The sounds that carry one syllable's
+ * `{symbol, ms, energy, voiced, blend?, tone?}`. With a `blend` it is said halfway
+ * to that other symbol. The sounds that carry one syllable's
  * pitch share one `tone`, `{points}`: semitones from the voice's base pitch at
  * each of TONE_POSITIONS.
  */
@@ -31,8 +32,8 @@ export const sounds = (symbols, ms, manner) =>
 export const silence = (symbols, ms) =>
   sounds(symbols, ms, { energy: ENERGY.silence, voiced: false });
 
-const VOICED_INITIAL = /^[mnŋljwɥɻɹz]?$/;
-const STARTS_CLOSED = /^[ptkʦʨꭧ]/;
+const VOICED_INITIAL = /^[mnŋljwɥɻɹ]?$/;
+const STARTS_CLOSED = /^[ptkʦʧʨꭧ]/;
 
 /** The space before a Chinese syllable, and its first consonant. */
 export function onset(initial, ms) {
