@@ -24,8 +24,7 @@ function nearest(speakers, voiceprint) {
   );
 }
 
-/** The speaker with the voice's speech in its running average. */
-export function averageIn(speaker, voice) {
+function averageIn(speaker, voice) {
   const seconds = speaker.seconds + voice.seconds;
   const share = seconds > 0 ? voice.seconds / seconds : 0;
   const voiceprint = speaker.voiceprint.map(

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { cosine } from '../../../../core/speakers.js';
+import { cosine, SAME_SPEAKER_COSINE } from '../../../../core/speakers.js';
 import { SPEECH_RATE } from '../../../../core/wav.js';
 import { decodeClip } from '../../../fixtures/speech/clips.js';
 import { sampleAt } from '../audio.js';
@@ -8,7 +8,18 @@ import { CAM_PLUS } from './catalogue.js';
 // Shorter audio is repeated to this length, since the model pools over time.
 const LEAST_SEC = 1;
 const MARGIN_SEC = 0.05;
+const SAME_COSINE = 0.6;
 const CHECK_CLIPS = ['zh-HK_22240976', 'zh-HK_22240775', 'en_84613'];
+
+function unit(vector) {
+  const length = Math.hypot(...vector) || 1;
+  return Array.from(vector, value => value / length);
+}
+
+// With a constant c appended, a cosine becomes (cosine + c²) / (1 + c²).
+const APPENDED = Math.sqrt(
+  (SAME_SPEAKER_COSINE - SAME_COSINE) / (1 - SAME_SPEAKER_COSINE),
+);
 
 function cut(samples, { start, end }) {
   const part = samples.subarray(
@@ -45,15 +56,16 @@ export async function openCampPlus(folder, threads) {
     const stream = extractor.createStream();
     stream.acceptWaveform({ samples, sampleRate: SPEECH_RATE });
     stream.inputFinished();
-    return Array.from(extractor.compute(stream));
+    return unit(extractor.compute(stream));
   }
 
   await selfCheck(embedSamples);
   return {
     id: CAM_PLUS.id,
-    size: extractor.dim,
-    embed: ({ samples }, phrase) => embedSamples(cut(samples, phrase)),
-    sameCosine: 0.6,
-    noiseSec: 0.8,
+    pointOf: ({ samples }, phrase) => embedSamples(cut(samples, phrase)),
+    voiceprintOf: point => unit([...unit(point), APPENDED]),
+    sameDistance: 0.25,
+    mostDistance: 0.3,
+    noise: 0.5,
   };
 }

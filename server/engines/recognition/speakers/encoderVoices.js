@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { SAME_SPEAKER_COSINE } from '../../../../core/speakers.js';
 import { openSafetensors } from '../../onnx/safetensors.js';
 import { ENCODER_VOICES } from './catalogue.js';
 
@@ -7,6 +8,7 @@ const PROJECTION = fileURLToPath(
 );
 // Word times are not exact, and the briefest phrase still needs frames.
 const MARGIN_SEC = 0.04;
+const SAME_DISTANCE = 2;
 
 function meanState({ data, width, times }, { start, end }) {
   const sum = new Float64Array(width);
@@ -22,18 +24,27 @@ function meanState({ data, width, times }, { start, end }) {
   return frames ? sum.map(value => value / frames) : null;
 }
 
-/** Voiceprints from the mean output of Whisper turbo's eighth encoder layer. */
+/**
+ * One room moves all its voices the same way, which would raise a plain cosine between them.
+ * With each coordinate as an angle, the cosine depends only on the difference of two points.
+ */
+function voiceprintOf(point) {
+  const turn =
+    Math.acos(SAME_SPEAKER_COSINE) * Math.sqrt(point.length / SAME_DISTANCE);
+  return point
+    .flatMap(value => [Math.cos(value * turn), Math.sin(value * turn)])
+    .map(value => value / Math.sqrt(point.length));
+}
+
+/** Voices from the mean output of Whisper turbo's eighth encoder layer. */
 export function openEncoderVoices() {
   const file = openSafetensors(PROJECTION);
   const [centre, directions] = ['centre', 'directions'].map(file.read);
   file.close();
   const [size, width] = directions.shape;
 
-  function embed({ states }, phrase) {
-    const mean = states?.width === width && meanState(states, phrase);
-    if (!mean) {
-      return null;
-    }
+  function pointOf({ states }, phrase) {
+    const mean = (states && meanState(states, phrase)) ?? centre.data;
     return Array.from({ length: size }, (_, row) =>
       mean.reduce(
         (sum, value, i) =>
@@ -43,5 +54,13 @@ export function openEncoderVoices() {
     );
   }
 
-  return { id: ENCODER_VOICES.id, size, embed, sameCosine: 0.7, noiseSec: 0.7 };
+  // The projection is scaled to make the noise 1.
+  return {
+    id: ENCODER_VOICES.id,
+    pointOf,
+    voiceprintOf,
+    sameDistance: SAME_DISTANCE,
+    mostDistance: 2 * SAME_DISTANCE,
+    noise: 1,
+  };
 }

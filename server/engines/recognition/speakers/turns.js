@@ -1,65 +1,89 @@
-import { averageIn, cosine } from '../../../../core/speakers.js';
+// Distances are squared. These four are in units of the noise that a point is expected to have.
+const JOINING_ALLOWANCE = 1.5;
+const FOUNDING_ALLOWANCE = 1.8;
+const COST_OF_CHANGE = 0.2;
+const COST_INSIDE_PHRASE = 3;
+// Someone who has talked for this long has had time to sound unlike themselves.
+const FAMILIAR_SEC = 40;
+const FAMILIAR_LEEWAY = 0.5;
 
-export const K = {
-  SW: 0.25,
-  SW0: 0.02,
-  ZM: 0.15,
-  CAP: 20,
-  ADJ: 0.15,
-  FM: 0.05,
-};
+const distance = (a, b) =>
+  a.point.reduce((sum, value, i) => sum + (value - b.point[i]) ** 2, 0);
 
-/** The share of a voiceprint that is the voice, and not the accident of what was said. */
-const steadiness = ({ seconds }, { noiseSec }) =>
-  Math.sqrt(seconds / (seconds + noiseSec));
+/** How far a point is expected to stray from its voice, by the accident of what was said. */
+const noiseOf = ({ seconds }, model) => model.noise / (seconds + 0.1);
 
-/** How far two voices are above the cosine at which that much speech is one person's. */
-const margin = (a, b, model) =>
-  cosine(a.voiceprint, b.voiceprint) -
-  model.sameCosine * steadiness(a, model) * steadiness(b, model);
+function pooled(a, b) {
+  const seconds = a.seconds + b.seconds;
+  const point = a.point.map(
+    (value, i) => (value * a.seconds + b.point[i] * b.seconds) / seconds,
+  );
+  return { point, seconds };
+}
 
-const joined = (a, b) => ({
-  ...averageIn(a, b),
-  phrases: [...a.phrases, ...b.phrases],
-});
+/**
+ * Voices on one microphone lie close together, and voices from different recordings far apart, as
+ * do one person's own. So the limit for one voice stretches with the spread of all that was heard.
+ */
+function fittedTo(heard, model) {
+  const middle = heard.reduce(pooled);
+  const spread = heard.reduce(
+    (sum, voice) =>
+      sum +
+      (distance(voice, middle) - noiseOf(voice, model)) *
+        (voice.seconds / middle.seconds),
+    0,
+  );
+  const least = model.sameDistance;
+  return {
+    ...model,
+    sameDistance: Math.min(model.mostDistance, Math.max(least, spread)),
+  };
+}
 
-function likeliestPair(groups, model) {
+function nearestPair(groups, model) {
   let best = null;
   groups.forEach((a, first) =>
     groups.slice(first + 1).forEach((b, offset) => {
-      const likeness = cosine(a.voiceprint, b.voiceprint);
-      if (
-        !b.known &&
-        margin(a, b, model) > 0 &&
-        !(likeness <= best?.likeness)
-      ) {
-        best = { likeness, first, second: first + 1 + offset };
+      const apart = distance(a, b);
+      const limit =
+        model.sameDistance +
+        JOINING_ALLOWANCE * (noiseOf(a, model) + noiseOf(b, model));
+      if (!b.known && apart < limit && !(apart >= best?.apart)) {
+        best = { apart, first, second: first + 1 + offset };
       }
     }),
   );
   return best;
 }
 
-/** Joins the likeliest pair until none is left. Known speakers come first, and never join each other. */
+/** Joins the nearest pair until none is near. Known speakers come first, and never join each other. */
 function cluster(known, phrases, model) {
   const groups = [
-    ...known.map(voice => ({ ...voice, known: voice, phrases: [] })),
-    ...phrases.map(phrase => ({ ...phrase, phrases: [phrase] })),
+    ...known.map(voice => ({ ...voice, known: voice })),
+    ...phrases,
   ];
-  for (let pair; (pair = likeliestPair(groups, model));) {
+  for (let pair; (pair = nearestPair(groups, model));) {
     const [second] = groups.splice(pair.second, 1);
-    groups[pair.first] = joined(groups[pair.first], second);
+    const first = groups[pair.first];
+    groups[pair.first] = { ...pooled(first, second), known: first.known };
   }
   return groups;
 }
+
+const leewayOf = ({ known }) =>
+  1 + FAMILIAR_LEEWAY * Math.min(1, (known?.seconds ?? 0) / FAMILIAR_SEC);
 
 /** Drops each new group that is not clearly someone else: the less speech, the clearer it must be. */
 function withoutDoubtful(groups, model) {
   const kept = groups.filter(group => group.known);
   const found = groups.filter(group => !group.known);
   for (const group of found.sort((a, b) => b.seconds - a.seconds)) {
-    const doubt = K.FM + K.ZM / group.seconds;
-    if (kept.every(other => margin(group, other, model) < -doubt)) {
+    const isClearOf = other =>
+      distance(group, other) >
+      leewayOf(other) * model.sameDistance +
+        FOUNDING_ALLOWANCE * (noiseOf(group, model) + noiseOf(other, model));
+    if (kept.every(isClearOf)) {
       kept.push(group);
     }
   }
@@ -68,40 +92,37 @@ function withoutDoubtful(groups, model) {
 
 /** The likeliest group for each phrase (Viterbi), where a change of speaker has a cost. */
 function bestPath(phrases, groups, model) {
-  let paths = groups.map(() => ({ score: 0, chosen: [] }));
+  const cheapest = paths => paths.reduce((a, b) => (b.cost < a.cost ? b : a));
+  let paths = groups.map(() => ({ cost: 0, chosen: [] }));
   for (const phrase of phrases) {
-    const leader = paths.reduce((a, b) => (b.score > a.score ? b : a));
-    const cost = K.SW0 + K.SW * (1 - phrase.openness);
+    const leader = cheapest(paths);
+    const change = {
+      ...leader,
+      cost:
+        leader.cost +
+        COST_OF_CHANGE +
+        COST_INSIDE_PHRASE * (1 - phrase.openness),
+    };
     paths = paths.map((own, index) => {
-      const changes = leader.score - cost > own.score;
-      const group = groups[index];
-      const fit =
-        (cosine(phrase.voiceprint, group.voiceprint) /
-          steadiness(group, model)) *
-        Math.sqrt(phrase.seconds);
-      return {
-        score: (changes ? leader.score - cost : own.score) + fit,
-        chosen: [...(changes ? leader : own).chosen, index],
-      };
+      const { cost, chosen } = cheapest([own, change]);
+      const misfit = distance(phrase, groups[index]) / noiseOf(phrase, model);
+      return { cost: cost + misfit, chosen: [...chosen, index] };
     });
   }
-  return paths.reduce((a, b) => (b.score > a.score ? b : a)).chosen;
+  return cheapest(paths).chosen;
 }
 
 /**
- * Decides who says each phrase. `known` and `phrases` have `{voiceprint, seconds}`. Returns the
- * speakers, known ones included, each with its running average and its `phrases`.
+ * Decides who says each phrase. `known` and `phrases` have `{point, seconds}`. Returns the
+ * speakers, known ones included, each with the mean of all its speech and its `phrases`.
  */
-export function findTurns(known, phrases, model) {
+export function findTurns(known, phrases, voiceModel) {
+  const model = fittedTo([...known, ...phrases], voiceModel);
   const groups = withoutDoubtful(cluster(known, phrases, model), model);
   const path = bestPath(phrases, groups, model);
   return groups.flatMap((group, index) => {
     const own = phrases.filter((_, i) => path[i] === index);
     const heard = group.known ? [group.known, ...own] : own;
-    if (heard.length === 0) {
-      return [];
-    }
-    const { voiceprint, seconds } = heard.reduce(averageIn);
-    return [{ voiceprint, seconds, phrases: own }];
+    return heard.length ? [{ ...heard.reduce(pooled), phrases: own }] : [];
   });
 }
