@@ -10,6 +10,9 @@ const PROGRESS_MS = 100;
  */
 export function openSpeechOutput(onProgress) {
   const context = new AudioContext({ sampleRate: VOICE_SAMPLE_RATE });
+  // Until it has run once, suspending does nothing, and starting a source would start it.
+  const running = context.resume();
+  const onceRunning = act => () => running.then(act);
   let queue = null;
   let rate = 1;
 
@@ -48,6 +51,7 @@ export function openSpeechOutput(onProgress) {
       buffer.copyToChannel(samples, 0);
       queue.samples += samples.length;
       queue.lastId = queue.node.enqueueBuffer(buffer);
+      return running;
     },
     setRate(next) {
       rate = next;
@@ -56,11 +60,12 @@ export function openSpeechOutput(onProgress) {
       }
     },
     restart,
-    pause: () => context.suspend(),
-    resume: () => context.resume(),
-    close() {
+    pause: onceRunning(() => context.suspend()),
+    resume: onceRunning(() => context.resume()),
+    async close() {
       restart();
-      return context.close();
+      await Promise.allSettled([running]);
+      await context.close();
     },
   };
 }
