@@ -10,28 +10,30 @@ export function describeProgress({ model, doneBytes, totalBytes }) {
   return `fetching ${model}, ${percent}% of ${Math.round(totalBytes / 1e6)} MB`;
 }
 
-export function describeStatus(status) {
-  const {
-    ready,
-    model,
-    speakerModel,
-    skipped = [],
-    problem,
-    progress,
-  } = status;
-  const running = [
+function describeState(status) {
+  const { ready, model, speakerModel, problem, progress, onFirstUse } = status;
+  if (progress) {
+    return describeProgress(progress);
+  }
+  if (onFirstUse) {
+    return `will try ${model} at first use`;
+  }
+  if (!ready) {
+    return problem ?? 'starting';
+  }
+  return [
     `ready, with ${model}`,
     speakerModel && `speakers by ${speakerModel}`,
     problem,
-  ];
-  const waiting = progress
-    ? describeProgress(progress)
-    : (problem ?? 'starting');
-  return [
-    ready ? running.filter(Boolean).join('; ') : waiting,
-    ...skipped.map(({ id, why }) => `not using ${id}: ${why}`),
-  ];
+  ]
+    .filter(Boolean)
+    .join('; ');
 }
+
+export const describeStatus = status => [
+  describeState(status),
+  ...status.skipped.map(({ id, why }) => `not using ${id}: ${why}`),
+];
 
 // Returns `print(name, lines)`, which says only what is new for that name.
 export function changePrinter() {

@@ -10,6 +10,8 @@ const QUEUE_OPTIONS = {
   heartbeatSeconds: 10,
   expireInSeconds: 12 * 60 * 60,
   retryLimit: 1_000_000,
+  // Waiting tasks must outlast any time that the server is switched off.
+  retentionSeconds: 50 * 365 * 24 * 60 * 60,
   deleteAfterSeconds: 10 * 60,
 };
 const POLL_SEC = 2;
