@@ -9,7 +9,7 @@ import { ownedKey, remove, sha256 } from '../storage/files.js';
 import { changeJob } from './jobChange.js';
 import { assertNotDeleted, findJob, requireJob } from './lookups.js';
 
-function supportedLink(text) {
+export function supportedLink(text) {
   const link = parseLink(text);
   if (link.problem) {
     throw new ApiError(400, 'unsupported_link', LINK_PROBLEMS[link.problem], {
