@@ -1,5 +1,6 @@
 import { readSpeech, secondsOf } from './audio.js';
 import { listen, mainLanguage } from './listen.js';
+import { writeNumbers } from './numbers.js';
 import { punctuate } from './punctuation.js';
 import { textOf } from './words.js';
 
@@ -19,8 +20,10 @@ export async function hearRecording(
   });
   return {
     text: textOf(
-      punctuate(words, task === 'transcribe' ? spans : [], audio.to),
-    ),
+      task === 'translate'
+        ? words
+        : writeNumbers(punctuate(words, spans, audio.to)),
+    ).trim(),
     language: mainLanguage(words),
   };
 }

@@ -12,6 +12,7 @@ const MOST_CONTEXT_SEC = 2;
 // Two hearings of one word differ in time by less than this.
 const DRIFT_SEC = 0.25;
 const TAIL_WORDS = 4;
+const LONG_WORD_SEC = 0.4;
 
 /** The time from which words belong to the next segment. A short one has no next. */
 export function handoverAt({ last, startSec, endSec }) {
@@ -49,7 +50,12 @@ export function tailOf(kept, handover) {
   const tail = kept
     .slice(-TAIL_WORDS)
     .map(({ w, start, end }) => ({ w, start, end }));
-  return { tail, resumeAt: Math.max(earliest, tail.at(-1)?.end ?? earliest) };
+  // A last word's end may have stretched over words that were not heard.
+  const { start, end } = tail.at(-1) ?? { start: earliest, end: earliest };
+  return {
+    tail,
+    resumeAt: Math.max(earliest, Math.min(end, start + LONG_WORD_SEC)),
+  };
 }
 
 /**

@@ -14,17 +14,17 @@ function wordsOfTurn({ language, pieces }, window, task) {
   // Japanese has characters of its own.
   const respell = text =>
     language === 'ja' ? text : toHongKong(text, { mandarin });
-  return withoutLoops(wordsOfPieces(pieces, respell)).map(
-    ({ w, start, end }) => {
-      const from = window.sourceTime(start);
-      return { w, start: from, end: from + end - start, language };
-    },
-  );
+  return wordsOfPieces(pieces, respell).map(({ w, start, end }) => {
+    const from = window.sourceTime(start);
+    return { w, start: from, end: from + end - start, language };
+  });
 }
 
 async function hearWindow(recogniser, window, options) {
   const { turns, voiceStates } = await recogniser.recognise(window, options);
-  const words = turns.flatMap(turn => wordsOfTurn(turn, window, options.task));
+  const words = withoutLoops(
+    turns.flatMap(turn => wordsOfTurn(turn, window, options.task)),
+  );
   if (window.cutShort && words.length) {
     // The recogniser takes the end of its audio for the end of a sentence.
     const { before, body } = partsOfWord(words.at(-1));
@@ -77,9 +77,9 @@ export async function listen(
 
   const heard = await hearBetween(from, to);
   const words = heard.flatMap(part => part.words);
-  // Only a transcript follows the speech word for word.
+  // A translation does not follow the speech word for word.
   const gaps =
-    words.length && options.task === 'transcribe'
+    words.length && options.task !== 'translate'
       ? skippedStretches(words, spans, from, to)
       : [];
   for (const { start, end } of gaps) {

@@ -42,11 +42,12 @@ export function punctuate(words, spans, endSec) {
   return words.map((word, i) => {
     const [previous, next] = [words[i - 1], words[i + 1]];
     let { before, body, after } = partsOfWord(word);
-    const isChinese = isUnspaced(body);
+    const isChinese =
+      isUnspaced(body) || ['yue', 'cmn'].includes(word.language);
     if (!ANY_STOP.test(after)) {
       const mark = markFor(words, i, pauseBetween(word, next, spans, endSec));
       // English has commas by grammar, and its speakers pause anywhere.
-      after += isChinese || !next ? mark : '';
+      after += isChinese || word.language !== next?.language ? mark : '';
     }
     if (isChinese) {
       after = after

@@ -4,10 +4,10 @@ const LONGEST_UNIT = 40;
 
 /**
  * The loop that `items` end in, if any, and how many of them to keep. People do
- * repeat themselves, so a unit must come at least 4 times and fill `least`
- * items. Two rounds of it are kept.
+ * repeat themselves, so a unit must come `rounds` times and fill `least`
+ * items. Half that many rounds are kept.
  */
-export function endingLoop(items, least) {
+export function endingLoop(items, { rounds, least }) {
   for (let unit = 1; unit <= LONGEST_UNIT; unit++) {
     let run = unit;
     while (
@@ -16,14 +16,14 @@ export function endingLoop(items, least) {
     ) {
       run++;
     }
-    if (run >= Math.max(least, 4 * unit)) {
-      return { unit, keep: items.length - run + 2 * unit };
+    if (run >= Math.max(least, rounds * unit)) {
+      return { unit, keep: items.length - run + (rounds / 2) * unit };
     }
   }
   return undefined;
 }
 
-const LEAST_LOOP_WORDS = 10;
+const WORD_LOOP = { rounds: 4, least: 10 };
 
 /** `words` with each runaway repetition cut down to two rounds. */
 export function withoutLoops(words) {
@@ -32,7 +32,7 @@ export function withoutLoops(words) {
   for (let i = 0; i < words.length; i++) {
     kept.push(words[i]);
     bodies.push(bodyOf(words[i]));
-    const loop = endingLoop(bodies, LEAST_LOOP_WORDS);
+    const loop = endingLoop(bodies, WORD_LOOP);
     if (loop) {
       while (
         i + 1 < words.length &&

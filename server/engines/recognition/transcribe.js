@@ -22,6 +22,10 @@ const shifted = (words, seconds) =>
 
 const rounded = seconds => Math.round(seconds * 100) / 100;
 
+// Speech that reaches the end of a segment goes on in the next.
+const openEnded = (spans, endSec) =>
+  spans.map(span => (span.end < endSec ? span : { ...span, end: Infinity }));
+
 async function readLeadIn(previous, startSec) {
   if (!previous) {
     return new Float32Array(0);
@@ -57,7 +61,12 @@ export async function transcribeSegment(
   const from = listenFrom(samples, spans, told.resumeAt);
   const heard = await listen(
     recogniser,
-    { samples, spans, from, to },
+    {
+      samples,
+      spans: handover === Infinity ? spans : openEnded(spans, to),
+      from,
+      to,
+    },
     { language, task: 'transcribe', signal },
   );
 

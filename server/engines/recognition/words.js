@@ -12,6 +12,9 @@ const WORD = new RegExp(
 );
 const UNSPACED = new RegExp(`[${SINGLE}]`, 'v');
 
+/** Whether `text` has more than punctuation and spaces. */
+export const isSaid = text => /[\p{L}\p{N}]/u.test(text);
+
 export const isUnspaced = text => UNSPACED.test(text);
 
 /** What comes before a word's letters, the letters, and what follows them. */
@@ -31,7 +34,7 @@ export const middleOf = ({ start, end }) => (start + end) / 2;
 /** Each character of `text` with an equal share of the time from `start` to `end`. */
 function spread({ text, start, end }) {
   const characters = [...text];
-  const isSaid = character => /[\p{L}\p{N}]/u.test(character);
+
   const step = (end - start) / Math.max(1, characters.filter(isSaid).length);
   let at = start;
   return characters.map(character => ({

@@ -54,12 +54,11 @@ function embed(graph, weights) {
 /**
  * One step for any number of new tokens. `mask` says which cached and new
  * tokens each may see, so rival hypotheses share one cache and one pass over
- * the weights. `audio_mask` does the same for frames. Only the rows in `wanted`
- * get scores.
+ * the weights. Only the rows in `wanted` get scores.
  */
 export function writeDecoder(graph, weights, config) {
   const mask = graph.input('mask', ['new', 'all']);
-  const audioMask = graph.input('audio_mask', ['listeners', 'frames']);
+
   const audioShape = [
     config.decoder_attention_heads,
     'frames',
@@ -74,7 +73,9 @@ export function writeDecoder(graph, weights, config) {
       [splitHeads(graph, config, linear(query, `${name}.q_proj`)), keys],
       { transB: 1, alpha: headSize(config) ** -0.5 },
     );
-    const shares = graph.op('Softmax', [graph.op('Add', [scores, bias])]);
+    const shares = graph.op('Softmax', [
+      bias ? graph.op('Add', [scores, bias]) : scores,
+    ]);
     const mixed = graph.op(
       'Transpose',
       [graph.op('MatMul', [shares, values])],
@@ -111,7 +112,6 @@ export function writeDecoder(graph, weights, config) {
       `${layer}.encoder_attn`,
       norm(x, `${layer}.encoder_attn_layer_norm`),
       ['k', 'v'].map(part => graph.input(`audio_${part}${n}`, audioShape)),
-      audioMask,
     );
     x = graph.op('Add', [x, change]);
     const aligned = config.alignment_heads.filter(([at]) => at === n);

@@ -1,11 +1,16 @@
-import { byteProduct, lopsidedByteProduct } from '../../onnx/quantise.js';
+import {
+  blockProduct,
+  byteProduct,
+  lopsidedByteProduct,
+} from '../../onnx/quantise.js';
 import { logMel } from './melGraph.js';
 import { layerNorm } from './weights.js';
 
 const GELU_DEPTH = 0.17;
 const afterGelu = (...args) => lopsidedByteProduct(...args, GELU_DEPTH);
 
-function encoderLayer(graph, weights, config, x, layer) {
+function encoderLayer(graph, weights, config, x, n) {
+  const layer = `encoder.layers.${n}`;
   // The product, and the bias that is still to be added.
   function product(input, name, multiply = byteProduct) {
     const [weight, bias] = weights.linear(`${layer}.${name}`);
@@ -37,7 +42,12 @@ function encoderLayer(graph, weights, config, x, layer) {
     'BiasGelu',
     product(norm(attended, 'final_layer_norm'), 'fc1'),
   );
-  return graph.op('Add', [attended, linear(hidden, 'fc2', afterGelu)]);
+  // Most of the encoder's rounding error would arise here in its first layers.
+  const change =
+    n < config.encoder_layers / 8
+      ? blockProduct(graph, hidden, ...weights.linear(`${layer}.fc2`))
+      : linear(hidden, 'fc2', afterGelu);
+  return graph.op('Add', [attended, change]);
 }
 
 /** Samples to `[frames, width]`, 50 frames a second. */
@@ -70,7 +80,7 @@ export function writeEncoderStage(graph, weights, config, { from, to }) {
       ? stem(graph, weights, config)
       : graph.input('x', ['frames', config.d_model]);
   for (let n = from; n < to; n++) {
-    x = encoderLayer(graph, weights, config, x, `encoder.layers.${n}`);
+    x = encoderLayer(graph, weights, config, x, n);
   }
   const isLast = to === config.encoder_layers;
   graph.finish({

@@ -1,66 +1,89 @@
 import { secondsOf } from '../audio.js';
 import { timePieces } from './alignment.js';
+import {
+  detectLanguage,
+  languageToken,
+  strayLetters,
+  turnsOf,
+} from './languages.js';
 import { openModel } from './model.js';
 import { search } from './search.js';
 import { after } from './tokenTree.js';
 
+// Stock Whisper knows only full windows, and drops text from shorter ones.
+const FULL_WINDOW_SEC = 30;
+const MOST_TOKENS_A_SECOND = 20;
+
 export const openWhisper = async options =>
   createRecogniser(await openModel(options), options.model.adapterPath);
 
+/** Whisper as a recogniser. The adapter, if there is one, serves the `transcribe` task. */
 export function createRecogniser(
   { config, tokens, encode, openDecoder },
   adapterPath,
 ) {
-  const idOf = code => config.lang_to_id[`<|${code}|>`];
+  const adapterFor = task => (task === 'transcribe' ? adapterPath : undefined);
   const decoders = new Map();
+  let latest;
+
   async function decoderFor(task) {
-    const path = task === 'transcribe' ? adapterPath : undefined;
+    const path = adapterFor(task);
     if (!decoders.has(path)) {
       decoders.set(path, await openDecoder(path));
     }
     return decoders.get(path);
   }
 
-  async function recognise({ samples, spans }, { language, task, signal }) {
-    const { states, sizes, voiceStates } = await encode(
-      samples,
-      adapterPath ? undefined : 30,
+  // Translation asks for two texts of the same audio, one after the other.
+  async function encodeOnce(samples) {
+    const bytes = Buffer.from(
+      samples.buffer,
+      samples.byteOffset,
+      samples.byteLength,
     );
-    const tree = await (await decoderFor(task))(states);
-    const audioMask = new Float32Array(states.dims[0]);
-    const [scores] = await tree.grow(
-      [after(null, config.decoder_start_token_id)],
-      audioMask,
-    );
-    const codes = Object.keys(config.lang_to_id).map(name => name.slice(2, -2));
-    let code = codes.reduce((a, b) =>
-      scores[idOf(a)] >= scores[idOf(b)] ? a : b,
-    );
-    if (code === 'zh' || language === 'yue') {
-      code = 'yue';
+    if (!latest?.bytes.equals(bytes)) {
+      latest = {
+        bytes,
+        ...(await encode(samples, adapterPath ? undefined : FULL_WINDOW_SEC)),
+      };
     }
-    const token =
-      code === 'yue' && !(adapterPath && task === 'transcribe') ? 'zh' : code;
+    return latest;
+  }
+
+  async function recognise({ samples, spans }, { language, task, signal }) {
+    const { states, voiceStates } = await encodeOnce(samples);
+    const tree = await (await decoderFor(task))(states);
+    const start = config.decoder_start_token_id;
+    const [scores] = await tree.grow([after(null, start)]);
+    const detected = detectLanguage(config, scores, language);
+    const translates = task === 'translate';
+    const opening = [
+      start,
+      languageToken(
+        config,
+        detected === 'zh' && adapterFor(task) ? 'yue' : detected,
+      ),
+      config.task_to_id[translates ? 'translate' : 'transcribe'],
+      config.no_timestamps_token_id,
+    ];
     const steps = await search(tree, {
-      opening: [
-        config.decoder_start_token_id,
-        idOf(token),
-        config.task_to_id[task] ?? config.task_to_id.transcribe,
-        config.no_timestamps_token_id,
-      ],
-      audioMask,
-      spans,
-      inOrder: task === 'transcribe',
-      leaning: text =>
-        code === 'yue' && /[的是了在們他她這那沒還說看]/.test(text)
-          ? -(+process.env.W_LEAN || 0)
-          : 0,
+      opening,
       tokens,
-      mostTokens: Math.min(440, 10 + 20 * secondsOf(samples)),
+      spans,
+      inOrder: !translates,
+      forbidden: strayLetters(translates, detected),
+      mostTokens: Math.min(
+        config.max_target_positions - opening.length,
+        Math.ceil(MOST_TOKENS_A_SECOND * (secondsOf(samples) + 0.5)),
+      ),
       signal,
     });
+    const pieces = timePieces(steps, spans);
+    const spoken = detected === 'zh' ? 'yue' : detected;
     return {
-      turns: [{ language: code, pieces: timePieces(steps, spans) }],
+      turns: translates
+        ? [{ language: spoken, pieces }]
+        : turnsOf(pieces, detected),
       voiceStates,
     };
   }

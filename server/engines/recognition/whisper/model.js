@@ -66,7 +66,7 @@ export async function openModel({ model, folder, threads }) {
     late ??= await stage(quarter, config.encoder_layers);
     const { states, voiceStates } = await encodeEarly(samples, paddingSec);
     const { y } = await late.run({ x: states });
-    return { states: y, voiceStates, sizes: Array(y.dims[0]).fill(1) };
+    return { states: y, voiceStates };
   }
 
   /** A function from encoder states to a TokenTree. */

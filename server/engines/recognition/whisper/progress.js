@@ -1,10 +1,13 @@
-import { FRAME_SEC, isSaid } from './alignment.js';
+import { isSaid } from '../words.js';
+import { FRAME_SEC } from './alignment.js';
 
 // The alignment heads move steadily through the audio, bar a glance elsewhere
 // for a token or two. Where they look thus tells how far a text has come.
 const STEADY_TOKENS = 3;
 const REWOUND_TOKENS = 4;
 const REWOUND_SEC = 0.4;
+const STALLED_TOKENS = 9;
+const LEAST_STRIDE_SEC = 0.05;
 
 /** The time on which the heads dwell most. */
 export function focusOf(attention, untilSec) {
@@ -19,11 +22,12 @@ export function focusOf(attention, untilSec) {
   return best.frame * FRAME_SEC;
 }
 
-export const START = { reach: 0, recent: [], behind: [] };
+export const START = { reach: 0, recent: [], behind: [], stalled: [] };
 
 /**
  * `progress` after the step at `index`, which wrote `text` while looking at
- * `focus`. `behind` lists the latest steps that went over old ground.
+ * `focus`. `behind` lists the latest steps that went over old ground, and
+ * `stalled` those that gained none.
  */
 export function advance(progress, { text, focus }, index) {
   if (!isSaid(text)) {
@@ -34,11 +38,19 @@ export function advance(progress, { text, focus }, index) {
   return {
     recent,
     reach: Math.max(progress.reach, steady),
+    stalled:
+      steady > progress.reach + LEAST_STRIDE_SEC
+        ? []
+        : [...progress.stalled, index],
     behind:
       focus < progress.reach - REWOUND_SEC ? [...progress.behind, index] : [],
   };
 }
 
-/** The step at which the text went back to say again what it has said, if it did. */
-export const rewoundAt = ({ behind }) =>
-  behind.length < REWOUND_TOKENS ? undefined : behind[0];
+/** The step at which the text began to say again what it had said, if it did. */
+export function rewoundAt({ behind, stalled }) {
+  if (behind.length >= REWOUND_TOKENS) {
+    return behind[0];
+  }
+  return stalled.length >= STALLED_TOKENS ? stalled[0] : undefined;
+}

@@ -10,7 +10,9 @@ const BEAMS = +process.env.W_BEAMS || 3;
 const MARGIN = +process.env.W_MARGIN || 2;
 // The spare candidates stand in for those that would break a character.
 const CANDIDATES = BEAMS + 4;
-const LEAST_LOOP_TOKENS = 14;
+const LOOP = { rounds: 4, least: 14 };
+// Nothing ties a translation to the audio, so there a sentence said twice is a loop.
+const LOOSE_LOOP = { rounds: 2, least: 12 };
 // What a text loses for each second of speech that it stops short of, once past
 // the time that its last few tokens take.
 const COST_OF_SECOND_LEFT = 4;
@@ -30,7 +32,7 @@ function likeliest(scores, tokens) {
   return best;
 }
 
-function continuations(beam, scores, { tokens, spans, leaning }) {
+function continuations(beam, scores, { tokens, spans, forbidden }) {
   // The attention that chooses a token is that of the node before it.
   const { attention } = beam.node;
   const focus = focusOf(attention, spans.at(-1).end);
@@ -41,14 +43,14 @@ function continuations(beam, scores, { tokens, spans, leaning }) {
       return pending?.length ? [] : [{ ...beam, score, isEnded: true }];
     }
     const written = appendBytes(pending, tokens.bytesOf(token));
-    if (!written) {
+    if (!written || forbidden?.test(written.text)) {
       return [];
     }
     const step = { token, attention, focus, ...written };
     return {
       node: after(beam.node, token),
       steps: [...beam.steps, step],
-      score: score + leaning(step.text),
+      score,
       progress: advance(beam.progress, step, beam.steps.length),
     };
   });
@@ -57,11 +59,11 @@ function continuations(beam, scores, { tokens, spans, leaning }) {
 /**
  * The likeliest text after the `opening` tokens, as steps `{text, attention}`,
  * by a narrow beam search. It writes only whole characters and stops at a loop.
- * `leaning(text)` is added to a token's score. A text that is `inOrder` follows
+ * It writes nothing that matches `forbidden`. A text that is `inOrder` follows
  * the speech: it may not go back over it, nor stop short without cost.
  */
 export async function search(tree, options) {
-  const { opening, audioMask, spans, inOrder, mostTokens, signal } = options;
+  const { opening, spans, inOrder, mostTokens, signal } = options;
   const shortfall = ({ progress }) =>
     inOrder
       ? COST_OF_SECOND_LEFT *
@@ -78,7 +80,7 @@ export async function search(tree, options) {
       (inOrder ? rewoundAt(beam.progress) : undefined) ??
       endingLoop(
         beam.steps.map(step => step.token),
-        LEAST_LOOP_TOKENS,
+        inOrder ? LOOP : LOOSE_LOOP,
       )?.keep ??
       (beam.steps.length < mostTokens ? undefined : mostTokens);
     return keep === undefined
@@ -93,7 +95,6 @@ export async function search(tree, options) {
     signal?.throwIfAborted();
     const scores = await tree.grow(
       fresh,
-      audioMask,
       beams.map(beam => beam.node),
     );
     const ranked = beams

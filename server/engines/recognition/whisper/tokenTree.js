@@ -1,7 +1,7 @@
 import { floats, integers } from '../../onnx/session.js';
 import { cacheNames } from './decoderGraphs.js';
 
-export const HIDDEN = -1e9;
+const HIDDEN = -1e9;
 
 /** A token that follows `parent`, or starts a text when there is none. */
 export const after = (parent, token) => ({
@@ -39,10 +39,9 @@ export class TokenTree {
   /**
    * Runs `nodes`, parents first, and gives each its `attention`: one row of
    * frames for each alignment head. Returns the log-probabilities of what
-   * follows each node in `wanted`. `audioMask` is one row of frames for all
-   * nodes, or one for each.
+   * follows each node in `wanted`.
    */
-  async grow(nodes, audioMask, wanted = nodes) {
+  async grow(nodes, wanted = nodes) {
     const past = this.#length;
     const all = past + nodes.length;
     const mask = new Float32Array(nodes.length * all).fill(HIDDEN);
@@ -52,7 +51,7 @@ export class TokenTree {
         mask[row * all + seen.slot] = 0;
       }
     });
-    const frames = this.#audio.audio_k0.dims[1];
+
     const list = values => integers(values, values.length);
     const feeds = {
       ...this.#audio,
@@ -60,7 +59,6 @@ export class TokenTree {
       positions: list(nodes.map(node => node.position)),
       wanted: list(wanted.map(node => node.slot - past)),
       mask: floats(mask, nodes.length, all),
-      audio_mask: floats(audioMask, audioMask.length / frames, frames),
     };
     for (const [name, data] of this.#cache) {
       const used = data.subarray(0, past * this.#width);

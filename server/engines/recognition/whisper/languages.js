@@ -1,0 +1,87 @@
+// The adapter hears English and Mandarin well under the Cantonese token, so
+// another language must lead Chinese by this much, in log-probability.
+const CLEAR_LEAD = 4.5;
+const CANTONESE = /[嘅咗喺唔佢哋冇啲嗰嘢咁噉乜咩㗎喇啦嚟睇畀俾]/;
+const MANDARIN = /[的是了在們们這这那他她沒没嗎吗很]/;
+const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
+const HAN = /\p{sc=Han}/u;
+
+export const languageToken = (config, code) => config.lang_to_id[`<|${code}|>`];
+
+/**
+ * The language to decode in, from the `scores` of the first step. Whisper says
+ * `zh` for Cantonese too. Only `auto` looks beyond Chinese and English.
+ */
+export function detectLanguage(config, scores, asked) {
+  const scoreOf = code => scores[languageToken(config, code)];
+  const codes =
+    asked === 'auto'
+      ? Object.keys(config.lang_to_id).map(name => name.slice(2, -2))
+      : ['en'];
+  const likeliest = codes.reduce((a, b) => (scoreOf(a) >= scoreOf(b) ? a : b));
+  if (process.env.W_DEBUG)
+    console.log(
+      '  LANG',
+      likeliest,
+      (scoreOf(likeliest) - scoreOf('zh')).toFixed(1),
+    );
+  return likeliest !== 'yue' && scoreOf(likeliest) > scoreOf('zh') + CLEAR_LEAD
+    ? likeliest
+    : 'zh';
+}
+
+/**
+ * Letters that the text may not have. Asked to translate Cantonese, Whisper often
+ * writes it down instead; and it takes slurred Cantonese for Vietnamese.
+ */
+export function strayLetters(translates, detected) {
+  if (translates) {
+    // A token that completes no character is the start of a Chinese one.
+    return /[^\p{sc=Latin}\p{sc=Common}]|^$/u;
+  }
+  return detected === 'zh'
+    ? /[\p{L}--[\0-\xff\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}]]/v
+    : undefined;
+}
+
+function chineseOf(text) {
+  if (CANTONESE.test(text)) {
+    return 'yue';
+  }
+  return MANDARIN.test(text) ? 'cmn' : undefined;
+}
+
+function sentencesOf(pieces) {
+  const sentences = [[]];
+  pieces.forEach((piece, i) => {
+    sentences.at(-1).push(piece);
+    const next = pieces[i + 1]?.text;
+    if (
+      next &&
+      /[。？！]$|[.?!] $/.test(piece.text + (next[0] === ' ' ? ' ' : ''))
+    ) {
+      sentences.push([]);
+    }
+  });
+  return sentences;
+}
+
+const textOf = pieces => pieces.map(piece => piece.text).join('');
+
+/** `pieces` as sentences, each with the language that its wording shows. */
+export function turnsOf(pieces, detected) {
+  const usual = chineseOf(textOf(pieces)) ?? 'yue';
+  function languageOf(text) {
+    if (KANA.test(text) || (detected === 'ja' && !CANTONESE.test(text))) {
+      return 'ja';
+    }
+    if (HAN.test(text)) {
+      return chineseOf(text) ?? usual;
+    }
+    return detected === 'zh' ? 'en' : detected;
+  }
+  return sentencesOf(pieces).map(sentence => ({
+    language: languageOf(textOf(sentence)),
+    pieces: sentence,
+  }));
+}
