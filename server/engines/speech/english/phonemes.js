@@ -118,7 +118,7 @@ function alone(text) {
   if (known) {
     return known;
   }
-  // PayMe, e-mail, rock'n'roll
+  // PayMe, rock'n'roll
   const pieces = text.match(/[A-Z]+(?![a-z])|[A-Z]?[a-z]+/g) ?? [];
   if (pieces.length === 1) {
     return guessed(word);
@@ -130,23 +130,20 @@ function alone(text) {
     .join('');
 }
 
-const plain = text =>
-  text.normalize('NFKD').replace(/’/g, "'").replace(/\p{M}/gu, '');
-
 const wordOf = token =>
-  token?.kind === 'english' ? plain(token.text).toLowerCase() : undefined;
+  token?.kind === 'english' ? token.text.toLowerCase() : undefined;
 
 /** The phonemes of `tokens[index]`, an English word. Its neighbours choose among its sounds. */
 export function phonemesOf(tokens, index) {
   const { text, spell } = tokens[index];
   if (spell) {
-    const [, letters, plural] = plain(text).match(/^(.*?)((?<=[A-Z])'?s)?$/);
+    const [, letters, plural] = text.match(/^(.*?)((?<=[A-Z])'?s)?$/);
     const sound = spelt(letters);
     return plural ? sound + sEnding(sound) : sound;
   }
   const [before, word, after] = [-1, 0, 1].map(offset =>
     wordOf(tokens[index + offset]),
   );
-  const sound = soundInContext(word, before, after) ?? alone(plain(text));
+  const sound = soundInContext(word, before, after) ?? alone(text);
   return sound.replace(FLAPPED_T, 'T');
 }

@@ -2,16 +2,22 @@
 
 // Words that it lacks, or gives an odd sound for.
 export const CORRECTIONS = {
+  cheung: 'ʧˈʌŋ',
   email: 'ˈimˌAl',
   emoji: 'ɪmˈOʤi',
   instagram: 'ˈɪnstəɡɹˌæm',
   kowloon: 'kˌWlˈun',
+  kwun: 'kwˈun',
+  lantau: 'lˈæntˌW',
   lead: 'lˈid',
   ok: 'ˌOkˈA',
   record: 'ɹˈɛkəɹd',
+  shenzhen: 'ʃˌɛnʤˈɛn',
+  tsui: 'ʧˈY',
   whatsapp: 'wˈʌtsˌæp',
   wind: 'wˈɪnd',
   wound: 'wˈund',
+  yuen: 'jˈun',
 };
 
 // Unstressed, when another word follows.

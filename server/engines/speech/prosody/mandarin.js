@@ -64,7 +64,7 @@ function createSyllable({ tones, initials, spellings }) {
       (number === 3 && following.length === 0 && tones.lastThird) ||
       tones[number];
     const vowel = { energy: ENERGY.vowel, voiced: true, tone: { points } };
-    if (spelt === 'r') {
+    if (spelt === 'r' && previous) {
       return sounds(FINALS.r, ERHUA_MS * stretch, vowel);
     }
 
