@@ -39,7 +39,7 @@ if (!names.every(name => name in STAGES)) {
 }
 ensurePackages();
 applyPatches();
-ensurePrograms('ffmpeg', 'python', 'chromium', 'postgresql');
+ensurePrograms('ffmpeg', 'python', 'chromium', 'postgresql', 'procps');
 
 const failed = names.filter(name => {
   say(`Stage: ${name}`);

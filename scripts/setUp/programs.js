@@ -32,6 +32,11 @@ const PROGRAMS = {
     apt: ['chromium', 'fonts-noto-cjk'],
     brew: ['--cask', 'google-chrome'],
   },
+  procps: {
+    isPresent: () => findProgram('ps'),
+    apt: ['procps'],
+    brew: ['procps'],
+  },
   postgresql: {
     isPresent: () =>
       findProgram('initdb') ||

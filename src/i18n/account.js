@@ -69,6 +69,7 @@ export const en = {
     faulty: 'Unavailable',
     idle: 'Starts on first use',
   },
+  willTry: 'Will try {{model}}',
   speakerModel: 'Speakers: {{model}}',
   skipped: 'Not using {{id}}: {{why}}',
   errors: {
@@ -151,6 +152,7 @@ export const zhHant = {
     faulty: '無法使用',
     idle: '首次使用時啟動',
   },
+  willTry: '將嘗試使用 {{model}}',
   speakerModel: '講者辨識：{{model}}',
   skipped: '未有使用 {{id}}：{{why}}',
   errors: {

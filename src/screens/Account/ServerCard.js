@@ -63,6 +63,7 @@ const TONES = {
 function Engine({
   name,
   ready,
+  onFirstUse,
   model,
   speakerModel,
   problem,
@@ -71,12 +72,13 @@ function Engine({
 }) {
   const { t } = useTranslation('account');
   const state =
+    (onFirstUse && !progress && 'idle') ||
     (ready && 'ready') ||
     (progress && 'loading') ||
     (problem && 'faulty') ||
-    'idle';
+    'loading';
   const notes = [
-    model,
+    model && (onFirstUse ? t('willTry', { model }) : model),
     speakerModel && t('speakerModel', { model: speakerModel }),
     problem,
     ...skipped.map(({ id, why }) => t('skipped', { id, why })),
