@@ -96,6 +96,7 @@ export function Preview({ style }) {
   const size = { width: width * fit, height: height * fit };
   return (
     <View
+      testID="stage"
       style={[styles.stage, style]}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
