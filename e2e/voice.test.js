@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { scriptedSegment, videoOfLength } from '../server/standIn/index.js';
 import {
   TABLET,
   button,
@@ -7,6 +8,7 @@ import {
   openTab,
   productUnderTest,
   shown,
+  transcribeLink,
 } from './support/index.js';
 import {
   chooseVoice,
@@ -20,6 +22,7 @@ import {
   type,
   untilSound,
 } from './support/speech.js';
+import { untilDone } from './support/transcript.js';
 import { probe, soundOf } from './support/video.js';
 
 const product = productUnderTest();
@@ -190,6 +193,24 @@ test('the reading is shown free, and a chosen reading is remembered for its word
   await button(again, '行 hong2').click();
   await button(again, 'Go back to the usual reading').click();
   await button(again, '行 hong4').waitFor();
+});
+
+test('a transcript is read aloud after its price is shown, and its clip can go to Studio', async t => {
+  const { page, ledger } = await product.newUser(t);
+  await listenTo(page);
+  await transcribeLink(page, videoOfLength(30));
+  await untilDone(page);
+  await button(page, 'Read aloud').click();
+  await shown(page, '1 credit in all').waitFor();
+  assert.equal((await ledger()).balance, 19);
+  await button(page, 'Play').click();
+  await untilSound(page);
+  const sentence = await spokenSentence(page).innerText();
+  assert.ok(scriptedSegment(0).text.includes(sentence));
+  await untilSaved(page);
+  assert.equal((await ledger()).balance, 18);
+  await button(page, 'Add to Studio').click();
+  await shown(page, /^Choose a project for the voice clip/).waitFor();
 });
 
 test('a tablet lists the voices by language, and a sample is free without signing in', async t => {

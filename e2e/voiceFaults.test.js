@@ -9,7 +9,13 @@ import {
   shown,
   signIn,
 } from './support/index.js';
-import { listenTo, textBox, type, untilSound } from './support/speech.js';
+import {
+  listenTo,
+  slider,
+  textBox,
+  type,
+  untilSound,
+} from './support/speech.js';
 
 const product = productUnderTest();
 beforeEach(() => product.standIn.faults.reset());
@@ -141,4 +147,11 @@ test('longer text is split, with the total price shown first, and Stop ends the 
   await untilSaved(page);
   await shown(page, '11 credits in all').waitFor();
   assert.equal((await ledger()).balance, 20);
+
+  await button(page, 'Play').click();
+  await shown(page, 'Already paid for').waitFor();
+  await slider(page, 'Position').press('End');
+  await page.getByTestId('part').getByText('Part 2 of 3').waitFor();
+  await shown(page, 'Saved to Library').nth(2).waitFor();
+  assert.equal((await ledger()).balance, 9);
 });

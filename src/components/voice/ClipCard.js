@@ -26,8 +26,7 @@ export function ClipCard({ clip, title, speed, showsError = true }) {
       {isSaved ? (
         <>
           <Label kind="small" color="muted">
-            {formatClock(Math.round(clip.durationSec))} ·{' '}
-            {formatSpeed(clip.speed)}
+            {formatClock(clip.durationSec)} · {formatSpeed(clip.speed)}
           </Label>
           <Row wrap>
             <Button

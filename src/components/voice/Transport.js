@@ -1,6 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -125,7 +125,8 @@ export function Transport({ playback, onPlay, disabled }) {
       />
       <Progress playback={playback} />
       <IconButton
-        icon={Square}
+        icon={CircleStop}
+        iconSize={30}
         label={t('stop')}
         onPress={() => playback.stop()}
       />
