@@ -20,9 +20,7 @@ export async function hearRecording(
   });
   return {
     text: textOf(
-      task === 'translate'
-        ? words
-        : writeNumbers(punctuate(words, spans, audio.to)),
+      task === 'translate' ? words : writeNumbers(punctuate(words, spans)),
     ).trim(),
     language: mainLanguage(words),
   };

@@ -1,5 +1,6 @@
 import { OVERLAP_SEC, SEGMENT_SEC } from '../../../core/segmentGrid.js';
 import { quietestAt } from './audio.js';
+import { SHORTEST_PAUSE_SEC } from './voiceActivity.js';
 import { bodyOf, middleOf } from './words.js';
 
 // A word this near a segment's end may be cut off, so it is left to the next
@@ -43,6 +44,12 @@ export function listenFrom(samples, spans, resumeAt) {
   }
   return index ? (spans[index - 1].end + start) / 2 : 0;
 }
+
+/** Speech that reaches the end of a segment goes on in the next. */
+export const openEnded = (spans, endSec) =>
+  spans.map(span =>
+    span.end < endSec - SHORTEST_PAUSE_SEC ? span : { ...span, end: Infinity },
+  );
 
 /** What the next segment needs in order to go on after the `kept` words. */
 export function tailOf(kept, handover) {

@@ -8,6 +8,8 @@ const STATE_SEC = 0.02;
 // Whisper now and then passes over a sentence. This much speech without a word
 // is heard again by itself.
 const SKIPPED_SEC = 1.2;
+// Less than this is the edge of a word that was heard.
+const SLIVER_SEC = 0.3;
 
 function wordsOfTurn({ language, pieces }, window, task) {
   const mandarin = language === 'cmn' || task === 'written-chinese';
@@ -66,16 +68,16 @@ export async function listen(
   { samples, spans, from, to },
   options,
 ) {
-  async function hearBetween(start, end) {
+  async function hearBetween(start, end, speech) {
     const heard = [];
-    for (const window of planWindows(samples, spans, start, end)) {
+    for (const window of planWindows(samples, speech, start, end)) {
       options.signal?.throwIfAborted();
       heard.push(await hearWindow(recogniser, window, options));
     }
     return heard;
   }
 
-  const heard = await hearBetween(from, to);
+  const heard = await hearBetween(from, to, spans);
   const words = heard.flatMap(part => part.words);
   // A translation does not follow the speech word for word.
   const gaps =
@@ -83,14 +85,10 @@ export async function listen(
       ? skippedStretches(words, spans, from, to)
       : [];
   for (const { start, end } of gaps) {
-    const again = await hearBetween(start, end);
-    if (process.env.W_DEBUG)
-      console.log(
-        '  AGAIN',
-        start.toFixed(1),
-        end.toFixed(1),
-        again.flatMap(p => p.words.map(w => w.w)).join(''),
-      );
+    const unheard = spans.filter(
+      span => speechSeconds([span], start, end) > SLIVER_SEC,
+    );
+    const again = await hearBetween(start, end, unheard);
     words.push(...again.flatMap(part => part.words));
   }
   return {

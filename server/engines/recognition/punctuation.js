@@ -21,31 +21,31 @@ function markFor(words, index, pause) {
   return QUESTION_ENDING.test(ending.map(bodyOf).join('')) ? '?' : '.';
 }
 
-// The longest silence between two words; after the last, until the audio ends.
-function pauseBetween(word, next, spans, endSec) {
+// The longest silence between two words, or after the last.
+function pauseBetween(word, next, spans) {
   const until = next ? middleOf(next) : Infinity;
-  const pauses = spans.map((span, i) => {
-    const resumes = spans[i + 1]?.start ?? endSec;
-    const isBetween =
-      span.end > middleOf(word) && (span.end + resumes) / 2 <= until;
-    return isBetween ? resumes - span.end : 0;
-  });
+  const pauses = spans
+    .filter(span => span.end > middleOf(word) && span.end < Infinity)
+    .map(({ end }) => {
+      const resumes = spans.find(span => span.start >= end)?.start ?? Infinity;
+      return (end + resumes) / 2 <= until ? resumes - end : 0;
+    });
   return Math.max(0, ...pauses);
 }
 
 /**
  * Adds the stops that the recogniser left out at pauses, and sets marks and
  * spaces as each script has them: full width and no spaces beside Chinese.
- * `endSec` is where the audio ends, or Infinity when nothing will follow.
+ * A span that ends at Infinity is speech that goes on.
  */
-export function punctuate(words, spans, endSec) {
+export function punctuate(words, spans) {
   return words.map((word, i) => {
     const [previous, next] = [words[i - 1], words[i + 1]];
     let { before, body, after } = partsOfWord(word);
     const isChinese =
       isUnspaced(body) || ['yue', 'cmn'].includes(word.language);
     if (!ANY_STOP.test(after)) {
-      const mark = markFor(words, i, pauseBetween(word, next, spans, endSec));
+      const mark = markFor(words, i, pauseBetween(word, next, spans));
       // English has commas by grammar, and its speakers pause anywhere.
       after += isChinese || word.language !== next?.language ? mark : '';
     }

@@ -4,6 +4,7 @@ import {
   handoverAt,
   LEAD_IN_SEC,
   listenFrom,
+  openEnded,
   tailOf,
   takeoverAt,
 } from './join.js';
@@ -21,10 +22,6 @@ const shifted = (words, seconds) =>
   }));
 
 const rounded = seconds => Math.round(seconds * 100) / 100;
-
-// Speech that reaches the end of a segment goes on in the next.
-const openEnded = (spans, endSec) =>
-  spans.map(span => (span.end < endSec ? span : { ...span, end: Infinity }));
 
 async function readLeadIn(previous, startSec) {
   if (!previous) {
@@ -59,22 +56,14 @@ export async function transcribeSegment(
     resumeAt: (carry?.resumeAt ?? takeoverAt(startSec)) - origin,
   };
   const from = listenFrom(samples, spans, told.resumeAt);
+  const ongoing = handover === Infinity ? spans : openEnded(spans, to);
   const heard = await listen(
     recogniser,
-    {
-      samples,
-      spans: handover === Infinity ? spans : openEnded(spans, to),
-      from,
-      to,
-    },
+    { samples, spans: ongoing, from, to },
     { language, task: 'transcribe', signal },
   );
 
-  const punctuated = punctuate(
-    heard.words,
-    spans,
-    handover === Infinity ? Infinity : to,
-  );
+  const punctuated = punctuate(heard.words, ongoing);
   const kept = afterTail(punctuated, told).filter(
     word => middleOf(word) < handover - origin,
   );

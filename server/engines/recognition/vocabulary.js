@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import ToJyutping from 'to-jyutping';
+import { readingsOf, soundGap } from './sounds.js';
 import {
   bodyOf,
   isUnspaced,
@@ -8,136 +8,111 @@ import {
   wordsOfPieces,
 } from './words.js';
 
-// What separates two syllables: nothing, something that Hong Kong speakers or
-// the recogniser often confuse, or more.
-const SAME = 0;
-const NEAR = 1;
-const OTHER = 3;
-// How much difference a term of 2, 3, 4 and more syllables may absorb.
-const allowance = syllables => [0, 0, 0, 2, 3, 3][syllables] ?? 4;
 const LETTERS_PER_SLIP = 7;
+const LEAST_LETTERS = 4;
+const NUMERAL = /[零一二兩三四五六七八九十]/;
+const segmenter = new Intl.Segmenter('zh-HK', { granularity: 'word' });
 
-const withoutTone = syllable => syllable.slice(0, -1);
-// n and l, ng and nothing, and gwo and go have merged for most speakers.
-const merged = syllable =>
-  syllable
-    .replace(/^ng(?=[aeiou])/, '')
-    .replace(/^n(?=[aeiouy])/, 'l')
-    .replace(/^([gk])wo/, '$1o');
-const loosely = syllable =>
-  withoutTone(syllable)
-    .replace(/aa/, 'a')
-    .replace(/ng$/, 'n')
-    .replace(/k$/, 't');
+// Two syllables must sound the same, and each further one allows more difference.
+const allowance = syllables => Math.min(4, syllables - 2);
 
-function readingsOf(words) {
-  const text = words
-    .map(word => (isUnspaced(word.w) ? [...bodyOf(word)][0] : '·'))
-    .join('');
-  return ToJyutping.getJyutpingCandidates(text).map(([, readings]) =>
-    readings.slice(0, 2).map(merged),
+const spelling = units => units.map(unit => unit.body).join('');
+
+function unitsOf(words) {
+  const characters = words.map(word =>
+    isUnspaced(word.w) ? [...bodyOf(word)][0] : '·',
   );
-}
-
-function gap(heard, listed) {
-  if (heard.body === listed.body) {
-    return SAME;
-  }
-  const share = fold =>
-    heard.readings.some(one =>
-      listed.readings.some(other => fold(one) === fold(other)),
-    );
-  if (share(syllable => syllable)) {
-    return SAME;
-  }
-  return share(loosely) ? NEAR : OTHER;
-}
-
-function describe(words) {
-  const readings = readingsOf(words);
+  const readings = readingsOf(characters.join(''));
+  const starts = [...segmenter.segment(characters.join(''))].flatMap(
+    ({ segment }) => [...segment].map((_, i) => i === 0),
+  );
   return words.map((word, i) => ({
     body: bodyOf(word).toLowerCase(),
     readings: readings[i],
+    startsWord: starts[i],
+    endsWord: starts[i + 1] ?? true,
     endsPhrase: partsOfWord(word).after !== '',
   }));
 }
 
-const spelling = units => units.map(unit => unit.body).join('');
+function unitGap(heard, listed) {
+  if (heard.body === listed.body) {
+    return 0;
+  }
+  const areNumbers = NUMERAL.test(heard.body) && NUMERAL.test(listed.body);
+  return areNumbers ? Infinity : soundGap(heard.readings, listed.readings);
+}
 
-function chineseMiss(heard, term) {
-  if (heard.length !== term.units.length || heard.length < 2) {
+function soundMiss(heard, listed) {
+  // Two syllables often match by chance: 大家明白 does not hold the name 嘉明.
+  if (heard.length === 2 && !(heard[0].startsWord && heard[1].endsWord)) {
     return Infinity;
   }
   const miss = heard.reduce(
-    (sum, unit, i) => sum + gap(unit, term.units[i]),
+    (sum, unit, i) => sum + unitGap(unit, listed[i]),
     0,
   );
   return miss <= allowance(heard.length) ? miss : Infinity;
 }
 
-// Case and spaces do not count, so "power bank" finds "Powerbank".
-function spelledMiss(heard, term) {
-  const [said, listed] = [spelling(heard), spelling(term.units)];
-  const slips = /\d/.test(listed)
+// Case and spaces do not count, so "power bank" is found as "Powerbank".
+function spellingMiss(heard, listed) {
+  const [said, wanted] = [spelling(heard), spelling(listed)];
+  const slips = /\d/.test(wanted)
     ? 0
-    : Math.floor(listed.length / LETTERS_PER_SLIP);
-  const miss = distance(said, listed);
+    : Math.floor(wanted.length / LETTERS_PER_SLIP);
+  const miss = distance(said, wanted);
   // A plural or a tense is no slip, and "us" is not "US".
   const isOtherWord = miss
-    ? said.startsWith(listed) || listed.startsWith(said)
-    : listed.length < 4;
+    ? said.startsWith(wanted) || wanted.startsWith(said)
+    : wanted.length < LEAST_LETTERS;
   return miss <= slips && !isOtherWord && !isUnspaced(said) ? miss : Infinity;
 }
 
-function matchesOf(heard, term) {
-  const size = term.units.length;
-  const lengths = term.isChinese
-    ? [size]
-    : [size - 1, size, size + 1].filter(Boolean);
-  return heard.flatMap((_, from) =>
-    lengths.flatMap(length => {
+function matchesOf(heard, entry) {
+  const text = entry.normalize().trim();
+  const listed = unitsOf(wordsOfPieces([{ text, start: 0, end: 0 }]));
+  const size = listed.length;
+  const [missOf, lengths] = isUnspaced(text)
+    ? [soundMiss, [size]]
+    : [spellingMiss, [size - 1, size, size + 1]];
+  const matches = [];
+  for (const length of lengths.filter(count => count > 0)) {
+    for (let from = 0; from + length <= heard.length; from++) {
       const units = heard.slice(from, from + length);
-      const isWhole =
-        units.length === length &&
-        !units.slice(0, -1).some(unit => unit.endsPhrase);
-      const miss = isWhole
-        ? (term.isChinese ? chineseMiss : spelledMiss)(units, term)
-        : Infinity;
-      const isExact = spelling(units) === spelling(term.units);
-      return miss < Infinity
-        ? [{ from, length, miss: isExact ? -1 : miss, text: term.text }]
-        : [];
-    }),
-  );
+      const miss = units.slice(0, -1).some(unit => unit.endsPhrase)
+        ? Infinity
+        : missOf(units, listed);
+      if (miss < Infinity) {
+        const isExact = spelling(units) === spelling(listed);
+        matches.push({
+          text,
+          size,
+          from,
+          to: from + length,
+          miss: isExact ? -1 : miss,
+        });
+      }
+    }
+  }
+  return matches;
 }
 
-/** Writes each listed name or term wherever the words sound like it. */
+/** Writes each listed name or term wherever the words sound like it. The longest, then the nearest, wins. */
 export function preferVocabulary(words, vocabulary) {
-  const heard = describe(words);
-  const terms = vocabulary.map(entry => {
-    const text = entry.normalize().trim();
-    const units = describe(wordsOfPieces([{ text, start: 0, end: 0 }]));
-    return { text, units, isChinese: isUnspaced(text) };
-  });
+  const heard = unitsOf(words);
+  const matches = vocabulary
+    .flatMap(entry => matchesOf(heard, entry))
+    .sort((a, b) => b.size - a.size || a.miss - b.miss);
   const chosen = [];
-  const matches = terms
-    .flatMap(term => matchesOf(heard, term))
-    .sort((a, b) => a.miss - b.miss || b.length - a.length);
   for (const match of matches) {
-    const overlaps = other =>
-      other.from < match.from + match.length &&
-      match.from < other.from + other.length;
-    if (!chosen.some(overlaps)) {
+    if (!chosen.some(other => other.from < match.to && match.from < other.to)) {
       chosen.push(match);
     }
   }
   const result = [...words];
-  for (const { from, length, text } of chosen.sort((a, b) => b.from - a.from)) {
-    result.splice(
-      from,
-      length,
-      ...rewrite(words.slice(from, from + length), text),
-    );
+  for (const { from, to, text } of chosen.sort((a, b) => b.from - a.from)) {
+    result.splice(from, to - from, ...rewrite(words.slice(from, to), text));
   }
   return result;
 }

@@ -13,7 +13,7 @@ const FRAME_SEC = FRAME / SPEECH_RATE;
 const MAYBE = 0.2;
 const SURE = 0.5;
 const LEAST_SURE_FRAMES = 2;
-const SHORTEST_PAUSE_SEC = 0.15;
+export const SHORTEST_PAUSE_SEC = 0.15;
 
 /** Stretches of speech, `{start, end}` in seconds, from each frame's chance of speech. */
 export function speechSpans(chances, durationSec) {

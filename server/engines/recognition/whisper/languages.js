@@ -56,10 +56,10 @@ function sentencesOf(pieces) {
   pieces.forEach((piece, i) => {
     sentences.at(-1).push(piece);
     const next = pieces[i + 1]?.text;
-    if (
-      next &&
-      /[。？！]$|[.?!] $/.test(piece.text + (next[0] === ' ' ? ' ' : ''))
-    ) {
+    const isEnd =
+      /[。？！]$/.test(piece.text) ||
+      (/[.?!]$/.test(piece.text) && /^[^!-~]/.test(next));
+    if (next && isEnd) {
       sentences.push([]);
     }
   });

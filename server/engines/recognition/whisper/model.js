@@ -10,7 +10,7 @@ import { TokenTree } from './tokenTree.js';
 
 const SAMPLES_PER_FRAME = 320;
 // The adapter was trained to do without the silence that fills Whisper's 30 s.
-const PADDING_SEC = +process.env.W_PAD || 1.5;
+const PADDING_SEC = 1.5;
 
 /** Any Whisper checkpoint in the hub's layout, with its graphs cached beside it. */
 export async function openModel({ model, folder, threads }) {

@@ -83,6 +83,7 @@ export async function search(tree, options) {
         inOrder ? LOOP : LOOSE_LOOP,
       )?.keep ??
       (beam.steps.length < mostTokens ? undefined : mostTokens);
+
     return keep === undefined
       ? beam
       : { ...beam, steps: beam.steps.slice(0, keep), isEnded: true };
@@ -112,6 +113,6 @@ export async function search(tree, options) {
     );
     fresh = beams.map(beam => beam.node);
   }
-  globalThis.onSearch?.(best.steps, best.node);
+
   return best.steps;
 }
