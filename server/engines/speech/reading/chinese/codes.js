@@ -1,6 +1,6 @@
 import { FLOOR, PHONE, digitGroups, looksLikeRange } from '../notation.js';
-import { pattern, rule } from '../rules.js';
-import { MEASURE, cardinal, digits, words } from './numerals.js';
+import { DASH, pattern, rule } from '../rules.js';
+import { MEASURE, cardinal, digits, rangeWord, words } from './numerals.js';
 
 // Figures that name something and are read digit by digit.
 
@@ -52,6 +52,9 @@ function sayFloor([, level], style) {
 }
 
 export const CODE_RULES = [
+  rule(pattern`(?<=\d(?:\/F)?|G\/F)${DASH}(?=\d+\/F)`, (_, style) =>
+    rangeWord(style),
+  ),
   rule(FLOOR, sayFloor),
   rule(/(?<![A-Za-z\d])(\d\d?)F(?![A-Za-z\d])/, (found, style) =>
     style.language === 'yue' ? null : sayFloor(found, style),
@@ -64,12 +67,11 @@ export const CODE_RULES = [
         : ' seven eleven ',
   ),
   rule(pattern`(?<![\d,.])(?:${PHONE})(?![\d%]|[,.]\d)`, ([written], style) => {
-    const [from, to, more] = digitGroups(written);
+    const [from, to] = digitGroups(written);
     const isQuantity =
       !PHONE_BEFORE.test(style.before) &&
-      /^[1-9]/.test(written) &&
-      !more &&
-      (isCount(style) || (written.includes('-') && looksLikeRange(from, to)));
+      /^[1-9]\d*(?:-\d+)?$/.test(written) &&
+      (looksLikeRange(from, to) || (isCount(style) && !(from > to)));
     return isQuantity ? null : sayPhone(written, style);
   }),
   rule(/(?<![\d.])\d+(?:\.\d+){2,}/, ([dotted], style) =>

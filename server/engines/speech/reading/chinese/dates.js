@@ -7,7 +7,7 @@ const SPAN_AFTER = pattern`^[嘅的]?${words('歷史 文化 文明 之久 咁耐
 const YEAR_AFTER = pattern`^(?:\d\d?月|[一二三四五六七八九十]+月|${words('出世 出生 回歸 畢業 度 尾 底 初 頭 嗰陣 嗰年 那年')})`;
 const DATE_BEFORE = pattern`${words('日期 喺 於 在 由 從 到 至 截至 截止 生日 定 改 今日 今天 聽日 明天 限期')}[係是為为:：]?$`;
 const DATE_AFTER = pattern`^(?: ?\(?${words('星期 禮拜 週 周')}|\([一二三四五六日]\)| ?\d\d?:| ?${words('截止 前 之前 起 開始 至 到 號 日 當日 當天 嗰日 那天 朝早 上晝 下晝 夜晚 早上 上午 下午 晚 放假 開 見 出發 生效 國慶 聖誕 元旦 除夕 開學 開幕 到期 交 出世 出生 生日')})`;
-const PORTION_AFTER = pattern`^[嘅的]?${words('杯 茶匙 湯匙 匙 碗 個 人 斤 磅 吋 寸 以上 以下 左右')}`;
+const PORTION_AFTER = pattern`^[嘅的]?${words('分 杯 茶匙 湯匙 匙 碗 個 人 斤 磅 吋 寸 以上 以下 左右')}`;
 const SCORE_BEFORE = pattern`${words('比分 比數 比例 比率 贏 輸 勝 負 賽果')}[係是為为咗了 :：]?$`;
 const SCORE_AFTER = pattern`^[嘅的]?${words('比例 比分 比數 贏 輸 勝 擊敗 戰勝 險勝 不敵 領先 落後')}`;
 const DAY_PERIOD = pattern`${words('朝早 上晝 下晝 晏晝 晚 晚黑 凌晨 半夜 早上 上午 中午 下午 晚上 朝')}$`;
@@ -44,6 +44,23 @@ function sayTime(time, style) {
     return minute ? `${lead}半` : lead;
   }
   return `${lead}${sixtieths(minute, style)}分`;
+}
+
+function sayTimes([from, to], style) {
+  if (!to) {
+    return sayTime(from, style);
+  }
+  // In 10:30-11am, the half of the day covers both.
+  const shares = !from.halfDay && from.hour % 12 <= to.hour % 12;
+  const first = sayTime(
+    shares ? { ...from, halfDay: to.halfDay } : from,
+    style,
+  );
+  const second = sayTime(to, { ...style, before: '' });
+  const isSamePeriod =
+    (style.before + first).includes(second.slice(0, 2)) &&
+    DAY_PERIOD.test(second.slice(0, 2));
+  return first + rangeWord(style) + second.slice(isSamePeriod ? 2 : 0);
 }
 
 const sayDay = ({ month, day }, style) =>
@@ -116,7 +133,7 @@ export const DATE_RULES = [
       DATE_BEFORE.test(style.before) ||
       DATE_AFTER.test(style.after) ||
       /^0|\/0/.test(found) ||
-      (Number(a) > 12 && found !== '24/7') ||
+      ((Number(a) > 12 || Number(a) >= b) && found !== '24/7') ||
       (!style.dayFirst && Number(b) > 20);
     const date = dayAndMonth(a, b, style.dayFirst);
     return isDate && date && !PORTION_AFTER.test(style.after)
@@ -137,9 +154,7 @@ export const DATE_RULES = [
   timeRule((times, style) =>
     SCORE_BEFORE.test(style.before) || SCORE_AFTER.test(style.after)
       ? null
-      : times
-          .map((time, i) => sayTime(time, i ? { ...style, before: '' } : style))
-          .join(rangeWord(style))
+      : sayTimes(times, style)
           .replace(/分$/, style.after.startsWith('分') ? '' : '分')
           .replace(/半$/, style.after.startsWith('分') ? '三十' : '半'),
   ),

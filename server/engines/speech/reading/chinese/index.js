@@ -37,7 +37,10 @@ const PARTICLES = {
 
 const CANTONESE_RULES = [
   rule(pattern`(?<![A-Za-z])o(${HAN})`, ([, next]) => O_FOR_MOUTH[next]),
-  rule(/(?<=[呢嗰果一有多少快慢早遲好大細平貴])[Dd](?![A-Za-z\d])/, () => '啲'),
+  rule(
+    /(?<=[呢嗰果一有多少快慢早遲好大細平貴])[Dd](?![A-Za-z\d座室區級組]|出口)/,
+    () => '啲',
+  ),
   rule(
     pattern`(?<=${HAN}) ?([a-z]{2,3})(?![ -]?[\p{L}\d])`,
     ([, typed]) => PARTICLES[typed],

@@ -19,7 +19,9 @@ const COUNT_AFTER = pattern`^(?:(?:${DASH}|[至到或、])\d+)?[多幾几]?${MEA
 const isCount = ({ before, after }) =>
   COUNT_AFTER.test(after) &&
   !ORDINAL_AFTER.test(after) &&
-  !ORDINAL_BEFORE.test(before);
+  !ORDINAL_BEFORE.test(before) &&
+  // 一萬二千, 三千二百.
+  !(/[萬万千]$/.test(before) && /^[千百]/.test(after));
 
 function sayMeasured(
   [, minus, from, fromUnit, joint, toMinus, to, unit],
@@ -90,13 +92,17 @@ export const QUANTITY_RULES = [
     ([, figure], style) => cardinal(Math.round(valueOf(figure) * 1000), style),
   ),
   rule(/(?<=\d0)\+(?![\d(])/, () => '多'),
+  rule(
+    /(?<![\d/])([\d.]{1,5})\/(\d{1,3})分(?!之)/,
+    ([, score, most]) => `${score}分，滿分${most}分`,
+  ),
   rule(/(?<!\d)24\/7(?!\d)/, () => ' twenty four seven '),
   rule(
     /(?<![\d/.])(?:(\d+) )?(\d+)\/(\d+)(?![\d/]|\.\d)/,
     ([, whole, top, bottom], style) =>
       Number(top) < Number(bottom)
         ? (whole ? `${cardinal(whole, style)}又` : '') +
-          `${cardinal(bottom, style)}分之${cardinal(top, style)}`
+          `${cardinal(bottom, style).replace(/^一(?=[百千萬]$)/, '')}分之${cardinal(top, style)}`
         : null,
   ),
   rule(pattern`${NUMBER}(?::${NUMBER})+`, ([ratio], style) =>

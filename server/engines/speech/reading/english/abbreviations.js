@@ -37,6 +37,7 @@ const OTHERS = {
   Corp: 'Corporation',
   Dept: 'Department',
   Tel: 'Telephone',
+  'Ph.D': 'P H D',
   'w/o': 'without',
   'and/or': 'and or',
 };

@@ -96,6 +96,7 @@ const QUANTITY_RULES = [
   rule(/(?<=\d)\^(\d+)/, ([, power]) =>
     power === '2' ? ' squared ' : ` to the power of ${power}`,
   ),
+  rule(/(?<!\d)50\/50(?!\d)/, () => 'fifty-fifty'),
   rule(/(?<!\d)24\/7(?!\d)/, () => 'twenty-four seven'),
   rule(/(?<![\d-])7-(?:11|Eleven)(?![\d-]| [a-z]+s\b)/, () => 'seven eleven'),
   rule(pattern`(?<=\d(?:${UNIT})?)${DASH}(?=-?\d)`, () => ' to '),
