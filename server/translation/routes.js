@@ -1,7 +1,5 @@
-import { LINK_PROBLEMS, parseLink } from '../../core/links.js';
 import { TRANSLATION_WINDOW_SEC } from '../../core/prices.js';
 import { encodeWav } from '../../core/wav.js';
-import { ApiError } from '../errors.js';
 import { audioFormRoute, badAudio, readAudioForm } from '../http/audioForm.js';
 import { allowance } from '../http/rateLimit.js';
 import {
@@ -10,6 +8,7 @@ import {
   matching,
   NO_TOKEN,
 } from '../http/schemas.js';
+import { supportedLink } from '../jobs/commands.js';
 import { LIMITS } from '../limits.js';
 import { createTickets } from './tickets.js';
 import { createWatchedMedia } from './watchedMedia.js';
@@ -50,15 +49,7 @@ function watchRoutes(app, { links, secret, ...context }) {
       },
     },
     async request => {
-      const link = parseLink(request.body.url);
-      if (link.problem) {
-        throw new ApiError(
-          400,
-          'unsupported_link',
-          LINK_PROBLEMS[link.problem],
-          link,
-        );
-      }
+      const link = supportedLink(request.body.url);
       await openings.take(request);
       const { url, title, durationSec } = await watched.open(link);
       return {
