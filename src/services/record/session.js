@@ -10,6 +10,8 @@ import { createInputWatch } from './inputWatch';
 import { startTake } from './take';
 
 const SILENCE_CHECK_MS = 500;
+// Blocks last 0.1 s. Fewer writes spare the battery, and a kill still costs well under a second.
+const BLOCKS_PER_WRITE = 3;
 
 const noticeFor = trouble => ({
   title: translate(`record:state.${trouble ?? 'recording'}`),
@@ -42,10 +44,17 @@ function createWriter(take, onFault) {
     write(samples) {
       if (!failed) {
         waiting.push(new Uint8Array(floatToPcm(samples).buffer));
-        writing ??= drain();
+        if (waiting.length >= BLOCKS_PER_WRITE) {
+          writing ??= drain();
+        }
       }
     },
-    idle: () => writing,
+    async flush() {
+      await writing;
+      if (!failed) {
+        await drain();
+      }
+    },
   };
 }
 
@@ -93,7 +102,7 @@ export async function openSession(account, job, onFault) {
       },
     });
   } catch (error) {
-    await writer.idle();
+    await writer.flush();
     await take.finish();
     throw error;
   }
@@ -106,7 +115,7 @@ export async function openSession(account, job, onFault) {
     async close() {
       clearInterval(silenceCheck);
       await inBackground(recorder.close);
-      await writer.idle();
+      await writer.flush();
       watch.finish();
       return take.finish();
     },
