@@ -116,10 +116,11 @@ export const isSpeechWav = wav =>
 
 /** Samples in [-1, 1] as an Int16Array. Louder ones are clipped. */
 export function floatToPcm(samples) {
+  const { max, min, round } = Math;
   const pcm = new Int16Array(samples.length);
   for (let i = 0; i < samples.length; i++) {
-    const scaled = Math.round(samples[i] * FULL_SCALE);
-    pcm[i] = Math.max(-FULL_SCALE, Math.min(FULL_SCALE - 1, scaled));
+    const scaled = round(samples[i] * FULL_SCALE);
+    pcm[i] = max(-FULL_SCALE, min(FULL_SCALE - 1, scaled));
   }
   return pcm;
 }

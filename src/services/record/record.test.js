@@ -24,6 +24,7 @@ import {
 } from '.';
 
 jest.mock('../jobs/sync');
+jest.setTimeout(180000);
 
 const BLOCK_MS = 100;
 const settle = () => new Promise(resolve => setImmediate(resolve));

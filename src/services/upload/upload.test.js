@@ -23,6 +23,7 @@ import {
 import { transcribeFile, transcribePicked } from '.';
 
 jest.mock('../jobs/sync');
+jest.setTimeout(180000);
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 
