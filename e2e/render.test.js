@@ -12,7 +12,7 @@ import { BEDS, bedArgs, bedFor } from '../core/studio/music.js';
 import { newClip } from '../core/studio/project.js';
 import { spaceNeeded } from '../core/studio/render.js';
 import { designStyle } from '../core/studio/styleDesign.js';
-import { templateStyle } from '../core/studio/templates.js';
+import { FONTS, templateStyle } from '../core/studio/templates.js';
 import {
   ffmpeg,
   frameAt,
@@ -77,6 +77,20 @@ test('a rotated phone video comes out upright, with level captions at its foot',
   near((left + right) / 2, 180, 5);
   near((top + bottom) / 2, 0.8 * 640, 4);
   near(right - left, 6 * 0.072 * 360, 10);
+});
+
+test('each of our fonts draws 搭𨋢去攞𠝹刀啩 by itself', async () => {
+  const project = await filmed({ seconds: 0.4 });
+  for (const [font, { name }] of Object.entries(FONTS)) {
+    const span = { start: 0, end: 1 };
+    const output = await render(
+      captioned(project, '搭𨋢去攞𠝹刀啩', span, { font }),
+      mp4(),
+    );
+    const log = await readFile(`${output}.log`, 'utf8');
+    assert.match(log, new RegExp(`fontselect: .* -> ${name},`));
+    assert.doesNotMatch(log, /Glyph 0x\w+ not found/);
+  }
 });
 
 test('fade, pop and word-by-word highlight change the picture over time', async () => {

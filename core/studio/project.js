@@ -13,7 +13,7 @@ import { Failure } from '../failures.js';
 import { templateStyle } from './templates.js';
 
 export const LAYER_PLACES = { bottom: 0.8, top: 0.18, middle: 0.5 };
-const FPS = { usual: 30, highest: 60 };
+const FPS = { usual: 30, lowest: 15, highest: 60 };
 
 export const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
@@ -66,6 +66,15 @@ function ratio(text = '') {
   return above > 0 && below > 0 ? above / below : null;
 }
 
+// A screen recording's average is far under the rate at which it moves, and a
+// variable-rate file may name its clock's rate instead.
+function frameRateOf(picture) {
+  const named = ratio(picture.r_frame_rate) ?? Infinity;
+  const average = ratio(picture.avg_frame_rate) ?? FPS.usual;
+  const fps = named <= FPS.highest ? named : average;
+  return Number(clamp(fps, FPS.lowest, FPS.highest).toFixed(3));
+}
+
 const hasSound = ({ streams }) =>
   streams.some(stream => stream.codec_type === 'audio');
 
@@ -85,11 +94,10 @@ export function describeVideo(probe) {
   ].map(side => 2 * Math.round(side / 2));
   const [width, height] =
     Math.abs(turn?.rotation) % 180 === 90 ? sides.reverse() : sides;
-  const fps = Math.min(ratio(picture.avg_frame_rate) ?? FPS.usual, FPS.highest);
   return {
     width,
     height,
-    fps: Number(fps.toFixed(3)),
+    fps: frameRateOf(picture),
     durationSec,
     hasSound: hasSound(probe),
   };

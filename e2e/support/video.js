@@ -1,14 +1,15 @@
 // Makes and inspects media with the system's FFmpeg.
 import { mkdtempSync, rmSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { execa } from 'execa';
 import { QUIET, flags, probeArgs } from '../../core/ffmpeg.js';
+import { withFullCharacterMap } from '../../core/studio/fontFile.js';
 import { describeVideo, newProject } from '../../core/studio/project.js';
 import { renderPlan } from '../../core/studio/render.js';
 
-export const FONTS_FOLDER = path.join(
+const PACKAGED_FONTS = path.join(
   import.meta.dirname,
   '../../node_modules/@embedpdf/fonts-tc/fonts',
 );
@@ -72,18 +73,24 @@ export const projectOf = async videoPath =>
     nextId,
   );
 
+/** Exports to `outputPath`, leaving FFmpeg's log beside it. */
 export async function render(project, outputPath, options) {
   const subtitlesPath = `${outputPath}.ass`;
-  const { subtitles, args } = renderPlan(project, {
+  const fontsFolder = await mkdtemp(`${outputPath}-fonts`);
+  const { subtitles, args, fonts } = renderPlan(project, {
     locate: file => file,
     subtitlesPath,
     outputPath,
-    fontsFolder: FONTS_FOLDER,
+    fontsFolder,
     encoder: 'libx264',
     ...options,
   });
   await writeFile(subtitlesPath, subtitles);
-  await execa('ffmpeg', args);
+  for (const name of fonts) {
+    const font = await readFile(path.join(PACKAGED_FONTS, `${name}.otf`));
+    await writeFile(path.join(fontsFolder, name), withFullCharacterMap(font));
+  }
+  await writeFile(`${outputPath}.log`, (await execa('ffmpeg', args)).stderr);
   return outputPath;
 }
 

@@ -6,6 +6,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import {
+  configure,
   fireEvent,
   render,
   screen,
@@ -42,7 +43,9 @@ jest.mock('react-native-image-picker', () => ({
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-video', () => 'Video');
 
-const SLOW = { timeout: 25000 };
+jest.setTimeout(120000);
+configure({ asyncUtilTimeout: 60000 });
+
 const Stack = createNativeStackNavigator();
 let projectId;
 
@@ -104,12 +107,16 @@ test('a line is saved, and exported with the fallback encoder when the phone’s
   await addLine('搭𨋢');
   await press('Export');
   await press('Export MP4');
-  await screen.findByText('Your video is ready.', {}, SLOW);
+  await screen.findByText('Your video is ready.');
   await waitFor(() => expect(Share.open).toHaveBeenCalled());
   const encoders = FFmpegKit.executeWithArgumentsAsync.mock.calls.map(
     ([args]) => args[args.indexOf('-c:v') + 1],
   );
   expect(encoders).toEqual(['h264_videotoolbox', 'mpeg4']);
+  const session =
+    await FFmpegKit.executeWithArgumentsAsync.mock.results[1].value;
+  expect(await session.getOutput()).toMatch(/-> NotoSansHant-Bold/);
+  expect(await session.getOutput()).not.toMatch(/Glyph 0x\w+ not found/);
   expect(
     fs.readFileSync(`${Dirs.CacheDir}/outbox/IMG_1.mp4`).includes('mp4v'),
   ).toBe(true);

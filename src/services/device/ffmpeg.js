@@ -1,3 +1,4 @@
+import { fromByteArray, toByteArray } from 'base64-js';
 import {
   FFmpegKit,
   FFmpegKitConfig,
@@ -8,6 +9,10 @@ import {
 import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { ffmpegCancelled, ffmpegFailed, probeArgs } from '../../../core/ffmpeg';
+import {
+  FONT_HEAD_BYTES,
+  withFullCharacterMap,
+} from '../../../core/studio/fontFile';
 import { nativePath } from './files';
 
 const PHONE = Platform.select({
@@ -34,6 +39,26 @@ FFmpegKitConfig.setLogRedirectionStrategy(
   LogRedirectionStrategy.NEVER_PRINT_LOGS,
 );
 
+// Only the head is decoded, since a whole font would take Hermes seconds.
+async function installFont(name) {
+  const original = `${FONTS_FOLDER}/original`;
+  const target = `${FONTS_FOLDER}/${name}.otf`;
+  await FileSystem.cpAsset(`${PHONE.bundledFonts}${name}.otf`, original);
+  const { size } = await FileSystem.stat(original);
+  const read = (from, to) =>
+    FileSystem.readFileChunk(original, from, to - from, 'base64');
+  const head = withFullCharacterMap(
+    toByteArray(await read(0, FONT_HEAD_BYTES)),
+  );
+  await FileSystem.writeFile(target, fromByteArray(head), 'base64');
+  await FileSystem.appendFile(
+    target,
+    await read(FONT_HEAD_BYTES, size),
+    'base64',
+  );
+  await FileSystem.unlink(original);
+}
+
 // Copied afresh each time, since the system may empty the cache.
 async function installFonts(names) {
   if (await FileSystem.exists(FONTS_FOLDER)) {
@@ -41,10 +66,7 @@ async function installFonts(names) {
   }
   await FileSystem.mkdir(FONTS_FOLDER);
   for (const name of names) {
-    await FileSystem.cpAsset(
-      `${PHONE.bundledFonts}${name}.otf`,
-      `${FONTS_FOLDER}/${name}.otf`,
-    );
+    await installFont(name);
   }
   // The system's fonts draw what ours lack.
   await FFmpegKitConfig.setFontDirectoryList([PHONE.systemFonts], {});

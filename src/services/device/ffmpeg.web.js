@@ -2,6 +2,7 @@
 import coreURL from '@ffmpeg/core?url';
 import wasmURL from '@ffmpeg/core/wasm?url';
 import { ffmpegCancelled, ffmpegFailed, probeArgs } from '../../../core/ffmpeg';
+import { withFullCharacterMap } from '../../../core/studio/fontFile';
 import { readFont } from './captionFonts';
 import { openFile, writeFile } from './files';
 
@@ -12,26 +13,6 @@ export const FONTS_FOLDER = '/fonts';
 const folderOf = path => `/${path.replaceAll('/', '_')}`;
 const nameOf = path => path.split('/').at(-1);
 export const ffmpegPath = path => `${folderOf(path)}/${nameOf(path)}`;
-
-/**
- * This libass takes a font's first Windows character map, which stops at
- * U+FFFF and so lacks 𨋢. Hiding that map makes it take the full one.
- */
-function withFullCharacterMap(font) {
-  const view = new DataView(font.buffer);
-  const [CMAP, WINDOWS_BMP, UNICODE_BMP] = [0x636d6170, 0x30001, 0x3];
-  let table = 12;
-  while (view.getUint32(table) !== CMAP) {
-    table += 16;
-  }
-  const cmap = view.getUint32(table + 8);
-  for (let i = 0; i < view.getUint16(cmap + 2); i++) {
-    if (view.getUint32(cmap + 4 + 8 * i) === WINDOWS_BMP) {
-      view.setUint32(cmap + 4 + 8 * i, UNICODE_BMP);
-    }
-  }
-  return font;
-}
 
 // A worker for each run: ending it is the only way to cancel or to free memory.
 async function withFfmpeg({ reads = [], signal }, work) {
