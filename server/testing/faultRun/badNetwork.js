@@ -112,7 +112,9 @@ export function createBadNetwork({ cluster, dice, tally, patiently }) {
         await send(token, ['POST', `/jobs/${jobId}/retry`]);
       }
       return false;
-    }, `job ${jobId}`);
+    }, `job ${jobId}`).catch(cause => {
+      throw new Error(`A job stuck at ${JSON.stringify(seen.job)}`, { cause });
+    });
     return seen;
   }
 

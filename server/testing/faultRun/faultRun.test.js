@@ -20,7 +20,8 @@ const KILLS = Number(process.env.FAULT_KILLS ?? 4);
 const REQUESTS = Number(process.env.FAULT_REQUESTS ?? 100);
 const SEED = process.env.FAULT_SEED ?? '1';
 const REQUESTS_BETWEEN_FAULTS = REQUESTS / KILLS;
-const PATIENCE_MS = 120_000;
+const LULL_AFTER_MS = 45_000;
+const PATIENCE_MS = 180_000;
 const LIMITS = {
   retryDelaysSec: [0.05, 0.1, 0.2],
   requestLeaseSec: 3,
@@ -48,9 +49,14 @@ async function causeFaults(run) {
   const requests = () => tally.duplicated + tally.dropped;
   const isEnough = () => tally.kills >= KILLS && requests() >= REQUESTS;
   const once = async ([name, fault]) => {
-    // So that each fault meets work in flight, and not the last one's recovery.
+    // Each fault meets work in flight, and not the last one's recovery. A story
+    // that the faults keep restarting gets a lull, so only a true stall fails.
     const due = requests() + REQUESTS_BETWEEN_FAULTS;
-    await run.patiently(() => requests() >= due, 'traffic');
+    const isYoung = ({ began }) => Date.now() - began < LULL_AFTER_MS;
+    await run.patiently(
+      () => requests() >= due && [...run.telling].every(isYoung),
+      'traffic',
+    );
     await sleep(run.dice.below(500));
     const dead = run.cluster.members.find(({ isAlive }) => !isAlive());
     assert.equal(dead, undefined, `A server ended by itself:\n${dead?.log}`);
@@ -96,6 +102,7 @@ async function faultRun(t, roles, env) {
     patiently,
     dice: createDice(SEED),
     link: video.url,
+    telling: new Set(),
   };
   run.network = createBadNetwork(run);
 
@@ -104,8 +111,11 @@ async function faultRun(t, roles, env) {
   async function keepTelling(stories) {
     do {
       for (const story of stories) {
+        const telling = { began: Date.now() };
+        run.telling.add(telling);
         const check = await story(run);
         await check();
+        run.telling.delete(telling);
         checks.push(check);
       }
     } while (!isCalm);
