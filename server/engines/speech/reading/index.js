@@ -98,12 +98,11 @@ export function describeReading(text, options) {
 
 /** Compiles a language's patterns and dictionaries ahead of its first request. */
 export function warmUp(language) {
-  // Twice: V8 compiles a pattern to machine code on its second run.
+  // Repeated, since V8 compiles to machine code only what has run often.
   for (const sample of [
     '第2天买$3.5。It is 5 km.',
     '2:30見，OK？On 1/2/2026.',
   ]) {
-    readText(sample, { language });
-    readText(sample, { language });
+    readText(sample.repeat(100), { language });
   }
 }

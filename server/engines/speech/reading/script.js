@@ -1,19 +1,15 @@
 import { Converter } from 'opencc-js/t2cn';
 import { toHongKong } from '../../recognition/script/index.js';
+import { remembered } from './remembered.js';
 
 // Taiwan's table also tells the particle 著 (着) from the 著 of 著名.
 export const toSimplified = Converter({ from: 'tw', to: 'cn' });
 const withoutTraditional = Converter({ from: 't', to: 'cn' });
 
-const knownForms = new Map();
-function isSimplifiedForm(character) {
-  if (!knownForms.has(character)) {
-    // In Traditional company, a character of both scripts (吓, 晒, 里) is left alone.
-    const company = `這個${character}`;
-    knownForms.set(character, toHongKong(company) !== company);
-  }
-  return knownForms.get(character);
-}
+// In Traditional company, a character of both scripts (吓, 晒, 里) is left alone.
+const isSimplifiedForm = remembered(
+  character => toHongKong(`這個${character}`) !== `這個${character}`,
+);
 
 export const hasSimplified = text =>
   (text.match(/[一-鿿]/g) ?? []).some(isSimplifiedForm);

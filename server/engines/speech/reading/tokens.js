@@ -94,7 +94,8 @@ export function tokenise(said, syllables, unsayable) {
     } else if (!SOUNDLESS.test(piece)) {
       unsayable.add(piece);
     }
-    position += Array.from(piece).length;
+    // Only a lone character can be two UTF-16 units.
+    position += piece.codePointAt(0) > 0xffff ? 1 : piece.length;
   }
   return tokens.at(-1)?.kind === 'pause' ? tokens.slice(0, -1) : tokens;
 }

@@ -1,3 +1,4 @@
+import { remembered } from '../remembered.js';
 import { cantonese } from './cantonese.js';
 import { mandarin } from './mandarin.js';
 import { taiwanese } from './taiwanese.js';
@@ -22,8 +23,15 @@ function findWords(said, { joins }) {
   return words;
 }
 
+const ALTERNATIVES = Object.fromEntries(
+  Object.entries(READERS).map(([language, reader]) => [
+    language,
+    remembered(reader.alternatives),
+  ]),
+);
+
 export const alternativesOf = (character, language) =>
-  READERS[language].alternatives(character);
+  /^\p{Script=Han}$/u.test(character) ? ALTERNATIVES[language](character) : [];
 
 // A choice for a longer word holds wherever that word is written. A choice for a
 // lone character holds only where it stands alone, or 行 would change 銀行.
@@ -56,9 +64,10 @@ export function readSyllables(said, { language, choices }) {
     return [];
   }
   const characters = Array.from(said);
-  const places = findWords(said, reader).flatMap(word =>
-    Array.from(word, (_, at) => ({ word, at })),
-  );
+  const places = [];
+  for (const word of findWords(said, reader)) {
+    [...word].forEach((_, at) => places.push({ word, at }));
+  }
   const syllables = reader.read(characters, places).map((reading, i) =>
     reading
       ? {
@@ -66,7 +75,8 @@ export function readSyllables(said, { language, choices }) {
           text: characters[i],
           reading,
           wordStart: places[i].at === 0,
-          ...places[i],
+          word: places[i].word,
+          at: places[i].at,
         }
       : null,
   );

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
-import { addDict, pinyin, polyphonic } from 'pinyin-pro';
+import { addDict, convert, pinyin, polyphonic } from 'pinyin-pro';
+import { remembered } from '../remembered.js';
 import { toSimplified } from '../script.js';
 import { correctMandarin } from './mandarinCorrections.js';
 
@@ -32,19 +33,19 @@ const UNAMBIGUOUS = {
   彷: 'fang3',
 };
 
-const OPTIONS = { type: 'array', toneType: 'num', v: true };
-
-function numbered(reading) {
-  if (!/^[a-zê]+[0-4]$/.test(reading)) {
+/** `lǜ` is `lv4`; what is not pinyin is null. */
+export const numbered = remembered(marked => {
+  const reading = convert(marked, { format: 'symbolToNum' }).replace('ü', 'v');
+  if (!/^[a-zê]+[0-4]?$/.test(reading)) {
     return null;
   }
   // Hummed syllables are written with a vowel, which voices can say.
   return reading
-    .replace(/0$/, '5')
+    .replace(/0$|(?<=\D)$/, '5')
     .replace(/^(?:ng?|m)(?=\d)/, 'en')
     .replace(/^h(?:m|ng)(?=\d)/, 'heng')
     .replace('ê', 'ei');
-}
+});
 
 /** The Simplified form of each character, since the dictionary misreads Traditional. */
 export function simplifyEach(characters) {
@@ -58,9 +59,13 @@ export function simplifyEach(characters) {
 export function citationReadings(characters, simplified) {
   loadDictionary();
   const readings = pinyin(simplified.join(''), {
-    ...OPTIONS,
+    type: 'array',
     toneSandhi: false,
-  }).map((reading, i) => UNAMBIGUOUS[characters[i]] ?? numbered(reading));
+  }).map((reading, i) =>
+    reading === simplified[i]
+      ? null
+      : (UNAMBIGUOUS[characters[i]] ?? numbered(reading)),
+  );
   correctMandarin(simplified, readings);
   return readings;
 }
@@ -113,7 +118,7 @@ const OTHER_READINGS = { 一: ['yi2', 'yi4'], 不: ['bu2', 'bu5'], 儿: ['r5'] }
 function alternatives(character) {
   const simplified = toSimplified(character);
   const known = [simplified, character].flatMap(
-    form => polyphonic(form, OPTIONS)[0] ?? [],
+    form => polyphonic(form, { type: 'array' })[0] ?? [],
   );
   return [
     ...new Set([...known.map(numbered), ...(OTHER_READINGS[simplified] ?? [])]),

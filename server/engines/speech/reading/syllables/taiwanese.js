@@ -1,9 +1,11 @@
 import { pinyin } from 'pinyin-pro';
+import { remembered } from '../remembered.js';
 import { corrections, wordList } from './corrections.js';
 import {
   changeYiAndBu,
   citationReadings,
   mandarin,
+  numbered,
   simplifyEach,
 } from './mandarin.js';
 
@@ -53,10 +55,7 @@ const correctWords = corrections(WORDS, { simplified: true });
 // Taiwan keeps the neutral tone for particles, suffixes and doubled kinship words.
 const STAYS_NEUTRAL = /[的地得了着吗呢吧啊呀啦嘛哇呗么们子头个]/;
 
-function fullTone(character) {
-  const own = pinyin(character, { toneType: 'num', v: true });
-  return /[1-4]$/.test(own) ? own : null;
-}
+const fullTone = remembered(character => numbered(pinyin(character)));
 
 function inTaiwan(reading, character, previous) {
   if (character === '儿') {
