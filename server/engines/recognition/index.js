@@ -15,6 +15,14 @@ import { CAM_PLUS, ENCODER_VOICES } from './speakers/catalogue.js';
 
 const WORKER = new URL('./worker.js', import.meta.url);
 const IDLE_MS = 2 * 60 * 1000;
+// One glibc heap, from which even the encoder's largest buffers are reused
+// without new page faults, and a small young generation for V8.
+const FRUGAL_MEMORY = {
+  MALLOC_ARENA_MAX: '1',
+  MALLOC_MMAP_THRESHOLD_: String(32 * 2 ** 20),
+  MALLOC_TRIM_THRESHOLD_: String(128 * 2 ** 20),
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=8`,
+};
 const ONE_VOICE = { id: 'none', files: [] };
 
 export function createRecognitionEngine(
@@ -30,8 +38,7 @@ export function createRecognitionEngine(
       name: 'recognition',
       module: WORKER,
       options: { ...options, threads: settings.threads },
-      // Without it glibc keeps the memory that building and loading have freed.
-      env: { MALLOC_MMAP_THRESHOLD_: String(256 * 1024) },
+      env: FRUGAL_MEMORY,
       idleMs,
       log,
     });

@@ -40,7 +40,7 @@ export async function transcribeSegment(
   request,
   signal,
 ) {
-  const { startSec, previous, language = 'auto' } = request;
+  const { startSec, previous, language = 'auto', vocabulary = [] } = request;
   const own = await readSpeech(request.audioPath);
   const leadIn = await readLeadIn(previous, startSec);
   const samples = joinSamples([leadIn, own]);
@@ -67,7 +67,7 @@ export async function transcribeSegment(
   const kept = afterTail(punctuated, told).filter(
     word => middleOf(word) < handover - origin,
   );
-  const words = writeNumbers(preferVocabulary(kept, request.vocabulary ?? []));
+  const words = writeNumbers(preferVocabulary(kept, vocabulary));
   if (words.length) {
     const earlier = told.tail.at(-1) ?? (startSec > 0 ? { w: '' } : undefined);
     words[0].w = spaceAfter(earlier, words[0]) + words[0].w.trimStart();

@@ -9,7 +9,7 @@ import {
 // Kept on both sides of speech, so a pause of any length costs at most twice this.
 const MARGIN_SEC = 0.2;
 // Attention costs the square of the length, so longer windows part at a pause.
-const COMFORTABLE_SEC = +process.env.W_COMF || 18;
+const COMFORTABLE_SEC = 18;
 const LEAST_PART_SEC = 4;
 // Whisper hears 30 s, which must also hold its padding.
 const LONGEST_SEC = 28;

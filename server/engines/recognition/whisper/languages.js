@@ -19,12 +19,7 @@ export function detectLanguage(config, scores, asked) {
       ? Object.keys(config.lang_to_id).map(name => name.slice(2, -2))
       : ['en'];
   const likeliest = codes.reduce((a, b) => (scoreOf(a) >= scoreOf(b) ? a : b));
-  if (process.env.W_DEBUG)
-    console.log(
-      '  LANG',
-      likeliest,
-      (scoreOf(likeliest) - scoreOf('zh')).toFixed(1),
-    );
+
   return likeliest !== 'yue' && scoreOf(likeliest) > scoreOf('zh') + CLEAR_LEAD
     ? likeliest
     : 'zh';

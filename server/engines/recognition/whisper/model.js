@@ -34,7 +34,8 @@ export async function openModel({ model, folder, threads }) {
       adapterPath,
       write: (graph, weights) => write(graph, weights, config),
     });
-    return openSession(path, { threads });
+    // Each session's arena would keep its own peak; malloc lets them share one.
+    return openSession(path, { threads, enableCpuMemArena: false });
   }
 
   const stage = (from, to) =>

@@ -4,10 +4,10 @@ import { advance, focusOf, rewoundAt, START } from './progress.js';
 import { appendBytes } from './tokens.js';
 import { after, chain } from './tokenTree.js';
 
-const BEAMS = +process.env.W_BEAMS || 3;
+const BEAMS = 3;
 // A rival this far behind the leader, in log-probability, is dropped. Where the
 // model is sure, the beam thus costs no more than a greedy search.
-const MARGIN = +process.env.W_MARGIN || 2;
+const MARGIN = 2;
 // The spare candidates stand in for those that would break a character.
 const CANDIDATES = BEAMS + 4;
 const LOOP = { rounds: 4, least: 14 };
