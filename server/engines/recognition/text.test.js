@@ -38,6 +38,10 @@ describe('words', () => {
     ]);
   });
 
+  test('a broken or control character never reaches a word', () => {
+    assert.equal(textOf(said('你\uFFFD好\0\uD863')), '你好');
+  });
+
   test('no letter or digit of any text is lost on the way to a transcript', () => {
     const letters = text => text.match(/[\p{L}\p{N}]/gu) ?? [];
     const unit = fc.oneof(

@@ -12,7 +12,7 @@ import { listen, mainLanguage } from './listen.js';
 import { writeNumbers } from './numbers.js';
 import { punctuate, spaceAfter } from './punctuation.js';
 import { preferVocabulary } from './vocabulary.js';
-import { middleOf, textOf } from './words.js';
+import { inSequence, middleOf, textOf } from './words.js';
 
 const shifted = (words, seconds) =>
   words.map(word => ({
@@ -64,8 +64,11 @@ export async function transcribeSegment(
   );
 
   const punctuated = punctuate(heard.words, ongoing);
-  const kept = afterTail(punctuated, told).filter(
-    word => middleOf(word) < handover - origin,
+  const kept = inSequence(
+    afterTail(punctuated, told).filter(
+      word => middleOf(word) < handover - origin,
+    ),
+    told.tail.at(-1)?.end ?? 0,
   );
   const words = writeNumbers(preferVocabulary(kept, vocabulary));
   if (words.length) {

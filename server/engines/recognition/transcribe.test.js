@@ -103,7 +103,13 @@ async function transcribe(
     segments.push(segment);
   }
   const text = segments.map(segment => segment.text).join('');
-  return { text, words: segments.flatMap(segment => segment.words), windows };
+  const words = segments.flatMap(segment => segment.words);
+  assert.ok(
+    words.every(
+      (word, i) => word.start < word.end && !(word.start < words[i - 1]?.start),
+    ),
+  );
+  return { text, words, windows };
 }
 
 const bare = text => text.replace(/\p{P}/gu, '');

@@ -10,6 +10,8 @@ const WORD = new RegExp(
   `(\\s*(?:[${OPENING}]|(?<=\\s)["'\\-])*)(${BODY})((?:\\s*(?!(?<=\\s)["'\\-]\\S)[^\\p{L}\\p{N}\\s${OPENING}])*)`,
   'gv',
 );
+const UNWRITABLE = /[[\p{Cc}\p{Cs}\uFFFD]--\s]/gv;
+const SHORTEST_WORD_SEC = 0.02;
 const UNSPACED = new RegExp(`[${SINGLE}]`, 'v');
 
 /** Whether `text` has more than punctuation and spaces. */
@@ -33,7 +35,7 @@ export const middleOf = ({ start, end }) => (start + end) / 2;
 
 /** Each character of `text` with an equal share of the time from `start` to `end`. */
 function spread({ text, start, end }) {
-  const characters = [...text];
+  const characters = [...text.replace(UNWRITABLE, '')];
 
   const step = (end - start) / Math.max(1, characters.filter(isSaid).length);
   let at = start;
@@ -62,6 +64,16 @@ export function wordsOfPieces(pieces, respell = text => text) {
       end: timeAt[index + before.length + body.length - 1].end,
     }),
   );
+}
+
+/** `words` with times that rise from `earliest`, each taking some and none shared. */
+export function inSequence(words, earliest) {
+  let at = earliest;
+  return words.map(word => {
+    const start = Math.max(at, word.start);
+    at = Math.max(word.end, start + SHORTEST_WORD_SEC);
+    return { ...word, start, end: at };
+  });
 }
 
 /** `text` said in the time of `replaced`, keeping the marks around them. */
