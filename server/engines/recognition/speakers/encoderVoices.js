@@ -60,7 +60,7 @@ export function openEncoderVoices() {
     pointOf,
     voiceprintOf,
     sameDistance: SAME_DISTANCE,
-    mostDistance: 2 * SAME_DISTANCE,
+    mostDistance: 2.6,
     noise: 1,
   };
 }

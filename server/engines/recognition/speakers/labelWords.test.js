@@ -91,6 +91,12 @@ test('a lone short turn takes the voiceprint of a speaker heard before', () => {
   assert.ok(cosine(recalled, first.voiceprints[0]) > 0.99);
 });
 
+test('late in a job a newcomer needs more than a word or two', () => {
+  const { memory } = label(Array(10).fill([A, LONG]));
+  assert.equal(label([[B, '好呀。']], memory).memory.known.length, 1);
+  assert.equal(label([[B, LONG]], memory).memory.known.length, 2);
+});
+
 test('a segment without words has no voices and forgets nobody', () => {
   const { memory } = label([[A, LONG]]);
   assert.deepEqual(label([], memory), {

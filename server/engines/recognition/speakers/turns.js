@@ -6,6 +6,9 @@ const COST_INSIDE_PHRASE = 3;
 // Someone who has talked for this long has had time to sound unlike themselves.
 const FAMILIAR_SEC = 40;
 const FAMILIAR_LEEWAY = 0.5;
+// A long job offers many chances for an odd phrase to pass as a newcomer, so one needs more speech.
+const NEWCOMER_SHARE = 0.1;
+const NEWCOMER_SEC = 3;
 
 const distance = (a, b) =>
   a.point.reduce((sum, value, i) => sum + (value - b.point[i]) ** 2, 0);
@@ -78,12 +81,14 @@ const leewayOf = ({ known }) =>
 function withoutDoubtful(groups, model) {
   const kept = groups.filter(group => group.known);
   const found = groups.filter(group => !group.known);
+  const heardSec = kept.reduce((sum, { known }) => sum + known.seconds, 0);
+  const leastSec = Math.min(NEWCOMER_SEC, NEWCOMER_SHARE * heardSec);
   for (const group of found.sort((a, b) => b.seconds - a.seconds)) {
     const isClearOf = other =>
       distance(group, other) >
       leewayOf(other) * model.sameDistance +
         FOUNDING_ALLOWANCE * (noiseOf(group, model) + noiseOf(other, model));
-    if (kept.every(isClearOf)) {
+    if (group.seconds >= leastSec && kept.every(isClearOf)) {
       kept.push(group);
     }
   }
