@@ -12,18 +12,26 @@ const LEAST_CONTEXT_SEC = 0.8;
 const MOST_CONTEXT_SEC = 2;
 // Two hearings of one word differ in time by less than this.
 const DRIFT_SEC = 0.25;
+const FRAGMENT_SEC = 1;
 const TAIL_WORDS = 4;
 const LONG_WORD_SEC = 0.4;
 
-/** The time from which words belong to the next segment. A short one has no next. */
-export function handoverAt({ last, startSec, endSec }) {
-  const isFull = endSec - startSec > SEGMENT_SEC - 0.01;
-  return last || !isFull ? Infinity : endSec - HELD_BACK_SEC;
-}
+/** Whether another segment follows. A short one has no next. */
+export const isFollowed = (last, durationSec) =>
+  !last && durationSec > SEGMENT_SEC - 0.01;
 
-/** The same time, as the segment that starts at `startSec` sees it. */
-export const takeoverAt = startSec =>
-  startSec > 0 ? startSec + OVERLAP_SEC - HELD_BACK_SEC : 0;
+/** Where speech begins that is cut off at `endSec` too soon to be made out, if any does. */
+export const fragmentAt = (spans, endSec) =>
+  spans.find(
+    ({ start, end }) =>
+      start > endSec - FRAGMENT_SEC &&
+      start < endSec &&
+      end >= endSec - SHORTEST_PAUSE_SEC,
+  )?.start;
+
+/** The time from which words belong to the segment after the one that ends at `endSec`. */
+export const handoverAt = (spans, endSec) =>
+  Math.min(endSec - HELD_BACK_SEC, fragmentAt(spans, endSec) ?? Infinity);
 
 /**
  * Where to start listening so as to hear all that is said after `resumeAt`:
@@ -52,8 +60,8 @@ export const openEnded = (spans, endSec) =>
   );
 
 /** What the next segment needs in order to go on after the `kept` words. */
-export function tailOf(kept, handover) {
-  const earliest = handover - (LEAD_IN_SEC - MOST_CONTEXT_SEC);
+export function tailOf(kept, endSec) {
+  const earliest = endSec - OVERLAP_SEC - (LEAD_IN_SEC - MOST_CONTEXT_SEC);
   const tail = kept
     .slice(-TAIL_WORDS)
     .map(({ w, start, end }) => ({ w, start, end }));

@@ -1,3 +1,4 @@
+import { OVERLAP_SEC } from '../../../core/segmentGrid.js';
 import { joinSamples, readSpeech, sampleAt, secondsOf } from './audio.js';
 import {
   afterTail,
@@ -6,7 +7,8 @@ import {
   listenFrom,
   openEnded,
   tailOf,
-  takeoverAt,
+  fragmentAt,
+  isFollowed,
 } from './join.js';
 import { listen, mainLanguage } from './listen.js';
 import { writeNumbers } from './numbers.js';
@@ -34,6 +36,13 @@ async function readLeadIn(previous, startSec) {
     : samples.subarray(Math.max(0, end - sampleAt(LEAD_IN_SEC)), end);
 }
 
+// Where the segment before will stop, or did, judged without its carry.
+function takeoverAt(spans, startSec, leadIn) {
+  return startSec > 0
+    ? handoverAt(leadIn.length ? spans : [], secondsOf(leadIn) + OVERLAP_SEC)
+    : 0;
+}
+
 /** One grid segment's words and voices. docs/recognition.md gives the request and the result. */
 export async function transcribeSegment(
   { recogniser, findSpeech, speakers },
@@ -48,26 +57,31 @@ export async function transcribeSegment(
 
   // Until the result is made, times count from the first of `samples`.
   const origin = startSec - secondsOf(leadIn);
-  const to = secondsOf(samples);
-  const handover = handoverAt({ ...request, endSec: origin + to });
+  const endSec = secondsOf(samples);
   const carry = previous?.carry;
   const told = {
     tail: shifted(carry?.tail ?? [], -origin),
-    resumeAt: (carry?.resumeAt ?? takeoverAt(startSec)) - origin,
+    resumeAt: carry
+      ? carry.resumeAt - origin
+      : takeoverAt(spans, startSec, leadIn),
   };
-  const from = listenFrom(samples, spans, told.resumeAt);
-  const ongoing = handover === Infinity ? spans : openEnded(spans, to);
-  const heard = await listen(
-    recogniser,
-    { samples, spans: ongoing, from, to },
-    { language, task: 'transcribe', signal },
-  );
+  const goesOn = isFollowed(request.last, secondsOf(own));
+  const audio = {
+    samples,
+    spans: goesOn ? openEnded(spans, endSec) : spans,
+    from: listenFrom(samples, spans, told.resumeAt),
+    to: (goesOn && fragmentAt(spans, endSec)) || endSec,
+  };
+  const heard = await listen(recogniser, audio, {
+    language,
+    task: 'transcribe',
+    signal,
+  });
 
-  const punctuated = punctuate(heard.words, ongoing);
+  const handover = goesOn ? handoverAt(spans, endSec) : Infinity;
+  const fresh = afterTail(punctuate(heard.words, audio.spans), told);
   const kept = inSequence(
-    afterTail(punctuated, told).filter(
-      word => middleOf(word) < handover - origin,
-    ),
+    fresh.filter(word => middleOf(word) < handover),
     told.tail.at(-1)?.end ?? 0,
   );
   const words = writeNumbers(preferVocabulary(kept, vocabulary));
@@ -95,9 +109,8 @@ export async function transcribeSegment(
     voiceprints,
     voiceModel,
     language: mainLanguage(words),
-    carry:
-      handover === Infinity
-        ? null
-        : { ...tailOf(shifted(kept, origin), handover), memory },
+    carry: goesOn
+      ? { ...tailOf(shifted(kept, origin), origin + endSec), memory }
+      : null,
   };
 }

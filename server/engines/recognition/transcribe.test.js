@@ -129,12 +129,16 @@ test('慢慢 across a join keeps both syllables, wherever it falls and however t
 });
 
 test('a join is right when the segment before is unfinished, or was never stored', async () => {
-  const recording = record(33, [[29.16, '我哋慢慢行']]);
-  for (const previousOf of [({ carry, ...stored }) => stored, () => null]) {
-    assert.equal(
-      (await transcribe(recording, { previousOf })).text,
-      '我哋慢慢行。',
-    );
+  const unfinished = ({ carry, ...stored }) => stored;
+  for (const [start, previousOf] of [
+    [28.76, unfinished],
+    [29.16, unfinished],
+    [28.76, () => null],
+  ]) {
+    const { text } = await transcribe(record(33, [[start, '我哋慢慢行過去']]), {
+      previousOf,
+    });
+    assert.equal(text, '我哋慢慢行過去。');
   }
 });
 
