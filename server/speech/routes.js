@@ -72,9 +72,10 @@ export async function speechRoutes(
 
   const askAgain = reply => reply.code(202).send({ status: 'running' });
 
-  app.get('/voices', { schema: { summary: 'List the voices' } }, () => ({
-    voices: VOICES,
-  }));
+  app.get('/voices', { schema: { summary: 'List the voices' } }, () => {
+    speech.wake();
+    return { voices: VOICES };
+  });
 
   app.get(
     '/voices/:id/preview',
@@ -94,6 +95,7 @@ export async function speechRoutes(
       },
     },
     ({ body: { voiceId, choices, ...body } }) => {
+      speech.wake();
       const { language } = voiceOf(voiceId);
       const text = checkText(body.text);
       const reading = describeReading(text, { language, choices });

@@ -21,6 +21,8 @@ const SELF_CHECK = [
   ['en-female', 'en', 'Hello'],
 ];
 const AUDIBLE = 0.05;
+// Its 0.7 GB is held only while somebody is using the voices.
+const IDLE_MS = 15 * 60_000;
 
 async function* speakOn(host, voiceId, parts, { signal } = {}) {
   let overhang;
@@ -50,33 +52,42 @@ async function selfCheck(host, settings) {
 
 export function createSpeechEngine(settings, log) {
   let host;
+  const hostFor = folder =>
+    createEngineHost({
+      name: 'speech',
+      module: new URL('./worker.js', import.meta.url),
+      options: { folder, threads: settings.threads },
+      // Without it glibc keeps 350 MB that loading the model has freed.
+      env: { MALLOC_MMAP_THRESHOLD_: String(256 * 1024) },
+      idleMs: IDLE_MS,
+      log,
+    });
   const choice = createModelChoice({
     store: createModelStore(settings, log),
     log,
     candidates: [KOKORO],
     async open(_, folder) {
-      host = createEngineHost({
-        name: 'speech',
-        module: new URL('./worker.js', import.meta.url),
-        options: { folder, threads: settings.threads },
-        // Without it glibc keeps 350 MB that loading the model has freed.
-        env: { MALLOC_MMAP_THRESHOLD_: String(256 * 1024) },
-        log,
-      });
-      try {
-        await selfCheck(host, settings);
-      } catch (error) {
-        await host.stop();
-        throw error;
-      }
+      host = hostFor(folder);
+      await selfCheck(host, settings).finally(() => host.stop());
+      host = hostFor(folder);
     },
   });
+
+  /** Loads the model ahead of a first sentence. It never rejects. */
+  async function wake() {
+    if (choice.status().ready) {
+      await host
+        .call('wake')
+        .catch(err => log.warn({ err }, 'The voices could not be loaded'));
+    }
+  }
 
   return {
     start: choice.start,
     status: choice.status,
     fetchModels: choice.choose,
     speak: (voiceId, parts, options) => speakOn(host, voiceId, parts, options),
+    wake,
     pid: () => host?.pid(),
     async stop() {
       choice.stop();

@@ -9,6 +9,7 @@ export default async function open({ folder, threads }) {
     speakers[voiceId] = await createSpeaker(kokoro, voice);
   }
   return {
+    wake: () => true,
     speak: ({ voiceId, part, overhang }) => speakers[voiceId](part, overhang),
   };
 }
