@@ -1,7 +1,7 @@
 import { OVERLAP_SEC, SEGMENT_SEC } from '../../../core/segmentGrid.js';
 import { quietestAt } from './audio.js';
 import { SHORTEST_PAUSE_SEC } from './voiceActivity.js';
-import { bodyOf, middleOf } from './words.js';
+import { bodyOf, middleOf, partsOfWord } from './words.js';
 
 // A word this near a segment's end may be cut off, so it is left to the next
 // segment, which has it whole in the overlap.
@@ -59,17 +59,22 @@ export const openEnded = (spans, endSec) =>
     span.end < endSec - SHORTEST_PAUSE_SEC ? span : { ...span, end: Infinity },
   );
 
+// Unless it ends a phrase, a last word may have stretched over others that were not heard.
+const sureEndOf = word =>
+  partsOfWord(word).after
+    ? word.end
+    : Math.min(word.end, word.start + LONG_WORD_SEC);
+
 /** What the next segment needs in order to go on after the `kept` words. */
 export function tailOf(kept, endSec) {
   const earliest = endSec - OVERLAP_SEC - (LEAD_IN_SEC - MOST_CONTEXT_SEC);
   const tail = kept
     .slice(-TAIL_WORDS)
     .map(({ w, start, end }) => ({ w, start, end }));
-  // A last word's end may have stretched over words that were not heard.
-  const { start, end } = tail.at(-1) ?? { start: earliest, end: earliest };
+  const last = tail.at(-1);
   return {
     tail,
-    resumeAt: Math.max(earliest, Math.min(end, start + LONG_WORD_SEC)),
+    resumeAt: last ? Math.max(earliest, sureEndOf(last)) : earliest,
   };
 }
 

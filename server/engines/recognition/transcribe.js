@@ -2,13 +2,13 @@ import { OVERLAP_SEC } from '../../../core/segmentGrid.js';
 import { joinSamples, readSpeech, sampleAt, secondsOf } from './audio.js';
 import {
   afterTail,
+  fragmentAt,
   handoverAt,
+  isFollowed,
   LEAD_IN_SEC,
   listenFrom,
   openEnded,
   tailOf,
-  fragmentAt,
-  isFollowed,
 } from './join.js';
 import { listen, mainLanguage } from './listen.js';
 import { writeNumbers } from './numbers.js';
