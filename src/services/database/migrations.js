@@ -4,12 +4,11 @@ import * as record from './schema/record';
 import * as studio from './schema/studio';
 import * as summary from './schema/summary';
 import * as voice from './schema/voice';
-import * as watch from './schema/watch';
 
 // Entry n takes a database from version n to n + 1. A released entry never
 // changes: add another.
 const MIGRATIONS = [
-  [jobs, record, summary, voice, studio, watch].flatMap(area => area.tables),
+  [jobs, record, summary, voice, studio].flatMap(area => area.tables),
 ];
 
 export async function migrate(db) {
