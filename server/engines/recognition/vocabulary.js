@@ -48,11 +48,15 @@ function soundMiss(heard, listed) {
   if (heard.length === 2 && !(heard[0].startsWord && heard[1].endsWord)) {
     return Infinity;
   }
-  const miss = heard.reduce(
-    (sum, unit, i) => sum + unitGap(unit, listed[i]),
-    0,
+  const gaps = heard.map((unit, i) => unitGap(unit, listed[i]));
+  // Nor does a short term bend the sound of a known word: 唔可以 is not 吳可兒.
+  const bendsWord = heard.some(
+    (unit, i) => gaps[i] && !(unit.startsWord && unit.endsWord),
   );
-  return miss <= allowance(heard.length) ? miss : Infinity;
+  const miss = gaps.reduce((sum, gap) => sum + gap);
+  return miss > allowance(heard.length) || (bendsWord && heard.length <= 3)
+    ? Infinity
+    : miss;
 }
 
 // Case and spaces do not count, so "power bank" is found as "Powerbank".
