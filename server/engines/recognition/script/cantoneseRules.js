@@ -55,3 +55,6 @@ export const IN_SIMPLIFIED = [
   rule('(?<=[好咁噉口晒吹抹饼肉])干(?![涉预扰部])', '乾'),
   rule('发(?=型)', '髮'),
 ];
+
+/** Mandarin's 呢 only ends a phrase. Before a measure word it is a recogniser's slip into Cantonese. */
+export const IN_MANDARIN = [rule('呢(?=[个些款种次位样里])', '這')];

@@ -1,5 +1,5 @@
 import { Converter } from 'opencc-js';
-import { ALWAYS, IN_SIMPLIFIED } from './cantoneseRules.js';
+import { ALWAYS, IN_MANDARIN, IN_SIMPLIFIED } from './cantoneseRules.js';
 
 const traditionalOf = Converter({ from: 'cn', to: 'hk' });
 const simplifiedOf = Converter({ from: 'hk', to: 'cn' });
@@ -56,7 +56,7 @@ function convertSentence(sentence, mandarin) {
   const count = flags => flags.filter(Boolean).length;
   const mostlyTraditional = count(traditional) > count(simplified);
   const rules = mostlyTraditional ? ALWAYS : [...ALWAYS, ...IN_SIMPLIFIED];
-  const chosen = choicesOf(mandarin ? [] : rules, folded);
+  const chosen = choicesOf(mandarin ? IN_MANDARIN : rules, folded);
 
   return given
     .map((character, i) => {
@@ -71,7 +71,7 @@ function convertSentence(sentence, mandarin) {
 
 /**
  * Simplified or mixed text in Hong Kong's Traditional characters, one code point for each given.
- * Traditional characters stay as they are. `mandarin` leaves out the rules for Cantonese.
+ * Traditional characters stay as they are. `mandarin` chooses its rules over those for Cantonese.
  */
 export function toHongKong(text, { mandarin = false } = {}) {
   return text

@@ -62,9 +62,15 @@ test('Simplified strays among Traditional characters are converted', () => {
 });
 
 test('Mandarin is converted without the Cantonese rules', () => {
-  converts([['吓了一跳，家里很郁闷', '嚇了一跳，家裏很鬱悶']], {
-    mandarin: true,
-  });
+  converts(
+    [
+      ['吓了一跳，家里很郁闷', '嚇了一跳，家裏很鬱悶'],
+      ['呢些是我的，你呢？', '這些是我的，你呢？'],
+    ],
+    {
+      mandarin: true,
+    },
+  );
 });
 
 test('every code point has one in the result', () => {

@@ -8,7 +8,7 @@ import { CAM_PLUS } from './catalogue.js';
 // Shorter audio is repeated to this length, since the model pools over time.
 const LEAST_SEC = 1;
 const MARGIN_SEC = 0.05;
-const SAME_COSINE = 0.6;
+const SAME_COSINE = 0.72;
 const CHECK_CLIPS = ['zh-HK_22240976', 'zh-HK_22240775', 'en_84613'];
 
 function unit(vector) {
@@ -64,8 +64,8 @@ export async function openCampPlus(folder, threads) {
     id: CAM_PLUS.id,
     pointOf: ({ samples }, phrase) => embedSamples(cut(samples, phrase)),
     voiceprintOf: point => unit([...unit(point), APPENDED]),
-    sameDistance: 0.25,
+    sameDistance: 0.15,
     mostDistance: 0.3,
-    noise: 0.5,
+    noise: 0.3,
   };
 }
