@@ -18,7 +18,7 @@ function describeState(status) {
   if (onFirstUse) {
     return `will try ${model} at first use`;
   }
-  if (!ready) {
+  if (!ready || !model) {
     return problem ?? 'starting';
   }
   return [
