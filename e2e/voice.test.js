@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { scriptedSegment, videoOfLength } from '../server/standIn/index.js';
+import { until } from '../server/testing/client.js';
 import {
   TABLET,
   button,
@@ -55,6 +56,10 @@ test('check 8: 600 characters in an English voice at 1.5× play, are saved and c
   const text = `${'The ferry leaves at noon. '.repeat(23)}Go`;
   await textBox(page).fill(text);
   await shown(page, '600 / 5,000 · 2 credits').waitFor();
+  // The server's model is woken ahead of the press.
+  await until(() =>
+    product.standIn.requests.some(({ route }) => route === 'GET /voices'),
+  );
   await chooseVoice(page, /Grace, English/);
   await setSpeed(page, 1.5);
   assert.equal(

@@ -20,5 +20,8 @@ export async function getPart(refKey, index, signal) {
   return status === 200 ? new Uint8Array(data) : null;
 }
 
+/** Also starts the server's speech model, which rests when idle. */
+export const getVoices = async () => (await http.get('/voices')).data.voices;
+
 export const postReading = async (request, signal) =>
   (await http.post('/tts/reading', request, { signal })).data;

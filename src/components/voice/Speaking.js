@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,6 +9,7 @@ import {
   useSpeechRequests,
   useVoiceSettings,
 } from '../../hooks/useSpeech';
+import { wakeVoices } from '../../services/voice/requests';
 import { totalSeconds } from '../../services/voice/timeline';
 import { Card, Columns, Page } from '../common';
 import { ClipCard } from './ClipCard';
@@ -39,6 +41,13 @@ export function Speaking({ title, texts, children }) {
   const hasFailed = usePlaybackState(playback, ({ error }) => error !== null);
   // Another text, voice or reading is another speech.
   useEffect(() => playback.stop(), [playback, requests]);
+
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) {
+      wakeVoices();
+    }
+  }, [isFocused, requests]);
 
   const play = (options, from = piece) => {
     Keyboard.dismiss();

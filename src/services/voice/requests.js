@@ -1,6 +1,17 @@
-import { postSpeech } from '../../api/speech';
-import { refreshCredits } from '../queryClient';
+import { getVoices, postSpeech } from '../../api/speech';
+import { queryClient, refreshCredits } from '../queryClient';
 import { withRetries } from '../retries';
+
+const WAKE_EVERY_MS = 5 * 60 * 1000;
+
+/** Has the model load while the person types. If this fails, Play will say why. */
+export function wakeVoices() {
+  queryClient.prefetchQuery({
+    queryKey: ['voices'],
+    queryFn: getVoices,
+    staleTime: WAKE_EVERY_MS,
+  });
+}
 
 /** Asks for a clip's speech. The first time charges; a repeat, or a redo after a refund, is free. */
 export const requestSpeech = (
