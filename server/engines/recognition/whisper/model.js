@@ -12,6 +12,18 @@ const SAMPLES_PER_FRAME = 320;
 // The adapter was trained to do without the silence that fills Whisper's 30 s.
 const PADDING_SEC = 1.5;
 
+const SESSION_OPTIONS = {
+  // Each session's arena would keep its own peak; malloc lets them share one.
+  enableCpuMemArena: false,
+  // Threads stay awake for a millisecond between the many small steps of a run.
+  extra: {
+    session: {
+      force_spinning_stop: '1',
+      intra_op: { spin_duration_us: '1000' },
+    },
+  },
+};
+
 /** Any Whisper checkpoint in the hub's layout, with its graphs cached beside it. */
 export async function openModel({ model, folder, threads }) {
   const json = async name =>
@@ -34,8 +46,7 @@ export async function openModel({ model, folder, threads }) {
       adapterPath,
       write: (graph, weights) => write(graph, weights, config),
     });
-    // Each session's arena would keep its own peak; malloc lets them share one.
-    return openSession(path, { threads, enableCpuMemArena: false });
+    return openSession(path, { threads, ...SESSION_OPTIONS });
   }
 
   const stage = (from, to) =>
