@@ -13,7 +13,6 @@ const FileSystem = {
   exists: async file => fs.existsSync(file),
   stat: async file => ({ size: fs.statSync(file).size }),
   ls: async folder => fs.readdirSync(folder),
-  df: jest.fn(async () => ({ internal_free: 1e10, internal_total: 1e11 })),
   async mkdir(folder) {
     if (fs.existsSync(folder)) {
       throw new Error(`'${folder}' already exists.`);

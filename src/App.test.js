@@ -10,9 +10,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-device-info', () =>
-  require('react-native-device-info/jest/react-native-device-info-mock'),
-);
 jest.mock('@react-native-documents/picker', () => ({}));
 
 // The query cache's timers would keep the process alive for minutes.

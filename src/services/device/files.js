@@ -1,5 +1,6 @@
 // Paths are relative to the app's Document folder, which iOS moves on update.
 import { fromByteArray, toByteArray } from 'base64-js';
+import { getFreeDiskStorage } from 'react-native-device-info';
 import { Dirs, FileSystem, Util } from 'react-native-file-access';
 
 /** For native libraries that take a path. */
@@ -13,7 +14,8 @@ export const fileSize = async path =>
 export const listFolder = async path =>
   (await fileExists(path)) ? FileSystem.ls(nativePath(path)) : [];
 
-export const freeBytes = async () => (await FileSystem.df()).internal_free;
+// On iOS, 'important' also counts the space that the system would clear for us.
+export const freeBytes = () => getFreeDiskStorage('important');
 
 export async function makeFolder(path) {
   try {

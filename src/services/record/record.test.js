@@ -1,6 +1,6 @@
 // The phone's recorder, session and files together, on a fake microphone and clock.
+import { getFreeDiskStorage } from 'react-native-device-info';
 import { Platform } from 'react-native';
-import { FileSystem } from 'react-native-file-access';
 import { floatToPcm } from '../../../core/wav';
 import { useDialogs } from '../../stores/dialogs';
 import { useRecorder } from '../../stores/recorder';
@@ -205,7 +205,7 @@ describe('on Android', () => {
   });
 
   test('a nearly full disk ends the recording, keeps it and says why', async () => {
-    FileSystem.df.mockResolvedValueOnce({ internal_free: 1e6 });
+    getFreeDiskStorage.mockResolvedValueOnce(1e6);
     await speak(35);
     const { phase, jobId } = useRecorder.getState();
     expect(phase).toBe('idle');

@@ -1,0 +1,1 @@
+export const getFreeDiskStorage = jest.fn(async () => 1e10);
