@@ -1,0 +1,65 @@
+// Each fixture was made through the screens of that release, and never changes.
+import fs from 'node:fs';
+import { Dirs } from 'react-native-file-access';
+import { searchPattern } from '../../../core/searchPattern';
+import { readReceipts, toReceipts } from '../account/credits';
+import { readJob, transcriptText } from '../jobs';
+import { readLibrary } from '../library';
+import { readProject } from '../studio/projectStore';
+import { readSummaries } from '../summaries/summaryStore';
+import { readVocabulary } from '../vocabulary';
+import { readClip } from '../voice/clipStore';
+import { openWorkspace, setWorkspace, workspace } from '../workspace';
+
+const SHAPE = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
+
+beforeAll(async () => {
+  fs.copyFileSync(
+    `${__dirname}/fixtures/0.1.0.db`,
+    `${Dirs.DocumentDir}/old.db`,
+  );
+  setWorkspace(await openWorkspace('old'));
+});
+
+test('what version 0.1.0 stored opens whole', async () => {
+  const items = await readLibrary({});
+  expect(items.map(item => item.kind)).toEqual([
+    'project',
+    'upload',
+    'clip',
+    'summary',
+    'link',
+  ]);
+  const [project, upload, clip, , link] = items;
+  expect(await transcriptText(link.id)).toMatch(
+    /^Host: 大家好！今日我哋傾下點樣煲湯。\nSpeaker 2: 好呀/,
+  );
+  expect(await readJob(upload.id)).toMatchObject({
+    status: 'done',
+    segmentCount: 1,
+  });
+  expect(await readSummaries(link.id)).toMatchObject([
+    { format: 'highlights', text: expect.stringContaining('紅蘿蔔') },
+  ]);
+  expect(await readClip(clip.id)).toMatchObject({
+    text: '搭𨋢去十樓。',
+    speed: 1,
+  });
+  expect((await readProject(project.id)).layers[0].lines).toHaveLength(2);
+  expect(await readVocabulary()).toEqual(['阿明']);
+  expect(await readLibrary({ pattern: searchPattern('粟米') })).toHaveLength(2);
+  const { receipts } = toReceipts({ pages: [await readReceipts(null)] });
+  expect(receipts.map(receipt => receipt.total)).toEqual([-1, -1, -2, 20]);
+});
+
+test('a migrated database has the same tables as a new one', async () => {
+  const fresh = await openWorkspace('new');
+  expect(await workspace().db.all(SHAPE)).toEqual(await fresh.db.all(SHAPE));
+});
+
+test('a database from a newer version is refused', async () => {
+  const newer = await openWorkspace('newer');
+  await newer.db.run('PRAGMA user_version = 1000');
+  await newer.close();
+  await expect(openWorkspace('newer')).rejects.toThrow('data_from_newer_app');
+});
