@@ -11,6 +11,8 @@ import { TokenTree } from './tokenTree.js';
 const SAMPLES_PER_FRAME = 320;
 // The adapter was trained to do without the silence that fills Whisper's 30 s.
 const PADDING_SEC = 1.5;
+// The encoder still hears a lone phrase worse in a window shorter than this.
+const LEAST_WINDOW_SEC = 10;
 
 const SESSION_OPTIONS = {
   // Each session's arena would keep its own peak; malloc lets them share one.
@@ -62,7 +64,10 @@ export async function openModel({ model, folder, threads }) {
     const heard = Math.ceil(samples.length / SAMPLES_PER_FRAME);
     const frames = Math.min(
       config.max_source_positions,
-      heard + Math.round(paddingSec / FRAME_SEC),
+      Math.max(
+        LEAST_WINDOW_SEC / FRAME_SEC,
+        heard + Math.round(paddingSec / FRAME_SEC),
+      ),
     );
     const padded = new Float32Array(frames * SAMPLES_PER_FRAME);
     padded.set(samples);
