@@ -32,6 +32,11 @@ const PROGRAMS = {
     apt: ['chromium', 'fonts-noto-cjk'],
     brew: ['--cask', 'google-chrome'],
   },
+  espeak: {
+    isPresent: () => findProgram('espeak-ng'),
+    apt: ['espeak-ng'],
+    brew: ['espeak-ng'],
+  },
   procps: {
     isPresent: () => findProgram('ps'),
     apt: ['procps'],
