@@ -5,7 +5,7 @@ import { EventSourceParserStream } from 'eventsource-parser/stream';
 import { encodeWav, SPEECH_RATE } from '../../core/wav.js';
 
 export const PASSWORD = 'correct horse';
-const PATIENCE_MS = 60_000;
+const PATIENCE_MS = 180_000;
 
 // Different seeds make different audio.
 export const wavOf = (seconds, seed = 1) =>

@@ -35,6 +35,10 @@ export async function startRealServer(env) {
       throw new Error(`The server did not start: ${ended.stderr}`);
     }
     return /Listening on (\S+)/.exec(server.printed);
+  }).catch(error => {
+    // Left running, it would keep the caller's process from ending.
+    child.kill('SIGKILL');
+    throw error;
   });
   server.operatorToken = await readOperatorToken({ dataDir: env.DATA_DIR });
   server.stop = async () => {
