@@ -42,7 +42,7 @@ export const en = {
 };
 
 export const zhHant = {
-  heroTitle: '貼上連結，即得粵語逐字稿',
+  heroTitle: '貼上連結，轉錄粵語',
   heroDetail: '支援 YouTube 和 Instagram，包括 Shorts 及 Reels。每分鐘 1 點。',
   link: '影片連結',
   paste: '貼上',
