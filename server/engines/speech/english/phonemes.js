@@ -136,7 +136,8 @@ const wordOf = token =>
 /** The phonemes of `tokens[index]`, an English word. Its neighbours choose among its sounds. */
 export function phonemesOf(tokens, index) {
   const { text, spell } = tokens[index];
-  if (spell) {
+  // Four capitals that make a word (OPEN, VERY) are seldom initials.
+  if (spell && !(/^[A-Z]{4}$/.test(text) && listed(text.toLowerCase()))) {
     const [, letters, plural] = text.match(/^(.*?)((?<=[A-Z])'?s)?$/);
     const sound = spelt(letters);
     return plural ? sound + sEnding(sound) : sound;

@@ -30,6 +30,7 @@ test('letters are spelt', () => {
   assert.equal(word('A', true), 'ˈA');
   assert.equal(word('CDs', true), 'sˌidˈiz');
   assert.equal(word('xkcd'), word('XKCD', true));
+  assert.equal(word('OPEN', true), word('open'));
 });
 
 test('an unknown word is guessed, with a stress', () => {

@@ -8,7 +8,7 @@ const TABLE = [
   ['¥', ['yen', 'yen'], '元'],
   ['HK$ HKD$ HKD hk$', dollar('Hong Kong '), '港元'],
   ['US$ USD$ USD us$', dollar('US '), '美元'],
-  ['NT$ NTD TWD', dollar('New Taiwan '), '新台幣#元'],
+  ['NT$ NTD$ NTD NT TWD', dollar('New Taiwan '), '新台幣#元'],
   ['RMB¥ CN¥ RMB CNY', ['yuan', 'yuan'], '人民幣#元'],
   ['JP¥ JPY', ['yen', 'yen'], '日圓', '日元'],
   ['MOP$ MOP', ['pataca', 'patacas'], '澳門元'],

@@ -9,7 +9,8 @@ spoken(
   $1 → one dollar ¦ $0.99 → ninety nine cents ¦ $1.5M → one point five million dollars
   a $5 note → a five dollar note ¦ $10-20 → ten to twenty dollars ¦ $20/hour → twenty dollars per hour
   £3.50 → three pounds and fifty pence ¦ €1,000 → one thousand euros ¦ 50¢ → fifty cents
-  100 USD → one hundred US dollars ¦ HK$1.5 billion → one point five billion Hong Kong dollars`,
+  100 USD → one hundred US dollars ¦ HK$1.5 billion → one point five billion Hong Kong dollars
+  50p → fifty pence ¦ $9/mo → nine dollars per month ¦ $4/kg → four dollars per kilogram`,
 );
 
 spoken(
@@ -46,7 +47,10 @@ spoken(
   3-5 days → three to five days ¦ 10-15% → ten to fifteen percent ¦ 1 km → one kilometre
   a 5 km run → a five kilometre run ¦ -3°C → minus three degrees Celsius
   60 mph → sixty miles per hour ¦ 2 3/4 → two and three quarters ¦ 6'2" → six foot two
-  1,000,000 → one million ¦ COVID-19 → COVID nineteen ¦ 24/7 → twenty four seven ¦ #1 → number one`,
+  1,000,000 → one million ¦ COVID-19 → COVID nineteen ¦ 24/7 → twenty four seven ¦ #1 → number one
+  a 27" screen → a twenty seven inch screen ¦ 5m users → five million users ¦ 5m across → five metres across
+  wait 30s → wait thirty seconds ¦ her 30s → her thirties ¦ 2h30m → two hours thirty minutes
+  4.5/5 → four point five out of five ¦ 80 km/h → eighty kilometres per hour`,
 );
 
 spoken(
@@ -54,5 +58,6 @@ spoken(
   `
   Mr. and Mrs. Lee → Mister and Missus Lee ¦ e.g. this → for example this ¦ No. 5 → number five
   St. John lives on Main St. → Saint John lives on Main Street ¦ R&D → R and D
-  Henry VIII → Henry the eighth ¦ World War II → World War two`,
+  Henry VIII → Henry the eighth ¦ World War II → World War two
+  pls come w/ me → please come with me ¦ Jan-Mar → January to March`,
 );

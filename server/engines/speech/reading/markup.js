@@ -38,10 +38,19 @@ const narrow = wide => String.fromCharCode(wide.charCodeAt(0) - 0xfee0);
 const keepInside = (_, open, inside, close) =>
   silence(open) + inside + silence(close);
 
+// (≧▽≦) is a face, but (°C) and (a_b) are not.
+const withoutFace = bracketed =>
+  /[\^▽∀Дд□◕╥•・･ﾟ´￣ツ‿﹏]|[^(（]ω/.test(bracketed) &&
+  !/[A-Za-z].*[A-Za-z]|[ぁ-ヺ]{2}/.test(bracketed)
+    ? part(bracketed)
+    : bracketed;
+
 const STEPS = [
   [/[\0-\x08\x0e-\x1f\x7f-\x84\x86-\x9f]/g, silence],
   [/[\v\f\x85\u2028\u2029]/g, '\n'],
+  [/(?<=\d)[\u2009\u202f](?=\d{3}(?!\d))/g, ','],
   [/[\t\p{Zs}]/gu, ' '],
+  [/ (?=000(?!\d))(?<=(?<![\d+] ?)[1-9]\d?(?: 000){0,3} )/g, ','],
   // Chinese commas, colons and brackets keep their width: 100，200 is a list.
   [/(?<=[０-９])，(?=[０-９]{3}(?![０-９]))/g, ','],
   [/[＃-＇＊＋－-９＜-＞＠-～]/g, narrow],
@@ -52,25 +61,37 @@ const STEPS = [
   [/(?<=^\0*)-(?=\p{Script=Han})/gmu, silence],
   [/(!?\[)([^[\]\n]*)(\]\([^()\n]*(?:\([^()\n]*\)[^()\n]*)?\))/g, keepInside],
   [/\[\^\w{1,20}\]:?/g, silence],
-  [/&nbsp;|(?<=&)amp;/g, silence],
+  [/&(?:nbsp|[lg]t|quot|#39);|(?<=&)amp;/g, silence],
   [/<br ?\/?>/gi, part],
   [
     /<\/?(?:[abipu]|em|strong|span|div|su[bp]|h\d|[uo]l|li)(?: \w+="[^"<>]*")*>/g,
     silence,
   ],
-  [/[!-~]{4,}/g, run => (run.includes('.') ? keepHostsOnly(run) : run)],
+  // Chinese belongs to a link only if more of the link follows it.
+  [
+    /[!-~]{4,}(?:(?<=[=/])\p{Script=Han}+[&?/#][!-~]+)*/gu,
+    run => (run.includes('.') ? keepHostsOnly(run) : run),
+  ],
+  [
+    /[ヽヾ٩]?[(（][^()（）\p{Script=Han}\d\n]{1,12}[)）][ノﾉっو۶]?/gu,
+    withoutFace,
+  ],
+  [
+    /@[._]@|=[._ ]=|>[._]<|\^[oO]\^|(?<![A-Za-z])(?:[Oo]rz|QAQ|T_+T)(?![A-Za-z])/g,
+    part,
+  ],
   // One asterisk between figures is a times sign.
   [/\*{2,}|(?<!\d ?)\*|\*(?! ?\d)|~~+|`+|\\(?=[!-/:-@[-`{-~])/g, silence],
   [/(?<![A-Za-z\d_])_+|(?<!_)_+(?![A-Za-z\d_])/g, silence],
   [/\|/g, part],
 
   [
-    /(?<=^|[\s\p{Script=Han}])(?:[:;=]-?[()DP]+|[xX]D+|[T>@]_+[T<@]|<3)(?![A-Za-z\d])/gu,
+    /(?<=^|[\s\p{Script=Han}])(?:[:;=]-?[()DP]+|[xX]D+|<3)(?![A-Za-z\d])/gu,
     part,
   ],
   [/[©®™℠]/g, silence],
   [
-    /[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}]/gu,
+    /[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}]|\u20e3(?!\d)/gu,
     part,
   ],
   [/[\p{Default_Ignorable_Code_Point}\u20e3\ufffc]/gu, silence],

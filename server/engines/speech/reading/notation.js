@@ -65,6 +65,7 @@ export function looksLikeRange(from, to) {
 /** Digit groups that are a phone number by their shape alone. */
 export const PHONE = [
   String.raw`\(?\+\d{1,3}\)?(?:[ -]?\(?\d{1,4}\)?){0,3}[ -]?\d{3,11}(?<=(?:\d\D{0,2}){8})`,
+  String.raw`(?:85[23]|8?86)[ -]\d{4}[ -]?\d{4,7}`,
   String.raw`\(\d{2,4}\) ?\d{3,4}[ -]?\d{4}`,
   String.raw`0\d{1,3}[ -]\d{3,4}[ -]?\d{3,4}`,
   String.raw`(?:1-)?\d{3}[ -]\d{3,4}[ -]\d{4}`,
@@ -76,7 +77,16 @@ export const PHONE = [
 export const digitGroups = written => written.match(/\d+/g);
 
 export const FLOOR =
-  /(?<![A-Za-z\d])(\d{1,3}|[LU]?G\d?|M|B\d?) ?\/ ?F(?![A-Za-z])/;
+  /(?<![A-Za-z\d])(\d{1,3}|[LU]?G\d?|M|B\d?) ?\/ ?[Ff](?![A-Za-z])/;
+
+/** A quotation mark after a figure is feet or inches, unless it closes a quotation. */
+export const LENGTH_MARKS_RULE = rule(
+  /(?<=\d)(?:(["”]|′′)(?<!(?<!\d)["“][^"”]{0,200}.)|['′](?![a-z])(?<!(?<!\w)['‘][^']{0,200}.))/,
+  ([, inches]) => (inches ? 'inch' : 'ft'),
+);
+
+/** Arrows and rules that are drawn with signs, which are only a pause. */
+export const DRAWN_SIGNS = /(?<![-=])[-=]+>|<[-=]{2,}|[<>]{2,}|={2,}|\+{2,}/;
 
 const GREEK =
   'alpha beta gamma delta epsilon zeta eta theta iota kappa lambda mu nu xi omicron pi rho sigma sigma tau upsilon phi chi psi omega'.split(

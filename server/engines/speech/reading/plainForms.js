@@ -29,8 +29,10 @@ export const toPlainForms = masked =>
     .replace(/(?<=\d)[：∶](?=\d)/g, ':')
     .replace(/[−‐‑‒–]|(?<=\d)—(?=\d)/g, '-')
     .replace(/[⁄∕]/g, '/')
-    .replace(/〜/g, '~')
+    .replace(/[〜∼]/g, '~')
+    .replace(/≧/g, '≥')
+    .replace(/≦/g, '≤')
     .replace(/(\p{Script=Han})々/gu, '$1$1')
     .replace(/(?<=[○零〇一二三四五六七八九])○/g, '〇')
-    .replace(new RegExp(`(?: *${BREAK})+ *`, 'g'), BREAK)
-    .replace(/ {2,}/g, ' ');
+    .replace(/ {2,}/g, ' ')
+    .replace(new RegExp(`(?: ?${BREAK})+ ?`, 'g'), BREAK);

@@ -4,7 +4,8 @@ import { remembered } from './remembered.js';
 
 // Taiwan's table also tells the particle 著 (着) from the 著 of 著名.
 export const toSimplified = Converter({ from: 'tw', to: 'cn' });
-const withoutTraditional = Converter({ from: 't', to: 'cn' });
+// This one leaves Simplified text as it is: the other makes 显著 显着.
+export const withoutTraditional = Converter({ from: 't', to: 'cn' });
 
 // In Traditional company, a character of both scripts (吓, 晒, 里) is left alone.
 const isSimplifiedForm = remembered(

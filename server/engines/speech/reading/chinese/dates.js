@@ -6,7 +6,7 @@ const SPAN_BEFORE = pattern`${words('有 超過 長達 歷時 距今 足足 將�
 const SPAN_AFTER = pattern`^[嘅的]?${words('歷史 文化 文明 之久 咁耐 咁多 那麼久')}`;
 const YEAR_AFTER = pattern`^(?:\d\d?月|[一二三四五六七八九十]+月|${words('出世 出生 回歸 畢業 度 尾 底 初 頭 嗰陣 嗰年 那年')})`;
 const DATE_BEFORE = pattern`${words('日期 喺 於 在 由 從 到 至 截至 截止 生日 定 改 今日 今天 聽日 明天 限期')}[係是為为:：]?$`;
-const DATE_AFTER = pattern`^(?: ?\(?${words('星期 禮拜 週 周')}|\([一二三四五六日]\)| ?\d\d?:| ?${words('截止 前 之前 起 開始 至 到 號 日 當日 當天 嗰日 那天 朝早 上晝 下晝 夜晚 早上 上午 下午 晚 放假 開 見 出發 生效 國慶 聖誕 元旦 除夕 開學 開幕 到期 交 出世 出生 生日')})`;
+const DATE_AFTER = pattern`^(?: ?\(?${words('星期 禮拜 週 周')}|\([一二三四五六日]\)| ?\d\d?:| ?${words('截止 前 之前 起 開始 至 到 號 日 當日 當天 嗰日 那天 朝早 上晝 下晝 夜晚 早上 上午 下午 晚 放假 開 見 出發 生效 國慶 聖誕 元旦 除夕 開學 開幕 到期 交 出世 出生 生日 回歸 假期 舉行 發售 上映 公布 休息')})`;
 const PORTION_AFTER = pattern`^[嘅的]?${words('分 杯 茶匙 湯匙 匙 碗 個 人 斤 磅 吋 寸 以上 以下 左右')}`;
 const SCORE_BEFORE = pattern`${words('比分 比數 比例 比率 贏 輸 勝 負 賽果')}[係是為为咗了 :：]?$`;
 const SCORE_AFTER = pattern`^[嘅的]?${words('比例 比分 比數 贏 輸 勝 擊敗 戰勝 險勝 不敵 領先 落後')}`;
@@ -40,7 +40,7 @@ function sayTime(time, style) {
   if (second) {
     return `${lead}${sixtieths(minute, style)}分${sixtieths(second, style)}秒`;
   }
-  if (minute === 0 || (minute === 30 && (halfDay || hour <= 12))) {
+  if (minute === 0 || (minute === 30 && (halfDay || (hour && hour <= 12)))) {
     return minute ? `${lead}半` : lead;
   }
   return `${lead}${sixtieths(minute, style)}分`;
@@ -103,6 +103,11 @@ export const DATE_RULES = [
         : null,
   ),
   rule(
+    /(?<![\d/])(?:(0?[1-9]|1[0-2])\/(20\d\d)|(20\d\d)\/(0?[1-9]|1[0-2]))(?![\d/年學学財财球賽赛])/,
+    ([, month, year, yearFirst, monthLast], style) =>
+      `${digits(year ?? yearFirst)}年${cardinal(month ?? monthLast, style)}月`,
+  ),
+  rule(
     /(?<![\d/])((?:19|20)\d\d)[/-]((?:19|20)?\d\d)(?=[學学財财]?年|[球賽赛]季)/,
     ([, from, to], style) => digits(from) + rangeWord(style) + digits(to),
   ),
@@ -141,6 +146,13 @@ export const DATE_RULES = [
       : null;
   }),
   rule(
+    pattern`(?<![\d.$¥])(\d\d?)\.(\d\d?)(?=${words('截止 放假 假期 當天 當日')}| 星期)`,
+    ([, a, b], style) => {
+      const date = dayAndMonth(a, b, style.dayFirst);
+      return date && sayDay(date, style);
+    },
+  ),
+  rule(
     pattern`(?<=月)(\d\d?)(?:([日號号]?)(?:${DASH}|([至到]))(\d\d?))?(?=[日號号])`,
     ([, from, word, joint, to], style) =>
       cardinal(from, style) +
@@ -151,6 +163,10 @@ export const DATE_RULES = [
     style.language === 'yue' && decade !== '00' ? null : digits(decade),
   ),
 
+  rule(
+    /(?<!\d ?)\b([AP]M) ?(\d\d?:\d\d)/i,
+    ([, halfDay, time]) => time + halfDay,
+  ),
   timeRule((times, style) =>
     SCORE_BEFORE.test(style.before) || SCORE_AFTER.test(style.after)
       ? null

@@ -1,12 +1,19 @@
 import { ORDINAL_RULE } from '../english/numerals.js';
-import { TITLE_RULE } from '../english/abbreviations.js';
-import { HAS_FIGURES, LATIN_RULES } from '../notation.js';
+import { SHORT_FORM_RULE, TITLE_RULE } from '../english/abbreviations.js';
+import { NAME_RANGE_RULES, NAMED_DATE_RULES } from '../english/dates.js';
+import {
+  DRAWN_SIGNS,
+  HAS_FIGURES,
+  LATIN_RULES,
+  LENGTH_MARKS_RULE,
+} from '../notation.js';
 import { HAN, applyRules, pattern, rule } from '../rules.js';
-import { toSimplified } from '../script.js';
+import { withoutTraditional } from '../script.js';
 import { CODE_RULES } from './codes.js';
 import { DATE_RULES } from './dates.js';
 import { MONEY_RULES } from './money.js';
-import { QUANTITY_RULES } from './quantities.js';
+import { MEASURE } from './numerals.js';
+import { QUANTITY_RULES, RANGE_RULE } from './quantities.js';
 
 // Hong Kong stand-ins for characters that are hard to type, and romanised particles.
 const O_FOR_MOUTH = {
@@ -48,9 +55,14 @@ const CANTONESE_RULES = [
 ];
 
 const FIGURE_RULES = [
+  LENGTH_MARKS_RULE,
   // People space figures out (有 2 個) without meaning a pause.
   rule(pattern`(?<=${HAN}) (?=[-+$¥€£]?\d)|(?<=[\d%]) (?=${HAN})`, () => ''),
   rule(/^(\d\d?)\.(?!\d)/, ([, item]) => `${item}、`),
+  rule(/(?<=\b[A-Za-z])\.(?=\d)/, () => ''),
+  // 阿May 2點到 holds no date.
+  rule(pattern`(?<=[a-z]) (?=\d\d?${MEASURE})`, () => ''),
+  ...NAMED_DATE_RULES,
   ORDINAL_RULE,
   ...DATE_RULES,
   ...MONEY_RULES,
@@ -81,7 +93,7 @@ const SIGNS = {
 };
 
 const SIGN_RULES = [
-  rule(/[-=]+>|<[-=]{2,}|[<>]{2,}|={2,}|\+{2,}/, () => '，'),
+  rule(DRAWN_SIGNS, () => '，'),
   rule(/<([^<>]{1,30})>/, ([, title]) => `(${title})`),
   rule(/ ?([<>]=|°C|[+=×÷±≈≠≥≤><√∞°%@]) ?/, ([, sign]) => SIGNS[sign]),
   rule(/ ?& ?/, (_, { before, after, language }) => {
@@ -97,13 +109,15 @@ export function writeOutChinese(sentence, { language, simplified }) {
   const rules = [
     ...LATIN_RULES,
     TITLE_RULE,
+    SHORT_FORM_RULE,
+    ...NAME_RANGE_RULES,
     ...(language === 'yue' ? CANTONESE_RULES : []),
-    ...(HAS_FIGURES.test(sentence) ? FIGURE_RULES : []),
+    ...(HAS_FIGURES.test(sentence) ? FIGURE_RULES : [RANGE_RULE]),
     ...SIGN_RULES,
   ];
   const said = applyRules(rules, sentence, {
     language,
     dayFirst: language === 'yue',
   });
-  return simplified ? toSimplified(said) : said;
+  return simplified ? withoutTraditional(said) : said;
 }

@@ -1,6 +1,13 @@
 import { currencyName, moneyRules } from '../currencies.js';
 import { NUMBER, pattern, rule, valueOf } from '../rules.js';
-import { cardinal, count, rangeWord, withName, words } from './numerals.js';
+import {
+  MEASURE,
+  cardinal,
+  count,
+  rangeWord,
+  withName,
+  words,
+} from './numerals.js';
 
 const MULTIPLIERS = { k: 1e3, m: 1e6, b: 1e9 };
 const NAMED_BEFORE = pattern`${words('港幣 港紙 人民幣 台幣 臺幣 美金')}$`;
@@ -16,7 +23,7 @@ function nameOf(sign, { language, before }) {
 }
 
 function sayAmount({ figure, scale = '' }, style) {
-  const multiplier = MULTIPLIERS[scale.toLowerCase()];
+  const multiplier = MULTIPLIERS[scale.charAt(0).toLowerCase()];
   return multiplier
     ? cardinal(Math.round(valueOf(figure) * multiplier), style)
     : count(figure.replace(/\.0+$|(?<=\.\d)0+$/, ''), style) + scale;
@@ -61,19 +68,20 @@ function sayMoney({ sign, amounts, typed }, style) {
 }
 
 const PER = words(
-  '人 位 個 件 份 張 次 程 晚 日 天 週 周 月 年 小時 鐘 分鐘 堂 斤 磅 公斤 呎 尺 坪 平方米 杯 盒 包 碗 隻',
+  '人 位 個 件 份 張 次 程 晚 日 天 週 周 月 年 小時 鐘 分鐘 堂 斤 磅 公斤 呎 尺 坪 平方米 杯 盒 包 碗 隻 碟 支 枝 樽 瓶 罐 袋 箱 打 條 粒 對 雙 套 房 本 部 台 間 節 季 克 噸 升 公里',
 );
 
 export const MONEY_RULES = [
   rule(/(?<![\w萬万千蚊元] ?)-(?=[A-Z]{0,3}[$¥€£]\d)/, () => '負'),
+  rule(pattern`(?<=\d)w(?![A-Za-z]|${words('快充 充電 燈')})`, () => '萬'),
   rule(
-    pattern`((?:[A-Z]{0,3}[$¥€£])${NUMBER}[萬万kK]?|${NUMBER}[萬万]?[蚊元塊块])\/(${PER})`,
+    pattern`((?:[A-Z]{0,3}[$¥€£])${NUMBER}[萬万kK]?|${NUMBER}[萬万]?${MEASURE}) ?\/ ?(${PER})`,
     ([, price, per]) => `每${per}${price}`,
   ),
   ...moneyRules(
     {
       scale:
-        '[多幾几]?[十百千]?[萬万億亿](?:[多幾几]|\\d(?![\\d,.])千?)?|[千百多幾几](?![謝谢少])|[kKmMB](?![A-Za-z])',
+        '[多幾几]?[十百千]?[萬万億亿](?:[多幾几]|\\d(?![\\d,.])千?)?|[千百多幾几](?![謝谢少])|(?:[kKmMB]|bn| ?[mb]illion)(?![A-Za-z])',
       name: `${words('蚊 元 塊錢 塊 港元 港幣 美元 美金 日圓 日元 台幣 人民幣')}(?![旦朗宵])`,
     },
     sayMoney,

@@ -11,17 +11,18 @@ import {
 } from './numerals.js';
 
 const MINUS = String.raw`(?<![A-Za-z\d%°)])-`;
-const ORDINAL_BEFORE = pattern`(?:${words('第 星期 禮拜 週 周 初 其')}|[\d一二三四五六七八九十]點|第\d+[-~至到、])$`;
+const ORDINAL_BEFORE = pattern`(?:${words('第 星期 禮拜 週 周 初 其')}|[\d一二三四五六七八九十]點|第\d+[-~至到、]|[A-Z萬万千百])$`;
 // 2座 and 2期 with nothing counted after them are part of an address.
-const ORDINAL_AFTER = pattern`^[座期](?!${HAN})|^${words('年級 年班 班房 班同學 級地震 級警 期工程 手 分之 星級 次元 次方 人世界 大爺 號 月 樓')}`;
+const ORDINAL_AFTER = pattern`^[座期](?!${HAN})|^[座期段棟栋幢][\d一二三四五六七八九十]|^(?:[-~至到、]\d+)?${words('單元 季度 年級 年班 班房 班同學 級地震 級警 期工程 手 分之 星級 次元 次方 人世界 大爺 號 月 樓')}`;
 const COUNT_AFTER = pattern`^(?:(?:${DASH}|[至到或、])\d+)?[多幾几]?${MEASURE}`;
+const AMOUNT_BEFORE = pattern`${words('價 價格 價錢 費 薪 租 共 賣 減 滿')}[係是為为:：]?$`;
+// Narrower, since 2026台北 and 2026屆 are years.
+const NO_YEAR_AFTER = pattern`^[多幾几]?${words('個 人 名 位 次 宗 件 張 份 部 間 戶 票 字 頁 蚊 元 塊 萬 億 米 呎 公里 分 點 天')}`;
 
 const isCount = ({ before, after }) =>
   COUNT_AFTER.test(after) &&
   !ORDINAL_AFTER.test(after) &&
-  !ORDINAL_BEFORE.test(before) &&
-  // 一萬二千, 三千二百.
-  !(/[萬万千]$/.test(before) && /^[千百]/.test(after));
+  !ORDINAL_BEFORE.test(before);
 
 function sayMeasured(
   [, minus, from, fromUnit, joint, toMinus, to, unit],
@@ -56,6 +57,11 @@ const OPERATORS = {
   '/': '除以',
 };
 
+export const RANGE_RULE = rule(
+  pattern`(?<=\d[萬万億亿千蚊元歲岁月日號号點点時时年樓楼個个天]?)${DASH}(?=\d)|(?<=[一二三四五六七八九十日號号半分點点])${DASH}(?=[\d一二兩三四五六七八九十日]|${words('星期 禮拜 週 周 下午 下晝 晚上 夜晚')})`,
+  (_, style) => rangeWord(style),
+);
+
 export const QUANTITY_RULES = [
   rule(
     pattern`(?<![\d.])${NUMBER}(?: ?[-+*/xX×÷] ?${NUMBER}){1,8}(?= ?(?:=|等[於于]))`,
@@ -72,7 +78,9 @@ export const QUANTITY_RULES = [
     ([, power], style) => `的${cardinal(power, style)}次方`,
   ),
   rule(/(?<![\d.])(\d)\.?(\d)?(?=折)/, ([found, tens, ones = '']) =>
-    found === '10' ? null : digits(tens + ones.replace('0', '')),
+    found === '10' || tens === '0'
+      ? null
+      : digits(tens + ones.replace('0', '')),
   ),
   rule(
     pattern`(?:(${MINUS})?(${NUMBER})(?: ?(${UNIT}))?(${DASH}|至|到))?(${MINUS})?(${NUMBER}) ?(${UNIT})`,
@@ -89,9 +97,11 @@ export const QUANTITY_RULES = [
   ),
   rule(
     pattern`(?<![A-Za-z])(${NUMBER})(?:k|(?<![^\d][48]|^[48])K)(?![A-Za-z])`,
-    ([, figure], style) => cardinal(Math.round(valueOf(figure) * 1000), style),
+    ([, figure]) => Math.round(valueOf(figure) * 1000),
   ),
   rule(/(?<=\d0)\+(?![\d(])/, () => '多'),
+  rule(/(?<=\d[歲岁])\+/, () => '以上'),
+  rule(/(?<=[滿满]\d{2,5})-(?=\d+(?![\d歲岁]))/, () => '減'),
   rule(
     /(?<![\d/])([\d.]{1,5})\/(\d{1,3})分(?!之)/,
     ([, score, most]) => `${score}分，滿分${most}分`,
@@ -111,16 +121,21 @@ export const QUANTITY_RULES = [
       .map(figure => cardinal(figure, style))
       .join('比'),
   ),
-  rule(/(?<![\d-])(\d\d?)-(\d\d?)(?![\d-])/, ([, home, away], style) =>
-    (Number(home) >= Number(away) && !COUNT_AFTER.test(style.after)) ||
-    /^(?:[贏赢輸输勝胜]|[擊击][敗败]|不[敵敌])/.test(style.after)
-      ? `${cardinal(home, style)}比${cardinal(away, style)}`
-      : null,
-  ),
+  // Figures that do not rise are no range, bar those of a clock or calendar.
   rule(
-    pattern`(?<=\d[萬万億亿千蚊元歲岁月日號号點点時时年樓楼個个天]?)${DASH}(?=\d)|(?<=[一二三四五六七八九十日號号半分點点])${DASH}(?=[\d一二兩三四五六七八九十]|${words('星期 禮拜 週 周 下午 下晝 晚上 夜晚')})`,
-    (_, style) => rangeWord(style),
+    /(?<![\d.,-])(\d{1,3})-(\d{1,3})(?![\d-]|[.,]\d)/,
+    ([, first, second], style) => {
+      const isRange =
+        (Number(first) < Number(second) ||
+          /^[點点時时月日萬万千]/.test(style.after)) &&
+        !/^(?:[贏赢輸输勝胜]|[擊击][敗败]|不[敵敌])/.test(style.after);
+      const joint = /^[號号]/.test(style.after) ? '之' : '比';
+      return isRange
+        ? null
+        : cardinal(first, style) + joint + cardinal(second, style);
+    },
   ),
+  RANGE_RULE,
   rule(pattern`${MINUS}(?=\d)`, (_, { after }) =>
     /^[\d.]+度/.test(after) ? '零下' : '負',
   ),
@@ -128,7 +143,10 @@ export const QUANTITY_RULES = [
     mark.startsWith('#') ? `${figure}號` : `第${cardinal(figure, style)}`,
   ),
   rule(/(?<!\d)((?:19|20)\d\d)(?![\d,.])/, ([, year], style) =>
-    year.endsWith('0') || isCount(style) || !/^(?:19[5-9]|20[0-4])/.test(year)
+    year.endsWith('00') ||
+    AMOUNT_BEFORE.test(style.before) ||
+    NO_YEAR_AFTER.test(style.after) ||
+    !/^(?:19[5-9]|20[0-4])/.test(year)
       ? null
       : digits(year),
   ),

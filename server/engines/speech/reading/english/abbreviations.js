@@ -40,6 +40,13 @@ const OTHERS = {
   'Ph.D': 'P H D',
   'w/o': 'without',
   'and/or': 'and or',
+  'b/c': 'because',
+  pls: 'please',
+  Pls: 'Please',
+  plz: 'please',
+  thx: 'thanks',
+  Thx: 'Thanks',
+  btw: 'by the way',
 };
 
 const ROMAN = 'I II III IV V VI VII VIII IX X XI XII'.split(' ');
@@ -53,6 +60,11 @@ export const TITLE_RULE = rule(
   ([, title]) => `${TITLES[title]} `,
 );
 
+export const SHORT_FORM_RULE = rule(
+  pattern`\b(${keys(OTHERS)})\b\.?`,
+  ([, short]) => OTHERS[short],
+);
+
 export const ABBREVIATION_RULES = [
   rule(
     pattern`(?<=\b[A-Z][a-z']+ |\d(?:st|nd|rd|th) )(${keys(STREETS)})\b\.?(?! ?[A-Z])`,
@@ -63,7 +75,8 @@ export const ABBREVIATION_RULES = [
     pattern`\b(${keys(BEFORE_FIGURES)})\. ?(?=\d)`,
     ([, short]) => `${BEFORE_FIGURES[short]} `,
   ),
-  rule(pattern`\b(${keys(OTHERS)})\b\.?`, ([, short]) => OTHERS[short]),
+  SHORT_FORM_RULE,
+  rule(/\bw\/ /, () => 'with '),
   rule(
     /(?<=\b[A-Z][a-z]+ )(?:I{2,3}|IV|VI{1,3}|IX|XI{1,2})\b/,
     ([numeral], { before }) => {

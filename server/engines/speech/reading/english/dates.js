@@ -18,8 +18,10 @@ const WEEKDAY = written(WEEKDAYS);
 const DAY = String.raw`(?<![\d:$.,])(0?[1-9]|[12]\d|3[01])(?:st|nd|rd|th)?(?![\d:]|[.,]\d|[A-Za-z])`;
 const YEAR = String.raw`(?:1\d|20)\d\d(?![\d%]|[.,]\d)`;
 const YEAR_BEFORE = pattern`(?:\b(?:[Ii]n|[Ss]ince|[Bb]y|[Ff]rom|[Uu]ntil|[Bb]efore|[Aa]fter|[Dd]uring|of|year|early|late|mid)|${MONTH}(?: [a-z-]+)?,?)[ -]$`;
-const COUNTED =
-  /^ (?:people|feet|men|women|children|(?!was|is|has|as)[a-z]+s)\b/;
+const DECADE_BEFORE =
+  /\b(?:the|my|y?our|his|her|their|early|mid|late|and)[ -]$/i;
+export const COUNTED =
+  /^ (?:people|feet|men|women|children|(?!was|is|has|as)[a-z]+s(?<!ss))\b/;
 
 const dayOfMonth = (days, month, { before }) =>
   `${/\bthe $/i.test(before) ? '' : ' the '}${days} of ${month} `;
@@ -39,21 +41,15 @@ function sayTime({ hour, minute, second, halfDay }) {
     .join(' ');
 }
 
-export const WEEKDAYS_RULE = rule(
-  pattern`(${WEEKDAY})\.?${DASH}(${WEEKDAY})`,
-  ([, from, to]) => `${inFull(WEEKDAYS, from)} to ${inFull(WEEKDAYS, to)}`,
+/** Mon-Fri and Jan-Mar. */
+export const NAME_RANGE_RULES = [WEEKDAYS, MONTHS].map(names =>
+  rule(
+    pattern`(${written(names)})\.?${DASH}(${written(names)})`,
+    ([, from, to]) => `${inFull(names, from)} to ${inFull(names, to)}`,
+  ),
 );
 
-export const DATE_RULES = [
-  ...fullDateRules((date, context) => sayDay(date, context) + year(date.year)),
-  rule(
-    /(?<=\b(?:on|by|until|due|from|before) )(\d\d?)\/(\d\d?)(?![\d/]| of)/i,
-    ([, first, second], context) => {
-      const date = dayAndMonth(first, second, context.dayFirst);
-      return date && sayDay(date, context);
-    },
-  ),
-
+export const NAMED_DATE_RULES = [
   rule(pattern`(${WEEKDAY})\.?(?=,? (?:\d|${MONTH}))`, ([, day]) =>
     inFull(WEEKDAYS, day),
   ),
@@ -72,11 +68,25 @@ export const DATE_RULES = [
     pattern`(${MONTH})\.? (${YEAR})`,
     ([, month, inYear]) => `${inFull(MONTHS, month)} ${year(inYear)}`,
   ),
-  rule(/(?<![\d.])'?((?:1\d|20)?\d0)'?s\b/, ([, decade]) =>
-    `${decade.length === 4 ? year(decade) : cardinal(decade)}s`.replace(
-      /ys$/,
-      'ies',
-    ),
+];
+
+export const DATE_RULES = [
+  ...fullDateRules((date, context) => sayDay(date, context) + year(date.year)),
+  rule(
+    /(?<=\b(?:on|by|until|due|from|before) )(\d\d?)\/(\d\d?)(?![\d/]| of)/i,
+    ([, first, second], context) => {
+      const date = dayAndMonth(first, second, context.dayFirst);
+      return date && sayDay(date, context);
+    },
+  ),
+  ...NAMED_DATE_RULES,
+  rule(/(?<![\d.])'?((?:1\d|20)?\d0)'?s\b/, ([found, decade], { before }) =>
+    found.length === 3 && decade < 70 && !DECADE_BEFORE.test(before)
+      ? null
+      : `${decade.length === 4 ? year(decade) : cardinal(decade)}s`.replace(
+          /ys$/,
+          'ies',
+        ),
   ),
   rule(
     pattern`(?<![\d$,.-])(${YEAR})(?:${DASH}|\/| to )(${YEAR}|\d\d\b)(?!-)`,

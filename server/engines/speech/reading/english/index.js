@@ -1,8 +1,10 @@
 import { currencyName, moneyRules } from '../currencies.js';
 import {
+  DRAWN_SIGNS,
   FLOOR,
   HAS_FIGURES,
   LATIN_RULES,
+  LENGTH_MARKS_RULE,
   PHONE,
   digitGroups,
   looksLikeRange,
@@ -10,7 +12,7 @@ import {
 import { DASH, NUMBER, applyRules, pattern, rule, valueOf } from '../rules.js';
 import { UNIT, unitName } from '../units.js';
 import { ABBREVIATION_RULES } from './abbreviations.js';
-import { DATE_RULES, WEEKDAYS_RULE, YEAR_RULE } from './dates.js';
+import { COUNTED, DATE_RULES, NAME_RANGE_RULES, YEAR_RULE } from './dates.js';
 import { ORDINAL_RULE, cardinal, digits, ordinal } from './numerals.js';
 
 const SCALES = { k: 'thousand', m: 'million', b: 'billion', bn: 'billion' };
@@ -51,7 +53,7 @@ const FLOORS = {
   B: 'basement',
 };
 const CODE_BEFORE =
-  /(?:\b(?:call|dial|phone|telephone|fax|hotline|extension|room|flat|flight|code|pin|id|order|account)(?: number| is| me| us| on| at|:)* |[A-Z]{2}|\b[A-Z])$/i;
+  /(?:\b(?:call|dial|phone|telephone|fax|hotline|extension|room|flat|flight|code|pin|id|order|account)(?: number| is| me| us| on| at|:)* |[A-Z]{2}(?<!FY)|\b[A-Z])$/i;
 
 const CODE_RULES = [
   rule(FLOOR, ([, level]) => {
@@ -91,6 +93,11 @@ const QUANTITY_RULES = [
     /(?<!\d)(\d)' ?(\d\d?)["”]/,
     ([, feet, inches]) => `${feet} foot ${inches}`,
   ),
+  LENGTH_MARKS_RULE,
+  rule(/(?<=ft \d\d? ?)in\b/, () => 'inch'),
+  rule(/(?<=\dh ?\d\d?)m\b/, () => 'min'),
+  rule(/(?<=\d)m\b/, (_, { after }) => (COUNTED.test(after) ? 'M' : null)),
+  rule(/(?<=\b\d\d?)p\b/, () => ' pence'),
   rule(/(?<=\d) ?- ?(?=\d+ ?=)/, () => ' minus '),
   rule(/(?<=\d) ?[*x×] ?(?=\d)|(?<=\d)[x×](?![A-Za-z])/, () => ' times '),
   rule(/(?<=\d)\^(\d+)/, ([, power]) =>
@@ -101,9 +108,10 @@ const QUANTITY_RULES = [
   rule(/(?<![\d-])7-(?:11|Eleven)(?![\d-]| [a-z]+s\b)/, () => 'seven eleven'),
   rule(pattern`(?<=\d(?:${UNIT})?)${DASH}(?=-?\d)`, () => ' to '),
   rule(/(?<![\w%)] ?|\w)-(?=\d)|(?<=[a-z] )-(?=\d)/, () => ' minus '),
-  rule(pattern`(${NUMBER})[ -]?(${UNIT})`, ([, figure, unit], context) => {
+  rule(pattern`(${NUMBER})[ -]?(${UNIT})`, ([found, figure, unit], context) => {
     const { one, many } = unitName(unit, 'en');
-    return `${figure} ${figure === '1' || describes(context) ? one : many} `;
+    const isOne = figure === '1' || found.includes('-') || describes(context);
+    return `${figure} ${isOne ? one : many} `;
   }),
   rule(
     pattern`(?<![A-Za-z])(${NUMBER})(k|(?<![^\d][48]|^[48])K|M|bn)\b`,
@@ -119,6 +127,7 @@ const QUANTITY_RULES = [
       return whole ? `${whole} and ${part.replace(/^one/, 'a')}` : part;
     },
   ),
+  rule(/(?<=\d\.\d\d?)\/(?=\d)/, () => ' out of '),
   rule(/(?<=\d):(?=\d)/, () => ' to '),
   rule(/#(?=\d)/, () => ' number '),
   rule(/(?<![\w.])\.(\d+)/, ([, decimals]) => ` point ${digits(decimals)} `),
@@ -151,14 +160,17 @@ const SIGNS = {
   '§': 'section',
 };
 
+const PERIODS = { wk: 'week', mo: 'month', yr: 'year' };
+
 const FIGURE_RULES = [
   rule(/^(\d\d?)\.(?!\d)/, ([, item]) => `${item},`),
   rule(/(?<=^| )~(?=[$£€]?\d)/, (_, { before }) =>
     /\d $/.test(before) ? null : 'about ',
   ),
   rule(
-    /(?<=\d[A-Za-z]{0,3}) ?\/ ?(?=(?:hour|day|night|week|month|year|person|head)\b)/,
-    () => ' per ',
+    pattern`(?<=\d ?[A-Za-z]{0,7})(?<![\d ][kK]?[mM](?=\/[hHs])) ?\/ ?(?:(hour|day|night|week|month|year|person|head)|(wk|mo|yr)|(${UNIT}))\b`,
+    ([, word, short, unit]) =>
+      ` per ${word ?? PERIODS[short] ?? unitName(unit, 'en').one}`,
   ),
   rule(/(?<!\w|\d )-(?=[A-Z]{0,3}[$£€¥]\d)/, () => 'minus '),
   ...moneyRules(
@@ -174,7 +186,7 @@ const FIGURE_RULES = [
 ];
 
 const SIGN_RULES = [
-  rule(/[-=]+>|<[-=]{2,}|[<>]{2,}|={2,}|\+{2,}/, () => ','),
+  rule(DRAWN_SIGNS, () => ','),
   rule(/<([^<>]{1,60})>/, ([, inside]) => `(${inside})`),
   rule(/[<>]=|[&@+=×÷±≈≠≥≤><√∞°%¢§]/, ([sign]) => ` ${SIGNS[sign]} `),
   rule(/ +-(?=[A-Za-z])|(?<=[A-Za-z])- +/, () => ' '),
@@ -186,7 +198,7 @@ export const writeOutEnglish = sentence =>
     [
       ...LATIN_RULES,
       ...ABBREVIATION_RULES,
-      WEEKDAYS_RULE,
+      ...NAME_RANGE_RULES,
       ...(HAS_FIGURES.test(sentence) ? FIGURE_RULES : []),
       ...SIGN_RULES,
     ],

@@ -31,6 +31,7 @@ const UNAMBIGUOUS = {
   癥: 'zheng1',
   噹: 'dang1',
   彷: 'fang3',
+  妳: 'ni3',
 };
 
 /** `lǜ` is `lv4`; what is not pinyin is null. */

@@ -24,7 +24,7 @@ const CHANGES = `
   嵌qian4qian1 怯qie4que4 惋wan3wan4 哮xiao4xiao1 吨dun1dun4 坊fang2fang1 帧zhen1zheng4
   挟xie2xia2 拎lin1ling1 紊wen3wen4 缉ji1qi4 肋lei4le4 蠕ru2ruan3 褐he4he2 褪tui4tun4 贮zhu4zhu3
   踱duo2duo4 雌ci2ci1 鞠ju1ju2 癣xuan3xian3 蹬deng1deng4 血xue4xie3 熟shu2shou2
-  悄qiao1qiao3 绥sui2sui1 铀you2you4 聘pin4ping4 圳zhen4zun4 炸zha2zha4`
+  悄qiao1qiao3 绥sui2sui1 铀you2you4 聘pin4ping4 圳zhen4zun4 炸zha2zha4 谊yi4yi2 署shu3shu4 谁shui2shei2`
   .trim()
   .split(/\s+/)
   .map(entry => entry.match(/^(.)([a-z]+\d)([a-z]+\d)$/u).slice(1));
@@ -44,7 +44,8 @@ const WORDS = [
     餛飩:_,dun5 高麗:_,li4 挖角:_,jiao3 角色:jiao3,_ 主角:_,jiao3 配角:_,jiao3 帆布:fan1,_
     蛤蜊:ge3,li4 肉燥:_,sao4 蚵仔:e2,zai3 星期:_,qi2 休息:_,xi2 消息:_,xi2 認識:_,shi4
     知識:_,shi4 意識:_,shi4 頭髮:_,fa3 部分:_,fen4 叔叔:shu2,shu5 姊姊:jie3,jie5 一會:_,hui3
-    待會:_,hui3 等會:_,hui3 品行:_,xing4 德行:_,xing4 勝任:sheng1,_ 儘管:jin3,_ 包括:_,gua1`),
+    待會:_,hui3 等會:_,hui3 品行:_,xing4 德行:_,xing4 勝任:sheng1,_ 儘管:jin3,_ 包括:_,gua1
+    人質:_,zhi4 差不多:cha1,_,_ 辦法:_,fa3 合法:_,fa3 方法:_,fa3 說法:_,fa3 司法:_,fa3`),
   [
     /(?<![溫暖緩總飽平柔隨調附共祥講求議謀違昭永中大維])和(?=.)(?![平諧氣睦尚解藹善好約談緩牛服風室弦聲局，。、])/,
     'han4',
