@@ -1,6 +1,8 @@
 // Chinese has no spaces and Hermes no word segmenter. A caption needs only one
 // break in a dozen characters, so it takes those that are sure: punctuation, a
-// pause, a change of script, or the edge of a grammar word.
+// pause, a change of script, or the edge of a grammar word. Failing those, it
+// avoids characters that are known to make a word together.
+import { mayCompound } from './compounds.js';
 
 const COST = {
   asked: -4,
@@ -15,6 +17,7 @@ const COST = {
 };
 export const UNSURE_BREAK = COST.likely;
 
+const INSIDE_COMPOUND = 3;
 const PAUSE_SEC = 0.3;
 const CONTEXT_WORDS = 3;
 
@@ -121,9 +124,11 @@ export function breakCosts(words) {
     }
     const cost = costOfText(words, index);
     const pause = word.start - words[index - 1].end;
-    return pause >= PAUSE_SEC && cost <= COST.unsure
-      ? Math.min(cost - 1, COST.space + 1)
-      : cost - Math.max(0, Math.min(pause, PAUSE_SEC));
+    if (pause >= PAUSE_SEC && cost <= COST.unsure) {
+      return Math.min(cost - 1, COST.space + 1);
+    }
+    const risk = mayCompound(words[index - 1].w, word.w) ? INSIDE_COMPOUND : 0;
+    return cost + risk - Math.max(0, Math.min(pause, PAUSE_SEC));
   });
 }
 

@@ -22,6 +22,8 @@ test('a sentence of 8 s breaks at its comma, and names stay whole', () => {
 
 test('without punctuation, breaks still fall between words', () => {
   const cases = {
+    中山紀念公園游泳池人山人海: ['紀念', '公園', '游泳池', '人山人海'],
+    外交部駐香港特別行政區特派員公署副特派員: ['香港', '行政區', '公署'],
     我哋琴日喺銅鑼灣食完飯之後搭地鐵返將軍澳: ['銅鑼灣', '地鐵', '將軍澳'],
     '老闆話個deadline係下星期三所以要send份progress report畀佢': [
       '星期三',
