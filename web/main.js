@@ -6,7 +6,10 @@ const INSECURE =
 const OTHER_TAB =
   '應用程式已在另一個分頁開啟，關閉該分頁即可在此繼續。\nThe app is open in another tab. Close that one to carry on here.';
 
-const root = createRoot(document.getElementById('root'));
+// A fault that a screen's boundary catches is still reported as the page's error.
+const root = createRoot(document.getElementById('root'), {
+  onCaughtError: error => window.reportError(error),
+});
 
 if (window.isSecureContext) {
   // Only one tab can hold the database. The lock is kept until the tab closes.

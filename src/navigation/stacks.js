@@ -14,6 +14,7 @@ import { ClipScreen } from '../screens/Voice/ClipScreen';
 import { ReadAloudScreen } from '../screens/Voice/ReadAloudScreen';
 import { VoiceScreen } from '../screens/Voice/VoiceScreen';
 import { WatchScreen } from '../screens/Watch/WatchScreen';
+import { ScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,10 +28,15 @@ const SHARED_SCREENS = {
   TopUp: TopUpScreen,
 };
 
+const guarded = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+
 const stackOf = ownScreens =>
   function TabStack() {
     return (
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={guarded}
+        screenOptions={{ headerShown: false }}
+      >
         {Object.entries({ ...ownScreens, ...SHARED_SCREENS }).map(
           ([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
