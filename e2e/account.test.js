@@ -111,3 +111,12 @@ test('the chosen language survives a relaunch', async t => {
   await shown(page, '我的詞彙').waitFor();
   assert.ok(await button(await device.relaunch(), '開始轉錄').isVisible());
 });
+
+test('a history that cannot be fetched is not called empty', async t => {
+  const { page, device } = await product.newUser(t);
+  await openTab(page, 'Account');
+  await device.context.setOffline(true);
+  await button(page, /Credit history/).click();
+  await shown(page, /You are offline/).waitFor();
+  assert.equal(await shown(page, /No charges/).count(), 0);
+});

@@ -7,6 +7,7 @@ import {
   openTab,
   productUnderTest,
   shown,
+  signIn,
   transcribeLink,
 } from './support/index.js';
 import { assertWholeTranscript, untilDone } from './support/transcript.js';
@@ -119,4 +120,12 @@ test('signed out or offline, Home says what is needed', async t => {
     assert.ok(await button(page, name).isDisabled(), name);
   }
   assert.ok(await button(page, 'Record').isEnabled());
+});
+
+test('a link typed while signed out is still there after signing in', async t => {
+  const { page, email } = await product.newUser(t, { signedIn: false });
+  await transcribeLink(page, videoOfLength(60));
+  await shown(page, /Sign in to carry on/).waitFor();
+  await signIn(page, email);
+  assert.equal(await page.getByTestId('link').inputValue(), videoOfLength(60));
 });

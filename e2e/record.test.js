@@ -87,6 +87,19 @@ describe('Record', { concurrency: 2 }, () => {
     assert.equal(await shown(reopened, 'Recover your recording?').count(), 0);
   });
 
+  test('a recovery that was put off is offered on the recording’s own screen', async t => {
+    const { page, device } = await product.newUser(t, voice);
+    await startRecording(page);
+    await timerAt(page, 3);
+
+    const reopened = await device.relaunch();
+    await button(reopened, 'Close').click();
+    await button(reopened, /^Recording/).click();
+    await button(reopened, 'Recover and transcribe').click();
+    await shown(reopened, openingOf(0)).waitFor();
+    assert.equal(await button(reopened, 'Recover and transcribe').count(), 0);
+  });
+
   test('check 5: a muted input is reported after 10 seconds', async t => {
     const { page } = await product.newUser(t, muted);
     await startRecording(page);

@@ -114,6 +114,30 @@ test('edits made offline undo, redo and outlast a relaunch', async t => {
   assert.equal(await field(again, 'Word start (s)').inputValue(), '1.5');
 });
 
+test('a change of style brings a line into the preview, and the list shows a poster', async t => {
+  const { page } = await product.newUser(t, {
+    signedIn: false,
+    viewport: TABLET,
+  });
+  await createProject(page, video);
+  await button(page, 'Add line').click();
+  await fillSheet(page, { Text: '我去街' });
+  await slider(page, 'Playhead').press('End');
+  const caption = page.getByTestId('picture').getByText('我去街').first();
+  await caption.waitFor({ state: 'detached' });
+  await choice(page, 'Boxed').click();
+  await caption.waitFor();
+
+  await button(page, 'Back').click();
+  const poster = page.getByTestId('poster').locator('img');
+  assert.equal(
+    await poster.evaluate(image =>
+      image.decode().then(() => image.naturalWidth),
+    ),
+    240,
+  );
+});
+
 test('two fingers scale and turn the layer, as one step of undo', async t => {
   const { device, page } = await product.newUser(t, {
     signedIn: false,

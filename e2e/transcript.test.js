@@ -124,6 +124,7 @@ test('Library finds a word inside a transcript, and a swipe deletes with undo', 
   await shown(page, /Nothing matches/).waitFor();
   await search.fill('街市');
   await shown(page, /去街市買齊/).waitFor();
+  assert.equal(await page.getByTestId('marked').textContent(), '街市');
   await search.fill('煲汤入门');
   await shown(page, /去街市買齊/).waitFor({ state: 'detached' });
 

@@ -1,4 +1,4 @@
-// Small frames from across the video, for Style design and for the scenes' pace.
+// Small frames from across the video, for Style design, the scenes' pace and the poster.
 import { roundMs } from '../captions/lines.js';
 import { QUIET, flags } from '../ffmpeg.js';
 import { durationOf, sourceTimeAt } from './timeline.js';
@@ -35,6 +35,19 @@ export function sampleArgs(project, input, output) {
     output,
   ];
 }
+
+const POSTER_SIDE = 240;
+
+/** Writes a square JPEG from a little way in, since many videos open on black. */
+export const posterArgs = (durationSec, input, output) => [
+  ...QUIET,
+  ...flags(`-ss ${roundMs(Math.min(1, durationSec / 4))} -i`),
+  input,
+  '-vf',
+  `scale=${POSTER_SIDE}:${POSTER_SIDE}:force_original_aspect_ratio=increase,crop=${POSTER_SIDE}:${POSTER_SIDE}`,
+  ...flags('-an -frames:v 1 -q:v 4 -f mjpeg'),
+  output,
+];
 
 export const splitFrames = bytes =>
   Array.from({ length: Math.floor(bytes.length / FRAME_BYTES) }, (_, i) =>

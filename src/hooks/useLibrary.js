@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { create } from 'zustand';
-import { searchPattern } from '../../core/searchPattern';
 import { translate } from '../i18n';
 import { deleteItem, LIBRARY_TABLES, readLibrary } from '../services/library';
 import { inBackground } from '../services/resume';
@@ -46,9 +45,13 @@ export function useLibrary({ query = '', limit }) {
   const { data, error } = useLocalQuery({
     key: ['library', settled, limit],
     tables: LIBRARY_TABLES,
-    read: () => readLibrary({ pattern: searchPattern(settled), limit }),
+    read: () => readLibrary({ query: settled, limit }),
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
   });
-  return { items: data?.filter(item => !leaving[item.id]), error };
+  const items = useMemo(
+    () => data?.filter(item => !leaving[item.id]),
+    [data, leaving],
+  );
+  return { items, error };
 }

@@ -7,11 +7,14 @@ import { createLinkJob, findLinkJob, retryJob } from '../services/jobs';
 import { useSignedIn } from '../stores/session';
 import { useAction } from './useAction';
 
+// Signing in makes new screens, and the link that asked for it is still wanted.
+let awaitingSignIn = '';
+
 /** The Home screen's link field: `problem` is a code of `parseLink`. */
 export function useLinkForm() {
   const navigation = useNavigation();
   const signedIn = useSignedIn();
-  const [form, setForm] = useState({ text: '' });
+  const [form, setForm] = useState({ text: awaitingSignIn });
   const open = jobId => {
     setForm({ text: '' });
     navigation.navigate('Transcript', { jobId });
@@ -27,6 +30,7 @@ export function useLinkForm() {
       return setForm({ text: form.text, existing });
     }
     if (!signedIn) {
+      awaitingSignIn = form.text;
       throw new Failure('sign_in_needed');
     }
     if (existing && !existing.accepted) {
@@ -55,7 +59,10 @@ export function useLinkForm() {
       navigation.setParams({ sharedText: undefined });
     }
   }, [navigation, sharedText]);
-  useEffect(() => clearError(), [clearError, signedIn]);
+  useEffect(() => {
+    awaitingSignIn = '';
+    clearError();
+  }, [clearError, signedIn]);
 
   return {
     ...form,

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { addClip } from '../../core/studio/clipEdits';
+import { posterOf } from '../services/studio/poster';
 import {
   createFromPickedVideo,
   listVoiceClips,
@@ -10,6 +12,7 @@ import {
 import { listProjects, readProjectLink } from '../services/studio/projectStore';
 import { editIfOpen, openProject, pause, useEditor } from '../stores/editor';
 import { useLocalQuery } from './useLocalQuery';
+import { useMediaUri } from './useMediaUri';
 
 export const useProjects = () =>
   useLocalQuery({
@@ -17,6 +20,16 @@ export const useProjects = () =>
     tables: ['projects'],
     read: listProjects,
   });
+
+/** The address of a project's picture; null while there is none. */
+export const usePoster = project =>
+  useMediaUri(
+    useLocalQuery({
+      key: ['poster', project.id],
+      read: () => posterOf(project),
+      enabled: useIsFocused(),
+    }).data,
+  );
 
 /** `{jobId}`; undefined while loading, and null once the project is deleted. */
 export const useProjectLink = id =>

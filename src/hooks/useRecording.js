@@ -67,14 +67,14 @@ export function useRecordingControls(onSaved) {
   };
 }
 
-/** The oldest `recording` that was never stopped, if any, and what can be done with it. */
-export function useRecovery(onSaved) {
+/** A `recording` that was never stopped (`jobId`, or else the oldest), and what can be done with it. */
+export function useRecovery({ jobId, onSaved = () => {} }) {
   const { data } = useLocalQuery({
     key: ['unstoppedRecordings'],
     tables: ['jobs'],
     read: readUnstoppedRecordings,
   });
-  const recording = data?.[0];
+  const recording = data?.find(({ id }) => !jobId || id === jobId);
   const { mutate, error, isPending } = useMutation({
     mutationFn: action => action(recording.id),
   });

@@ -3,7 +3,10 @@ import { readSummaries, startSummary } from '../services/summaries';
 import { useAction } from './useAction';
 import { useLocalQuery } from './useLocalQuery';
 
-/** A job's summaries: the `open` one, the `others`, and `start`, an action that makes one. */
+/**
+ * A job's summaries: the `open` one, the `others`, and `start`, an action that makes one.
+ * `show(id)` opens another, and `show(null)` none.
+ */
 export function useSummaries(jobId, firstOpenId) {
   const [openId, setOpenId] = useState(firstOpenId);
   const { data: all = [] } = useLocalQuery({
@@ -15,7 +18,8 @@ export function useSummaries(jobId, firstOpenId) {
     choice => startSummary({ jobId, ...choice }),
     setOpenId,
   );
-  const open = all.find(({ id }) => id === openId) ?? all[0];
+  const open =
+    openId === null ? null : (all.find(({ id }) => id === openId) ?? all[0]);
   return {
     open,
     others: all.filter(summary => summary !== open),

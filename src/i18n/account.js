@@ -6,6 +6,8 @@ export const en = {
     'Please sign in again. Your work is still here, and carries on afterwards.',
   email: 'Email',
   password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
   createAccount: 'Create account',
   needAccount: 'New here? Create an account',
   haveAccount: 'I have an account',
@@ -22,6 +24,8 @@ export const en = {
   orderTitle: 'Order {{credits}} for {{price}}',
   howToPay:
     'You pay whoever runs this server. The credits arrive when they confirm your order.',
+  awaitingPayment:
+    'Your order is placed. Its credits arrive once it is confirmed.',
   purchases: 'Your orders',
   purchaseStates: {
     pending: 'Pending',
@@ -69,6 +73,8 @@ export const en = {
     faulty: 'Unavailable',
     idle: 'Starts on first use',
   },
+  showModels: 'Show models',
+  hideModels: 'Hide models',
   willTry: 'Will try {{model}}',
   speakerModel: 'Speakers: {{model}}',
   skipped: 'Not using {{id}}: {{why}}',
@@ -92,6 +98,8 @@ export const zhHant = {
   expired: '請重新登入。你的內容仍在，登入後會繼續處理。',
   email: '電郵',
   password: '密碼',
+  showPassword: '顯示密碼',
+  hidePassword: '隱藏密碼',
   createAccount: '建立帳戶',
   needAccount: '未有帳戶？立即建立',
   haveAccount: '我已有帳戶',
@@ -105,6 +113,7 @@ export const zhHant = {
   order: '訂購',
   orderTitle: '以 {{price}} 訂購 {{credits}}',
   howToPay: '請向伺服器營運者付款。對方確認訂單後，點數便會入帳。',
+  awaitingPayment: '已收到你的訂單，確認後點數便會入帳。',
   purchases: '你的訂單',
   purchaseStates: {
     pending: '待確認',
@@ -152,6 +161,8 @@ export const zhHant = {
     faulty: '無法使用',
     idle: '首次使用時啟動',
   },
+  showModels: '顯示模型詳情',
+  hideModels: '隱藏模型詳情',
   willTry: '將嘗試使用 {{model}}',
   speakerModel: '講者辨識：{{model}}',
   skipped: '未有使用 {{id}}：{{why}}',

@@ -9,6 +9,7 @@ export const en = {
   },
   back: 'Back',
   cancel: 'Cancel',
+  clear: 'Clear',
   close: 'Close',
   copied: 'Copied',
   copy: 'Copy',
@@ -25,7 +26,7 @@ export const en = {
   topUp: 'Top up',
   undo: 'Undo',
   credits_one: '{{count}} credit',
-  credits_other: '{{count}} credits',
+  credits_other: '{{count, number}} credits',
   retryingIn: 'Trying again in {{seconds}} s',
   launchFailed: 'The app could not open its data.',
   errors: {
@@ -66,6 +67,7 @@ export const zhHant = {
   },
   back: '返回',
   cancel: '取消',
+  clear: '清除',
   close: '關閉',
   copied: '已複製',
   copy: '複製',
@@ -81,7 +83,7 @@ export const zhHant = {
   signIn: '登入',
   topUp: '增值',
   undo: '復原',
-  credits_other: '{{count}} 點',
+  credits_other: '{{count, number}} 點',
   retryingIn: '{{seconds}} 秒後重試',
   launchFailed: '無法開啟應用程式的資料。',
   errors: {

@@ -2,7 +2,8 @@ import { LINK_PROBLEMS } from '../../core/links';
 
 export const en = {
   heroTitle: 'Paste a link, read it in Cantonese',
-  heroDetail: 'YouTube and Instagram, Shorts and Reels too. 1 credit a minute.',
+  heroDetail:
+    'YouTube and Instagram, Shorts and Reels too.\n1 credit a minute.',
   link: 'Video link',
   paste: 'Paste',
   transcribe: 'Transcribe',
@@ -43,7 +44,8 @@ export const en = {
 
 export const zhHant = {
   heroTitle: '貼上連結，轉錄粵語',
-  heroDetail: '支援 YouTube 和 Instagram，包括 Shorts 及 Reels。每分鐘 1 點。',
+  heroDetail:
+    '支援 YouTube 和 Instagram，包括 Shorts 及 Reels。\n每分鐘 1 點。',
   link: '影片連結',
   paste: '貼上',
   transcribe: '開始轉錄',

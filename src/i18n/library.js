@@ -1,6 +1,7 @@
 export const en = {
   search: 'Search titles and text',
   empty: 'Nothing yet. Paste a link or record.',
+  goHome: 'Start on Home',
   noMatch: 'Nothing matches. Try other words, or All.',
   deleted: 'Deleted',
   groups: {
@@ -19,6 +20,7 @@ export const en = {
     project: 'Project',
   },
   states: {
+    recording: 'Live',
     draft: 'Starting',
     queued: 'Waiting',
     needsCredit: 'Needs credit',
@@ -33,6 +35,7 @@ export const en = {
 export const zhHant = {
   search: '搜尋標題和內容',
   empty: '尚未有內容。貼上連結或開始錄音吧。',
+  goHome: '前往主頁',
   noMatch: '找不到結果。請試其他字詞，或選「全部」。',
   deleted: '已刪除',
   groups: {
@@ -51,6 +54,7 @@ export const zhHant = {
     project: '專案',
   },
   states: {
+    recording: '錄音中',
     draft: '準備中',
     queued: '等候中',
     needsCredit: '點數不足',

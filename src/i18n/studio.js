@@ -1,4 +1,7 @@
 export const en = {
+  heroTitle: 'Caption a video',
+  projects: 'Projects',
+  noProjects: 'Your projects will be kept here.',
   intro:
     'Add captions, voice-over and music to a video. The video stays on this device.',
   createFrom: { gallery: 'Create from a video', files: 'Choose from files' },
@@ -159,7 +162,10 @@ export const en = {
 };
 
 export const zhHant = {
-  intro: '為影片加上字幕、旁白和音樂。影片只會留在此裝置。',
+  heroTitle: '為影片配上字幕',
+  projects: '專案',
+  noProjects: '你的專案會保存在這裏。',
+  intro: '加上字幕、旁白和音樂。影片只會留在此裝置。',
   createFrom: { gallery: '由影片建立', files: '從檔案選擇' },
   needsVideo: '此裝置沒有這份逐字稿的影片。請選擇同一段影片，字幕會免費加上。',
   chooseProject: '請選擇要加入語音片段的專案，或建立新專案。',

@@ -1,5 +1,6 @@
 export const en = {
   title: 'Summary',
+  another: 'New',
   format: 'Format',
   formats: {
     highlights: 'Highlights',
@@ -39,6 +40,7 @@ export const en = {
 
 export const zhHant = {
   title: '摘要',
+  another: '新摘要',
   format: '格式',
   formats: {
     highlights: '精華',

@@ -1,8 +1,9 @@
 // The open project, its undo history and its playhead. Every change is saved.
 import { create } from 'zustand';
 import * as history from '../../core/studio/history';
+import { settledTime } from '../../core/studio/layout';
 import { clamp } from '../../core/studio/project';
-import { durationOf } from '../../core/studio/timeline';
+import { durationOf, placeLines } from '../../core/studio/timeline';
 import { readProject, updateProject } from '../services/studio/projectStore';
 import { workspace } from '../services/workspace';
 
@@ -99,6 +100,16 @@ export function play() {
 
 export const layerOrFirst = ({ layers }, layerId) =>
   layers.find(layer => layer.id === layerId) ?? layers[0];
+
+/** From a gap, moves a resting playhead to a line of the selected layer, so that a change of style shows. */
+export function showALine() {
+  const { project, layerId, time, playing } = getState();
+  const lines = placeLines(project, layerOrFirst(project, layerId));
+  const line = lines.find(({ end }) => end > time) ?? lines.at(-1);
+  if (line && !playing && (time < line.start || time >= line.end)) {
+    seek(settledTime(line));
+  }
+}
 
 export const useProject = () => useEditor(state => state.project);
 

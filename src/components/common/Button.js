@@ -9,9 +9,10 @@ const INK = {
   quiet: 'text',
   danger: 'onRecording',
   onHero: 'hero',
+  quietOnHero: 'onHero',
 };
 
-/** `kind`: filled, outline, quiet, danger or onHero. */
+/** `kind`: filled, outline, quiet, danger, onHero or quietOnHero. */
 export function Button({
   title,
   icon: Icon,
@@ -56,4 +57,5 @@ const useStyles = themedStyles(({ color, radius, space }) => ({
   quiet: { backgroundColor: color.quiet },
   danger: { backgroundColor: color.recording },
   onHero: { backgroundColor: color.onHero },
+  quietOnHero: { backgroundColor: color.heroWash },
 }));

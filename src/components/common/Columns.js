@@ -3,14 +3,16 @@ import { View } from 'react-native';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { themedStyles } from '../../theme';
 
-/** Each child is a column on a tablet; on a phone they stack. */
-export function Columns({ children }) {
+/** Each child is a column on a tablet, as wide as its entry in `shares`; on a phone they stack. */
+export function Columns({ shares = [], children }) {
   const styles = useStyles();
   const isTablet = useIsTablet();
   return (
     <View style={[styles.stack, isTablet && styles.sideBySide]}>
-      {Children.map(children, child => (
-        <View style={[styles.stack, isTablet && styles.share]}>{child}</View>
+      {Children.map(children, (child, at) => (
+        <View style={[styles.stack, isTablet && { flex: shares[at] ?? 1 }]}>
+          {child}
+        </View>
       ))}
     </View>
   );
@@ -19,5 +21,4 @@ export function Columns({ children }) {
 const useStyles = themedStyles(({ space }) => ({
   stack: { gap: space.lg },
   sideBySide: { flexDirection: 'row', gap: space.gutter },
-  share: { flex: 1 },
 }));

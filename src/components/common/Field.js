@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { themedStyles, useTheme } from '../../theme';
 import { Label } from './Label';
@@ -6,15 +7,18 @@ import { Label } from './Label';
 export function Field({
   label,
   hideLabel = false,
+  icon: Icon,
   error,
   hint,
   accessory,
   style,
   inputStyle,
+  onBlur,
   ...rest
 }) {
   const styles = useStyles();
   const { color } = useTheme();
+  const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && (
@@ -22,11 +26,19 @@ export function Field({
           {label}
         </Label>
       )}
-      <View style={[styles.box, error && styles.invalid]}>
+      <View
+        style={[styles.box, focused && styles.focused, error && styles.invalid]}
+      >
+        {Icon && <Icon size={18} color={color.muted} style={styles.icon} />}
         <TextInput
           aria-label={label}
           placeholderTextColor={color.muted}
           style={[styles.input, rest.multiline && styles.tall, inputStyle]}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
           {...rest}
         />
         {accessory}
@@ -54,13 +66,22 @@ const useStyles = themedStyles(({ color, radius, size, space, tone }) => ({
     borderRadius: radius.control,
     backgroundColor: color.surface,
   },
-  invalid: { borderColor: tone.danger.text },
+  // The ring goes round the icon and the accessory too, in place of the browser's own.
+  focused: {
+    borderColor: color.text,
+    outlineColor: color.text,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: tone.danger.text, outlineColor: tone.danger.text },
+  icon: { marginLeft: space.md },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: size.touch,
     padding: space.md,
-    borderRadius: radius.control,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontSize: 16,
     color: color.text,
   },

@@ -3,13 +3,19 @@ import { View } from 'react-native';
 import { themedStyles, useTheme } from '../../theme';
 import { IconBadge } from './IconBadge';
 import { Label } from './Label';
+import { MarkedText } from './MarkedText';
+import { Row } from './Row';
 import { Touchable } from './Touchable';
 
-/** A list row: icon, small upper-case kind, title, detail, chevron. */
+/**
+ * A list row: icon, small upper-case kind with its `state` pill, title, detail, chevron.
+ * `excerpt` is text, or marked runs.
+ */
 export function ItemRow({
   icon,
   tone,
   kind,
+  state,
   title,
   excerpt,
   detail,
@@ -24,17 +30,18 @@ export function ItemRow({
       {icon && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.words}>
         {kind ? (
-          <Label kind="overline" color="muted">
-            {kind}
-          </Label>
+          <Row wrap>
+            <Label kind="overline" color="muted" style={styles.kind}>
+              {kind}
+            </Label>
+            {state}
+          </Row>
         ) : null}
         <Label kind="strong" numberOfLines={2}>
           {title}
         </Label>
         {excerpt ? (
-          <Label kind="small" numberOfLines={2}>
-            {excerpt}
-          </Label>
+          <MarkedText kind="small" numberOfLines={2} runs={[excerpt].flat()} />
         ) : null}
         {detail ? (
           <Label kind="small" color="muted">
@@ -59,5 +66,6 @@ const useStyles = themedStyles(({ color, radius, space }) => ({
     borderRadius: radius.card,
     backgroundColor: color.surface,
   },
+  kind: { flexShrink: 1 },
   words: { flex: 1, gap: 2 },
 }));

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ import { Label } from './Label';
 /**
  * A screen: header, body and an optional fixed footer, clear of the keyboard.
  * `scroll={false}` leaves scrolling and gutters to a list. `wide` fills a tablet.
+ * The body scrolls back to its top whenever `showing` changes.
  */
 export function Page({
   title,
@@ -17,6 +19,7 @@ export function Page({
   footer,
   scroll = true,
   wide = false,
+  showing,
   children,
 }) {
   const { t } = useTranslation();
@@ -25,6 +28,10 @@ export function Page({
   const navigation = useNavigation();
   const isTabRoot = useRoute().name.endsWith('Main');
   const width = wide ? styles.wide : styles.column;
+  const body = useRef(null);
+  useEffect(() => {
+    body.current?.scrollTo({ y: 0, animated: false });
+  }, [showing]);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -52,6 +59,7 @@ export function Page({
       </View>
       {scroll ? (
         <ScrollView
+          ref={body}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[width, styles.content]}
         >
@@ -62,7 +70,7 @@ export function Page({
       )}
       {footer ? (
         <View style={styles.footer}>
-          <View style={[width, styles.footerContent]}>{footer}</View>
+          <View style={[styles.column, styles.footerContent]}>{footer}</View>
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -36,7 +36,18 @@ export function PromptSheet({
     }
   };
   return (
-    <Sheet title={title} onClose={dismiss}>
+    <Sheet
+      title={title}
+      onClose={dismiss}
+      footer={
+        <Button
+          title={saveLabel ?? t('save')}
+          busy={save.busy}
+          disabled={!canSave}
+          onPress={() => save.run(text)}
+        />
+      }
+    >
       <Field
         autoFocus
         value={text}
@@ -46,12 +57,6 @@ export function PromptSheet({
         {...field}
       />
       {children}
-      <Button
-        title={saveLabel ?? t('save')}
-        busy={save.busy}
-        disabled={!canSave}
-        onPress={() => save.run(text)}
-      />
     </Sheet>
   );
 }

@@ -15,8 +15,11 @@ import { DialogLayer } from './DialogLayer';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 
-/** A modal panel: at the foot of a phone, in the middle of a tablet. */
-export function Sheet({ visible = true, title, onClose, children }) {
+/**
+ * A modal panel: at the foot of a phone, in the middle of a tablet.
+ * `footer` does not scroll, and so stays above the keyboard.
+ */
+export function Sheet({ visible = true, title, onClose, footer, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -57,10 +60,14 @@ export function Sheet({ visible = true, title, onClose, children }) {
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              footer && styles.aboveFooter,
+            ]}
           >
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
       <DialogLayer />
@@ -86,4 +93,10 @@ const useStyles = themedStyles(({ color, radius, space }) => ({
   },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.gutter, paddingTop: space.xs },
+  aboveFooter: { paddingBottom: space.xs },
+  footer: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
 }));

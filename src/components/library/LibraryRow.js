@@ -33,10 +33,16 @@ const KINDS = {
   },
 };
 
-export function LibraryRow({ item, query, ignorePress, ...rest }) {
+const dotted = parts => parts.filter(Boolean).join(' · ');
+
+export function LibraryRow({ item, ignorePress, ...rest }) {
   const { t, i18n } = useTranslation('library');
   const navigation = useNavigation();
   const { icon, tone, route } = KINDS[item.kind];
+  const kind = [
+    t(`kinds.${item.kind}`),
+    item.format && t(`summary:formats.${item.format}`),
+  ];
   const details = [
     item.durationSec && formatClock(item.durationSec),
     formatMoment(item.time, i18n.language),
@@ -45,16 +51,14 @@ export function LibraryRow({ item, query, ignorePress, ...rest }) {
     <ItemRow
       icon={icon}
       tone={tone}
-      kind={t(`kinds.${item.kind}`)}
+      kind={dotted(kind)}
       title={item.title}
-      excerpt={item.excerpt}
-      detail={details.filter(Boolean).join(' · ')}
-      accessory={
-        item.status && item.status !== 'done' && <JobPill job={item} />
-      }
+      excerpt={item.found?.runs}
+      detail={dotted(details)}
+      state={item.status && item.status !== 'done' && <JobPill job={item} />}
       onPress={() =>
         !ignorePress?.() &&
-        navigation.navigate(...route(item, item.excerpt ? query : undefined))
+        navigation.navigate(...route(item, item.found?.query))
       }
       {...rest}
     />

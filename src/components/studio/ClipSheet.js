@@ -44,7 +44,11 @@ export function ClipSheet({ kind, clipId, onClose }) {
   const move = (name, step) =>
     action(name, now => reorderClip(now, clipId, step), clips[index + step]);
   return (
-    <Sheet title={t(`tracks.${kind}`)} onClose={onClose}>
+    <Sheet
+      title={t(`tracks.${kind}`)}
+      onClose={onClose}
+      footer={<Button title={t('done')} onPress={onClose} />}
+    >
       <Row wrap>
         {['in', 'out', ...(isVideo ? [] : ['at'])].map(name => (
           <TimeField
@@ -79,7 +83,6 @@ export function ClipSheet({ kind, clipId, onClose }) {
           !isVideo || clips.length > 1,
         )}
       </Row>
-      <Button title={t('done')} onPress={onClose} />
     </Sheet>
   );
 }

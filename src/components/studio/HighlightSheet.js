@@ -8,10 +8,9 @@ import { useHighlights } from '../../hooks/useStudioTools';
 import { newId } from '../../services/device/ids';
 import { edit, seek, useProject } from '../../stores/editor';
 import { formatClock } from '../../utils/format';
-import { Button, ErrorNotice, Label, Sheet } from '../common';
+import { Button, ErrorNotice, Label, Sheet, Working } from '../common';
 import { preciseClock, spanText } from './preciseClock';
 import { SliderRow } from './SliderRow';
-import { Working } from './Working';
 
 export function HighlightSheet({ onClose }) {
   const { t } = useTranslation('studio');

@@ -15,6 +15,7 @@ import { newId } from '../../services/device/ids';
 import {
   edit,
   selectLayer,
+  showALine,
   useProject,
   useSelectedLayer,
 } from '../../stores/editor';
@@ -102,12 +103,13 @@ export function LayerPanel({ onAdded }) {
             value={selected[name]}
             min={LAYER_RANGES[name][0]}
             max={LAYER_RANGES[name][1]}
-            onCommit={value =>
+            onCommit={value => {
+              showALine();
               edit(
                 project => changeLayer(project, selected.id, { [name]: value }),
                 `${selected.id}:${name}`,
-              )
-            }
+              );
+            }}
           />
         ))}
       </View>

@@ -72,7 +72,11 @@ export function LineSheet({ line, shift, onClose }) {
   );
 
   return (
-    <Sheet title={t(line.id ? 'editLine' : 'addLine')} onClose={finish}>
+    <Sheet
+      title={t(line.id ? 'editLine' : 'addLine')}
+      onClose={finish}
+      footer={<Button title={t('done')} onPress={finish} />}
+    >
       <Field
         label={t('line.text')}
         hint={t('line.hint')}
@@ -125,7 +129,6 @@ export function LineSheet({ line, shift, onClose }) {
           times => change({ words: retimeWord(words, picked.index, times) }),
           picked.index,
         )}
-      <Button title={t('done')} onPress={finish} />
       {line.id && (
         <Button title={t('deleteLine')} kind="quiet" onPress={remove} />
       )}

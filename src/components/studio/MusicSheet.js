@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BEDS } from '../../../core/studio/music';
 import { useAddMusic, useSuggestedBed } from '../../hooks/useStudioTools';
 import { useProject } from '../../stores/editor';
-import { ErrorNotice, ItemRow, Label, Pill, Sheet } from '../common';
-import { Working } from './Working';
+import { ErrorNotice, ItemRow, Label, Pill, Sheet, Working } from '../common';
 
 export function MusicSheet({ onClose }) {
   const { t } = useTranslation('studio');

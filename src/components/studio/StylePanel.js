@@ -12,7 +12,7 @@ import {
   backingOf,
   templateStyle,
 } from '../../../core/studio/templates';
-import { edit, useSelectedLayer } from '../../stores/editor';
+import { edit, showALine, useSelectedLayer } from '../../stores/editor';
 import { themedStyles } from '../../theme';
 import { Card, Chip, Label, Row, Touchable } from '../common';
 import { CaptionArt } from './CaptionArt';
@@ -42,8 +42,10 @@ export function StylePanel() {
   const { t } = useTranslation('studio');
   const styles = useStyles();
   const layer = useSelectedLayer();
-  const choose = changes => () =>
+  const choose = changes => () => {
     edit(project => changeLayer(project, layer.id, changes));
+    showALine();
+  };
   const chips = (part, names) => (
     <Choices label={t(`${part}.label`)}>
       {names.map(name => (

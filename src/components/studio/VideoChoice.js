@@ -1,8 +1,9 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { useNewProject } from '../../hooks/useProjects';
-import { Button, Card, ErrorNotice, Label } from '../common';
+import { Button, ErrorNotice, HeroCard } from '../common';
 
 /** Starts a project from a video, for the transcript `jobId` if there is one. */
 export function VideoChoice({ message, jobId, onCreated }) {
@@ -18,11 +19,10 @@ export function VideoChoice({ message, jobId, onCreated }) {
     />
   );
   return (
-    <Card>
-      <Label color="muted">{message}</Label>
+    <HeroCard icon={Clapperboard} title={t('heroTitle')} detail={message}>
       <ErrorNotice error={creating.error} />
-      {source('gallery', Images, 'filled')}
-      {source('files', FolderOpen, 'quiet')}
-    </Card>
+      {source('gallery', Images, 'onHero')}
+      {source('files', FolderOpen, 'quietOnHero')}
+    </HeroCard>
   );
 }

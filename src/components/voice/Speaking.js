@@ -110,13 +110,14 @@ export function Speaking({ title, texts, children }) {
     <>
       {children({ spoken, price, piece, turnTo })}
       <SpeedControl playback={playback} speed={speed} onChange={setSpeed} />
+      {clipCards}
+      <ReadingCard request={requests[piece]} onChoose={choose} />
     </>
   );
-  const reading = <ReadingCard request={requests[piece]} onChoose={choose} />;
   return (
     <Page wide title={title} footer={footer}>
       {isTablet ? (
-        <Columns>
+        <Columns shares={[5, 3]}>
           {main}
           <Card title={t('voices')}>
             <VoiceList voice={voice} onSelect={setVoiceId} />
@@ -128,8 +129,6 @@ export function Speaking({ title, texts, children }) {
           {main}
         </>
       )}
-      {clipCards}
-      {reading}
     </Page>
   );
 }

@@ -1,15 +1,21 @@
-import { View } from 'react-native';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { View, useWindowDimensions } from 'react-native';
 import { themedStyles } from '../../theme';
 import { Row } from '../common';
+
+// Leaves the speed slider in sight on a small phone, and on a tablet on its side.
+const WINDOW_SHARE = 0.27;
+const LEAST_HEIGHT = 140;
 
 /** The card that holds the text, typed or spoken, with a toolbar under it. */
 export function TextPanel({ toolbar, invalid = false, children }) {
   const styles = useStyles();
-  const isTablet = useIsTablet();
+  const height = Math.max(
+    LEAST_HEIGHT,
+    useWindowDimensions().height * WINDOW_SHARE,
+  );
   return (
     <View style={[styles.panel, invalid && styles.invalid]}>
-      <View style={isTablet ? styles.tall : styles.short}>{children}</View>
+      <View style={{ height }}>{children}</View>
       <Row style={styles.toolbar}>{toolbar}</Row>
     </View>
   );
@@ -24,8 +30,6 @@ const useStyles = themedStyles(({ color, radius, size, space, tone }) => ({
     backgroundColor: color.surface,
   },
   invalid: { borderColor: tone.danger.text },
-  short: { height: 220 },
-  tall: { height: 420 },
   toolbar: {
     gap: 0,
     minHeight: size.touch + 1,

@@ -1,3 +1,4 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -13,6 +14,7 @@ import { startPreview } from '../../services/voice/previews';
 import { themedStyles, useTheme } from '../../theme';
 import {
   ErrorNotice,
+  IconBadge,
   IconButton,
   Label,
   Row,
@@ -122,6 +124,7 @@ export function VoicePicker({ voice, onSelect }) {
         style={styles.bar}
         onPress={() => setOpen(true)}
       >
+        <IconBadge icon={AudioLines} tone="violet" size={36} />
         <Label kind="heading">{name}</Label>
         <Label color="muted" style={styles.detail}>
           {language} · {gender}
@@ -150,8 +153,8 @@ const useStyles = themedStyles(({ color, radius, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    padding: space.sm,
+    paddingRight: space.lg,
     borderWidth: 1,
     borderColor: color.border,
     borderRadius: radius.card,

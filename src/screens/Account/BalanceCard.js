@@ -1,34 +1,22 @@
+import Coins from 'lucide-react-native/icons/coins';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Label } from '../../components/common';
-import { themedStyles } from '../../theme';
+import { HeroCard, Label } from '../../components/common';
 
 export function BalanceCard({ balance, caption, children }) {
   const { t } = useTranslation('account');
-  const styles = useStyles();
+  const title = (
+    <>
+      <Label kind="overline" color="onHeroMuted">
+        {t('balance')}
+      </Label>
+      <Label kind="display" color="onHero" testID="balance">
+        {balance === null ? '…' : t('credits', { count: balance })}
+      </Label>
+    </>
+  );
   return (
-    <View style={styles.card}>
-      <View>
-        <Label kind="overline" color="onHeroMuted">
-          {t('balance')}
-        </Label>
-        <Label kind="display" color="onHero" testID="balance">
-          {balance === null ? '…' : t('credits', { count: balance })}
-        </Label>
-        <Label kind="small" color="onHeroMuted">
-          {caption}
-        </Label>
-      </View>
+    <HeroCard icon={Coins} title={title} detail={caption}>
       {children}
-    </View>
+    </HeroCard>
   );
 }
-
-const useStyles = themedStyles(({ color, radius, space }) => ({
-  card: {
-    gap: space.lg,
-    padding: space.gutter,
-    borderRadius: radius.hero,
-    backgroundColor: color.hero,
-  },
-}));

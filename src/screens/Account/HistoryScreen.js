@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Button,
   Card,
@@ -13,6 +14,7 @@ import {
   Page,
   Row,
   Touchable,
+  Working,
 } from '../../components/common';
 import { useReceipts } from '../../hooks/useCredits';
 import { themedStyles, useTheme } from '../../theme';
@@ -27,6 +29,7 @@ export function HistoryScreen() {
   const history = useReceipts();
   const [openId, setOpenId] = useState(null);
   const receipts = history.data?.receipts;
+  const error = history.error ?? history.data?.staleBecause;
   return (
     <Page title={t('history')} scroll={false}>
       <FlashList
@@ -41,16 +44,13 @@ export function HistoryScreen() {
           />
         )}
         ListHeaderComponent={
-          <ErrorNotice
-            error={history.error ?? history.data?.staleBecause}
-            onRetry={history.refetch}
-          />
+          <ErrorNotice error={error} onRetry={history.refetch} />
         }
         ListEmptyComponent={
           history.isPending ? (
-            <ActivityIndicator aria-label={t('loading')} />
+            <Working message={t('loading')} />
           ) : (
-            <EmptyCard message={t('noHistory')} />
+            !error && <EmptyCard icon={ReceiptText} message={t('noHistory')} />
           )
         }
         ListFooterComponent={

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
   ErrorNotice,
   Label,
   Pill,
+  ProgressBar,
   PromptSheet,
   Row,
 } from '../../components/common';
@@ -19,6 +20,8 @@ export function ServerCard() {
   const serverUrl = useSession(session => session.serverUrl);
   const { data: health, error, refetch } = useHealth();
   const [changing, setChanging] = useState(false);
+  const [detailed, setDetailed] = useState(false);
+  const engines = Object.entries((!error && health?.engines) || {});
   return (
     <Card title={t('server')}>
       <Label color="muted" selectable>
@@ -30,10 +33,16 @@ export function ServerCard() {
         onPress={() => setChanging(true)}
       />
       <ErrorNotice error={error} onRetry={refetch} />
-      {!error &&
-        Object.entries(health?.engines ?? {}).map(([name, engine]) => (
-          <Engine key={name} name={name} {...engine} />
-        ))}
+      {engines.map(([name, engine]) => (
+        <Engine key={name} {...engine} name={name} detailed={detailed} />
+      ))}
+      {engines.length > 0 && (
+        <Button
+          kind="quiet"
+          title={t(detailed ? 'hideModels' : 'showModels')}
+          onPress={() => setDetailed(!detailed)}
+        />
+      )}
       {changing && (
         <PromptSheet
           required
@@ -69,6 +78,7 @@ function Engine({
   problem,
   progress,
   skipped = [],
+  detailed,
 }) {
   const { t } = useTranslation('account');
   const state =
@@ -77,19 +87,24 @@ function Engine({
     (progress && 'loading') ||
     (problem && 'faulty') ||
     'loading';
-  const notes = [
+  const details = [
     model && (onFirstUse ? t('willTry', { model }) : model),
     speakerModel && t('speakerModel', { model: speakerModel }),
-    problem,
     ...skipped.map(({ id, why }) => t('skipped', { id, why })),
   ];
   return (
-    <View>
+    <View style={styles.engine}>
       <Row spread>
         <Label kind="strong">{t(`engines.${name}`)}</Label>
         <Pill title={t(`engineStates.${state}`)} tone={TONES[state]} />
       </Row>
-      {notes.filter(Boolean).map(note => (
+      {progress && (
+        <ProgressBar
+          share={progress.doneBytes / progress.totalBytes}
+          label={t('engineStates.loading')}
+        />
+      )}
+      {[problem, ...(detailed ? details : [])].filter(Boolean).map(note => (
         <Label key={note} kind="small" color="muted">
           {note}
         </Label>
@@ -97,3 +112,5 @@ function Engine({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ engine: { gap: 4 } });

@@ -1,3 +1,5 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Failure } from '../../../core/failures';
@@ -5,7 +7,14 @@ import {
   MAX_PASSWORD_CHARACTERS,
   MIN_PASSWORD_CHARACTERS,
 } from '../../../core/limits';
-import { Button, Card, Field, Label, Notice } from '../../components/common';
+import {
+  Button,
+  Card,
+  Field,
+  IconButton,
+  Label,
+  Notice,
+} from '../../components/common';
 import { useAction } from '../../hooks/useAction';
 import { describeError } from '../../i18n';
 import { signIn } from '../../services/account/session';
@@ -24,6 +33,7 @@ export function SignInCard() {
   const [email, setEmail] = useState(lastUser?.email ?? '');
   const [password, setPassword] = useState('');
   const [isNew, setIsNew] = useState(false);
+  const [revealed, setRevealed] = useState(false);
   const passwordInput = useRef(null);
   const { run, busy, error, clearError } = useAction(() => {
     if (!/\S[@＠]\S/.test(email)) {
@@ -65,7 +75,17 @@ export function SignInCard() {
         onChangeText={setPassword}
         error={errorAt('password')}
         hint={isNew && t('errors.short_password')}
-        secureTextEntry
+        secureTextEntry={!revealed}
+        accessory={
+          <IconButton
+            icon={revealed ? EyeOff : Eye}
+            iconSize={18}
+            color="muted"
+            label={t(revealed ? 'hidePassword' : 'showPassword')}
+            onPress={() => setRevealed(!revealed)}
+          />
+        }
+        autoCorrect={false}
         autoCapitalize="none"
         autoComplete={isNew ? 'new-password' : 'current-password'}
         maxLength={MAX_PASSWORD_CHARACTERS}

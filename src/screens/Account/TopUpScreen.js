@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
   ErrorNotice,
   Label,
+  Notice,
   Page,
   Pill,
   Row,
+  Working,
 } from '../../components/common';
 import { usePurchases } from '../../hooks/usePurchases';
 import { confirm } from '../../stores/dialogs';
@@ -39,10 +41,14 @@ export function TopUpScreen() {
     }
   };
   return (
-    <Page title={t('topUp')}>
+    <Page title={t('topUp')} showing={purchases.length}>
       <BalanceCard balance={balance} caption={t('prices')} />
       <ErrorNotice error={offer.error} onRetry={offer.refetch} />
       <ErrorNotice error={buy.error} />
+      {purchases.some(({ status }) => status === 'pending') && (
+        <Notice message={t('awaitingPayment')} />
+      )}
+      {offer.isLoading && <Working message={t('loading')} />}
       {offer.data && (
         <Card title={t('packs')}>
           {offer.data.packs.map(pack => (
@@ -53,6 +59,7 @@ export function TopUpScreen() {
                 title={describe(pack).price}
                 aria-label={t('orderTitle', describe(pack))}
                 disabled={buy.busy}
+                style={styles.price}
                 onPress={() => order(pack)}
               />
             </Row>
@@ -85,3 +92,5 @@ export function TopUpScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ price: { minWidth: 120 } });

@@ -1,3 +1,4 @@
+import BookA from 'lucide-react-native/icons/book-a';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +43,7 @@ export function VocabularyScreen() {
           onPress={() => add.run(text)}
         />
       </Card>
-      {terms?.length === 0 && <EmptyCard message={t('noTerms')} />}
+      {terms?.length === 0 && <EmptyCard icon={BookA} message={t('noTerms')} />}
       {terms?.length > 0 && (
         <Card style={styles.terms}>
           {terms.map(term => (

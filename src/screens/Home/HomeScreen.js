@@ -1,3 +1,4 @@
+import Inbox from 'lucide-react-native/icons/inbox';
 import Languages from 'lucide-react-native/icons/languages';
 import Mic from 'lucide-react-native/icons/mic';
 import Upload from 'lucide-react-native/icons/upload';
@@ -87,7 +88,9 @@ export function HomeScreen({ navigation }) {
           <Label kind="heading" role="heading">
             {t('recent')}
           </Label>
-          {items?.length === 0 && <EmptyCard message={t('library:empty')} />}
+          {items?.length === 0 && (
+            <EmptyCard icon={Inbox} message={t('library:empty')} />
+          )}
           {items?.map(item => (
             <LibraryRow key={item.id} item={item} />
           ))}

@@ -1,40 +1,24 @@
 import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   Button,
   ErrorNotice,
   Field,
-  Label,
+  HeroCard,
   Notice,
-  Row,
 } from '../../components/common';
 import { useLinkForm } from '../../hooks/useLinkForm';
 import { useOnline } from '../../stores/session';
-import { themedStyles, useTheme } from '../../theme';
+import { themedStyles } from '../../theme';
 
 export function LinkHero() {
   const { t } = useTranslation('home');
   const styles = useStyles();
-  const { color } = useTheme();
   const online = useOnline();
   const form = useLinkForm();
   return (
     <>
-      <View style={styles.hero}>
-        <Row>
-          <View style={styles.words}>
-            <Label kind="hero" color="onHero" role="heading">
-              {t('heroTitle')}
-            </Label>
-            <Label kind="small" color="onHeroMuted">
-              {t('heroDetail')}
-            </Label>
-          </View>
-          <View style={styles.emblem}>
-            <Link size={24} color={color.onHero} strokeWidth={1.8} />
-          </View>
-        </Row>
+      <HeroCard icon={Link} title={t('heroTitle')} detail={t('heroDetail')}>
         <Field
           hideLabel
           testID="link"
@@ -66,7 +50,7 @@ export function LinkHero() {
           disabled={!online}
           onPress={form.submit}
         />
-      </View>
+      </HeroCard>
       <ErrorNotice error={form.error} />
       {form.existing && (
         <Notice title={t('existing')} message={form.existing.title}>
@@ -82,19 +66,6 @@ export function LinkHero() {
   );
 }
 
-const useStyles = themedStyles(({ color, radius, space }) => ({
-  hero: {
-    gap: space.md,
-    padding: space.gutter,
-    borderRadius: radius.hero,
-    backgroundColor: color.hero,
-  },
-  words: { flex: 1, gap: space.xs, marginBottom: space.xs },
-  emblem: {
-    padding: space.md,
-    alignSelf: 'flex-start',
-    borderRadius: radius.round,
-    backgroundColor: color.heroWash,
-  },
+const useStyles = themedStyles(({ space }) => ({
   paste: { margin: space.xs },
 }));

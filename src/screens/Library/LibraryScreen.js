@@ -1,43 +1,51 @@
 import { FlashList } from '@shopify/flash-list';
+import Inbox from 'lucide-react-native/icons/inbox';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import {
+  Button,
   Chip,
   EmptyCard,
   ErrorNotice,
-  Field,
   OptionSheet,
   Page,
+  SearchField,
 } from '../../components/common';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { removeWithUndo, useLibrary } from '../../hooks/useLibrary';
 import { groupOf, LIBRARY_GROUPS } from '../../services/library';
 import { themedStyles } from '../../theme';
 import { SwipeToDelete } from './SwipeToDelete';
 
-export function LibraryScreen() {
+export function LibraryScreen({ navigation }) {
   const { t } = useTranslation('library');
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState('all');
   const [held, setHeld] = useState(null);
   const { items, error } = useLibrary({ query });
-  const listed = items?.filter(
-    item => group === 'all' || groupOf(item) === group,
+  const listed = useMemo(
+    () => items?.filter(item => group === 'all' || groupOf(item) === group),
+    [items, group],
+  );
+  // The same rows and the same function, so that typing redraws no row.
+  const renderItem = useCallback(
+    // Keyed, so that a recycled row does not stay swiped open.
+    ({ item }) => (
+      <SwipeToDelete key={item.id} item={item} onLongPress={setHeld} />
+    ),
+    [],
   );
   const isFiltered = query.trim() !== '' || group !== 'all';
   return (
     <Page title={t('tabs.Library')} scroll={false} wide>
-      <Field
-        hideLabel
+      <SearchField
         label={t('search')}
-        placeholder={t('search')}
         value={query}
         onChangeText={setQuery}
-        enterKeyHint="search"
-        clearButtonMode="while-editing"
-        maxLength={100}
         style={styles.search}
       />
       <View>
@@ -58,24 +66,27 @@ export function LibraryScreen() {
       </View>
       <FlashList
         data={listed}
+        numColumns={useIsTablet() ? 2 : 1}
+        contentContainerStyle={styles.list}
         keyExtractor={item => item.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={NEWEST_IN_VIEW}
-        renderItem={({ item }) => (
-          // Keyed, so that a recycled row does not stay swiped open.
-          <SwipeToDelete
-            key={item.id}
-            item={item}
-            query={query}
-            onLongPress={setHeld}
-          />
-        )}
+        renderItem={renderItem}
         ListEmptyComponent={
           <View style={styles.empty}>
             <ErrorNotice error={error} />
-            {items && (
-              <EmptyCard message={t(isFiltered ? 'noMatch' : 'empty')} />
+            {items && isFiltered && (
+              <EmptyCard icon={SearchX} message={t('noMatch')} />
+            )}
+            {items && !isFiltered && (
+              <EmptyCard icon={Inbox} message={t('empty')}>
+                <Button
+                  kind="quiet"
+                  title={t('goHome')}
+                  onPress={() => navigation.navigate('Home')}
+                />
+              </EmptyCard>
             )}
           </View>
         }
@@ -102,5 +113,6 @@ const useStyles = themedStyles(({ space }) => ({
     paddingHorizontal: space.gutter,
     paddingVertical: space.md,
   },
-  empty: { paddingHorizontal: space.gutter },
+  list: { paddingHorizontal: space.gutter - space.xs },
+  empty: { paddingHorizontal: space.xs },
 }));

@@ -10,7 +10,7 @@ import { themedStyles, useTheme } from '../../theme';
 const REVEAL = 96;
 
 /** A row that a swipe deletes; so do a long press and a screen reader's action. */
-export function SwipeToDelete({ item, query, onLongPress }) {
+export function SwipeToDelete({ item, onLongPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { color } = useTheme();
@@ -31,7 +31,6 @@ export function SwipeToDelete({ item, query, onLongPress }) {
     >
       <LibraryRow
         item={item}
-        query={query}
         // A browser reports the end of a drag as a press.
         ignorePress={() => swiping.current}
         onLongPress={() => !swiping.current && onLongPress(item)}
@@ -43,7 +42,7 @@ export function SwipeToDelete({ item, query, onLongPress }) {
 }
 
 const useStyles = themedStyles(({ color, radius, space }) => ({
-  container: { marginHorizontal: space.gutter, marginBottom: space.sm },
+  container: { marginHorizontal: space.xs, marginBottom: space.sm },
   cover: { backgroundColor: color.ground },
   behind: {
     width: REVEAL - space.sm,

@@ -1,7 +1,9 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Card, Label, Row } from '../../components/common';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { METER_BARS, useRecorder } from '../../stores/recorder';
 import { themedStyles, useTheme } from '../../theme';
 import { formatClock } from '../../utils/format';
@@ -48,10 +50,11 @@ export function RecorderCard() {
   const { color } = useTheme();
   const state = useRecorder(selectState);
   const seconds = useRecorder(recorder => recorder.seconds);
+  const minHeight = useWindowDimensions().height * (useIsTablet() ? 0.4 : 0.25);
   const isLive = state === 'recording';
   const ink = isLive ? color.recording : color.outline;
   return (
-    <Card style={[styles.card, isLive && styles.live]}>
+    <Card style={[styles.card, { minHeight }, isLive && styles.live]}>
       <Row>
         <Mic size={22} color={ink} strokeWidth={1.8} />
         <Label kind="title" aria-live="polite">
@@ -69,6 +72,7 @@ export function RecorderCard() {
 const useStyles = themedStyles(({ color, radius, space, tone }) => ({
   card: {
     alignItems: 'center',
+    justifyContent: 'space-evenly',
     gap: space.sm,
     paddingVertical: space.gutter,
     borderRadius: radius.hero,

@@ -10,9 +10,10 @@ export function RecoveryPrompt() {
   const { t } = useTranslation('record', { keyPrefix: 'recovery' });
   const navigation = useNavigation();
   const [postponed, setPostponed] = useState(false);
-  const { recording, recover, discard, busy, error } = useRecovery(jobId =>
-    navigation.navigate('Home', { screen: 'Transcript', params: { jobId } }),
-  );
+  const { recording, recover, discard, busy, error } = useRecovery({
+    onSaved: jobId =>
+      navigation.navigate('Home', { screen: 'Transcript', params: { jobId } }),
+  });
   if (!recording || postponed) {
     return null;
   }

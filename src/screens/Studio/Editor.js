@@ -1,6 +1,6 @@
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { blankLine } from '../../../core/studio/captionEdits';
@@ -98,7 +98,7 @@ function HeaderActions({ onExport }) {
 }
 
 /** One panel at a time, chosen by chips. */
-function PanelTabs({ panels }) {
+function PanelTabs({ panels, onTurn }) {
   const { t } = useTranslation('studio');
   const styles = useStyles();
   const [shown, setShown] = useState('lines');
@@ -111,7 +111,10 @@ function PanelTabs({ panels }) {
             title={t(`panels.${name}`)}
             selected={name === shown}
             style={styles.fill}
-            onPress={() => setShown(name)}
+            onPress={() => {
+              setShown(name);
+              onTurn();
+            }}
           />
         ))}
       </Row>
@@ -129,6 +132,13 @@ export function Editor() {
   const { sheet, openExport, openClip, openLine, addLine } = useSheets();
   const timeline = <Timeline onOpenClip={openClip} onOpenLine={openLine} />;
   const isTimelineFixed = isTablet && height >= TALL;
+  const controls = useRef(null);
+  const panelsTop = useRef(0);
+  // The panels start below the fold. The next frame has the new one's height.
+  const showPanel = () =>
+    requestAnimationFrame(() =>
+      controls.current?.scrollTo({ y: panelsTop.current }),
+    );
   const panels = {
     lines: <LineList onOpenLine={openLine} onAddLine={addLine} />,
     style: <StylePanel />,
@@ -150,12 +160,20 @@ export function Editor() {
           {isTimelineFixed && <View style={styles.content}>{timeline}</View>}
         </View>
         <ScrollView
+          ref={controls}
           style={styles.controls}
           contentContainerStyle={styles.content}
         >
-          <ErrorNotice error={saveError} onRetry={saveProject} />
-          <Tools />
-          {!isTimelineFixed && timeline}
+          <View
+            style={styles.stack}
+            onLayout={({ nativeEvent: { layout } }) =>
+              (panelsTop.current = layout.y + layout.height)
+            }
+          >
+            <ErrorNotice error={saveError} onRetry={saveProject} />
+            <Tools />
+            {!isTimelineFixed && timeline}
+          </View>
           {isTimelineFixed ? (
             <>
               {panels.lines}
@@ -163,7 +181,7 @@ export function Editor() {
               {panels.layers}
             </>
           ) : (
-            <PanelTabs panels={panels} />
+            <PanelTabs panels={panels} onTurn={showPanel} />
           )}
         </ScrollView>
       </View>
@@ -177,5 +195,6 @@ const useStyles = themedStyles(({ color, space }) => ({
   sideBySide: { flexDirection: 'row' },
   stage: { flex: 4, borderRightWidth: 1, borderColor: color.border },
   controls: { flexGrow: 3, flexBasis: 0 },
+  stack: { gap: space.md },
   content: { gap: space.md, padding: space.lg },
 }));

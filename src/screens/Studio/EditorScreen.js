@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyCard, ErrorNotice, Page } from '../../components/common';
+import { EmptyCard, ErrorNotice, Page, Working } from '../../components/common';
 import { VideoChoice } from '../../components/studio/VideoChoice';
-import { Working } from '../../components/studio/Working';
 import {
   useOpenProject,
   useProjectLink,

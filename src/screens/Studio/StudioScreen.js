@@ -1,25 +1,23 @@
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
-import Trash from 'lucide-react-native/icons/trash';
+import Film from 'lucide-react-native/icons/film';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import {
   Button,
+  Columns,
+  EmptyCard,
   ErrorNotice,
-  IconButton,
-  ItemRow,
+  Label,
   Notice,
   Page,
-  Row,
 } from '../../components/common';
 import { VideoChoice } from '../../components/studio/VideoChoice';
 import { useProjects } from '../../hooks/useProjects';
-import { inBackground } from '../../services/resume';
-import { deleteProject } from '../../services/studio/projectStore';
-import { confirm } from '../../stores/dialogs';
-import { formatClock, formatMoment } from '../../utils/format';
+import { themedStyles } from '../../theme';
+import { ProjectCard } from './ProjectCard';
 
 export function StudioScreen({ navigation, route }) {
-  const { t, i18n } = useTranslation('studio');
+  const { t } = useTranslation('studio');
+  const styles = useStyles();
   const { data: projects, error, refetch } = useProjects();
   const clipId = route.params?.clipId;
   const forgetClip = () => navigation.setParams({ clipId: undefined });
@@ -27,46 +25,32 @@ export function StudioScreen({ navigation, route }) {
     forgetClip();
     navigation.navigate('Editor', { projectId, clipId });
   }
-  async function remove({ id, title }) {
-    const agreed = await confirm({
-      title: t('deleteProject', { title }),
-      message: t('deleteProjectDetail'),
-      confirmLabel: t('delete'),
-      danger: true,
-    });
-    if (agreed) {
-      await inBackground(() => deleteProject(id));
-    }
-  }
   return (
-    <Page title={t('tabs.Studio')}>
+    <Page wide title={t('tabs.Studio')} showing={clipId}>
       {clipId && (
         <Notice message={t('chooseProject')}>
           <Button title={t('cancel')} kind="outline" onPress={forgetClip} />
         </Notice>
       )}
-      <VideoChoice message={t('intro')} onCreated={open} />
-      <ErrorNotice error={error} onRetry={refetch} />
-      {projects?.map(project => (
-        <Row key={project.id}>
-          <ItemRow
-            icon={Clapperboard}
-            tone="pink"
-            title={project.title}
-            detail={`${formatClock(project.durationSec)} · ${formatMoment(project.updatedAt, i18n.language)}`}
-            style={styles.project}
-            onPress={() => open(project.id)}
-          />
-          <IconButton
-            icon={Trash}
-            color="muted"
-            label={t('deleteProject', project)}
-            onPress={() => remove(project)}
-          />
-        </Row>
-      ))}
+      <Columns>
+        <VideoChoice message={t('intro')} onCreated={open} />
+        <View style={styles.projects}>
+          <Label kind="heading" role="heading">
+            {t('projects')}
+          </Label>
+          <ErrorNotice error={error} onRetry={refetch} />
+          {projects?.length === 0 && (
+            <EmptyCard icon={Film} message={t('noProjects')} />
+          )}
+          {projects?.map(project => (
+            <ProjectCard key={project.id} project={project} onOpen={open} />
+          ))}
+        </View>
+      </Columns>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ project: { flex: 1 } });
+const useStyles = themedStyles(({ space }) => ({
+  projects: { gap: space.sm },
+}));

@@ -12,7 +12,12 @@ import { useAutoCaption } from '../../hooks/useAutoCaption';
 import { useVoiceOver } from '../../hooks/useProjects';
 import { useStyleDesign } from '../../hooks/useStudioTools';
 import { toast } from '../../stores/dialogs';
-import { pause, useProject, useSelectedLayer } from '../../stores/editor';
+import {
+  pause,
+  showALine,
+  useProject,
+  useSelectedLayer,
+} from '../../stores/editor';
 import { useTheme } from '../../theme';
 import {
   Button,
@@ -84,9 +89,10 @@ export function Tools() {
   const [sheet, setSheet] = useState(null);
   const captions = useAutoCaption(project.id);
   const voice = useVoiceOver();
-  const design = useStyleDesign(project, ({ ground, place }) =>
-    toast(`${t(`designed.${ground}`)} ${t(`designed.${place}`)}`),
-  );
+  const design = useStyleDesign(project, ({ ground, place }) => {
+    showALine();
+    toast(`${t(`designed.${ground}`)} ${t(`designed.${place}`)}`);
+  });
   useClipFromRoute(voice.mutate);
   const open = name => () => {
     pause();

@@ -8,6 +8,7 @@ import {
   Button,
   Card,
   ErrorNotice,
+  IconBadge,
   Label,
   Pill,
   ProgressBar,
@@ -17,6 +18,8 @@ import { copyText } from '../../services/device/clipboard';
 import { inBackground } from '../../services/resume';
 import { deleteSummary, sendSummary } from '../../services/summaries';
 import { toast } from '../../stores/dialogs';
+import { FORMAT_ICONS } from './FormatPicker';
+import { SummaryText } from './SummaryText';
 
 function Unfinished({ summary: { id, error, progress } }) {
   const { t } = useTranslation('summary');
@@ -53,10 +56,13 @@ export function SummaryCard({ summary, title, isWriting, onRegenerate }) {
   };
   return (
     <Card>
-      <Row spread>
-        <Label kind="heading" role="heading">
-          {t(`formats.${format}`)}
-        </Label>
+      <Row spread wrap>
+        <Row>
+          <IconBadge icon={FORMAT_ICONS[format]} tone="success" size={36} />
+          <Label kind="heading" role="heading">
+            {t(`formats.${format}`)}
+          </Label>
+        </Row>
         {quoted ? <Pill tone="info" title={t('quoted')} /> : null}
       </Row>
       {request ? (
@@ -66,9 +72,7 @@ export function SummaryCard({ summary, title, isWriting, onRegenerate }) {
       ) : null}
       {text ? (
         <>
-          <Label kind="reading" selectable testID="summary">
-            {text}
-          </Label>
+          <SummaryText text={text} />
           <Row wrap>
             <Button
               kind="quiet"

@@ -1,5 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { Fragment, useState } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_SUMMARY_REQUEST_CHARACTERS } from '../../../core/limits';
 import { SUMMARY_PRICE } from '../../../core/prices';
@@ -8,7 +9,6 @@ import { SUMMARY_FORMATS } from '../../../core/summaries';
 import {
   Button,
   Card,
-  Chip,
   Columns,
   EmptyCard,
   ErrorNotice,
@@ -17,12 +17,13 @@ import {
   Label,
   Notice,
   Page,
-  Row,
 } from '../../components/common';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useJob } from '../../hooks/useJob';
 import { usePreference } from '../../hooks/usePreference';
 import { useSummaries } from '../../hooks/useSummaries';
 import { formatMoment } from '../../utils/format';
+import { FORMAT_ICONS, FormatPicker } from './FormatPicker';
 import { SummaryCard } from './SummaryCard';
 
 function SummaryForm({ job, isWriting, start }) {
@@ -42,16 +43,7 @@ function SummaryForm({ job, isWriting, start }) {
       <Label kind="heading" numberOfLines={2}>
         {job?.title}
       </Label>
-      <Row wrap role="radiogroup" aria-label={t('format')}>
-        {SUMMARY_FORMATS.map(value => (
-          <Chip
-            key={value}
-            title={t(`formats.${value}`)}
-            selected={value === format}
-            onPress={() => setFormat(value)}
-          />
-        ))}
-      </Row>
+      <FormatPicker format={format} onChange={setFormat} />
       <Field
         label={t('request')}
         placeholder={t('requestExample')}
@@ -83,27 +75,24 @@ export function SummaryScreen({ route: { params } }) {
     params.jobId,
     params.summaryId,
   );
-  const form = (
-    <SummaryForm key="form" job={job} isWriting={isWriting} start={start} />
+  const isTablet = useIsTablet();
+  const result = open && (
+    <SummaryCard
+      summary={open}
+      title={job?.title}
+      isWriting={isWriting}
+      onRegenerate={() =>
+        start.run({ format: open.format, request: open.request })
+      }
+    />
   );
-  const results = (
-    <Fragment key="results">
-      {open ? (
-        <SummaryCard
-          summary={open}
-          title={job?.title}
-          isWriting={isWriting}
-          onRegenerate={() =>
-            start.run({ format: open.format, request: open.request })
-          }
-        />
-      ) : (
-        <EmptyCard message={t('none')} />
-      )}
+  const choices = (
+    <>
+      <SummaryForm job={job} isWriting={isWriting} start={start} />
       {others.map(({ id, format, request, text, createdAt }) => (
         <ItemRow
           key={id}
-          icon={ListChecks}
+          icon={FORMAT_ICONS[format]}
           tone={text ? 'success' : 'waiting'}
           title={t(`formats.${format}`)}
           excerpt={request}
@@ -113,17 +102,39 @@ export function SummaryScreen({ route: { params } }) {
           onPress={() => show(id)}
         />
       ))}
-    </Fragment>
+    </>
   );
-  // Opened from Library, the summary itself comes first.
-  const columns = params.summaryId ? [results, form] : [form, results];
   return (
-    <Page wide title={t('title')}>
-      {job === null ? (
-        <EmptyCard message={t('jobGone')} />
-      ) : (
-        <Columns>{columns}</Columns>
-      )}
+    <Page
+      wide
+      title={t('title')}
+      showing={open?.id}
+      actions={
+        open &&
+        !isTablet && (
+          <Button
+            kind="quiet"
+            icon={Plus}
+            title={t('another')}
+            onPress={() => show(null)}
+          />
+        )
+      }
+    >
+      {job === null && <EmptyCard message={t('jobGone')} />}
+      {job !== null &&
+        (isTablet ? (
+          <Columns shares={[2, 3]}>
+            {choices}
+            {result || <EmptyCard icon={ListChecks} message={t('none')} />}
+          </Columns>
+        ) : (
+          // Below the form, a phone would show no sign of a new summary.
+          <>
+            {result}
+            {choices}
+          </>
+        ))}
     </Page>
   );
 }

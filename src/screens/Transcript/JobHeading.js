@@ -7,16 +7,20 @@ import { usePreference } from '../../hooks/usePreference';
 import { themedStyles } from '../../theme';
 import { formatClock } from '../../utils/format';
 
-export function JobHeading({ job }) {
+export function JobHeading({ job, hasText }) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
   const [jyutping, setJyutping] = usePreference('jyutping', false);
   return (
     <View style={styles.heading}>
-      <Label kind="hero" role="heading">
+      {/* A link stands in for the title until the server has found the video. */}
+      <Label
+        kind={job.title === job.sourceUrl ? 'strong' : 'hero'}
+        role="heading"
+      >
         {job.title}
       </Label>
-      <Row spread>
+      <Row spread style={styles.details}>
         <Row wrap style={styles.facts}>
           {job.durationSec > 0 && (
             <Label color="muted">
@@ -25,22 +29,21 @@ export function JobHeading({ job }) {
           )}
           <JobPill job={job} />
         </Row>
-        <Chip
-          role="switch"
-          title={t('jyutping')}
-          selected={jyutping}
-          onPress={() => setJyutping(!jyutping)}
-        />
+        {hasText && (
+          <Chip
+            role="switch"
+            title={t('jyutping')}
+            selected={jyutping}
+            onPress={() => setJyutping(!jyutping)}
+          />
+        )}
       </Row>
     </View>
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
-  heading: {
-    gap: space.xs,
-    paddingHorizontal: space.gutter,
-    paddingTop: space.lg,
-  },
+const useStyles = themedStyles(({ size, space }) => ({
+  heading: { gap: space.xs },
+  details: { minHeight: size.touch },
   facts: { flex: 1 },
 }));

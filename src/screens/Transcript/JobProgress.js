@@ -14,6 +14,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useBalance } from '../../hooks/useCredits';
 import { useJobState } from '../../hooks/useJobState';
+import { useRecovery } from '../../hooks/useRecording';
 import { retryJob, stopJob } from '../../services/jobs';
 import { themedStyles } from '../../theme';
 import { UploadSheet } from '../Home/UploadSheet';
@@ -25,8 +26,12 @@ export function JobProgress({ job }) {
   const resume = useAction(() => retryJob(job.id));
   const stop = useAction(() => stopJob(job.id));
   const [uploading, setUploading] = useState(false);
+  const recovery = useRecovery({ jobId: job.id });
   if (job.status === 'done') {
     return null;
+  }
+  if (recovery.recording) {
+    return <CutOff {...recovery} />;
   }
   const carryOn = (title, kind) => (
     <Button
@@ -75,6 +80,18 @@ export function JobProgress({ job }) {
       {state.running && <Running job={job} state={state} stop={stop} />}
       {!state.running && !state.blocker && waiting()}
       <UploadSheet visible={uploading} onClose={() => setUploading(false)} />
+    </>
+  );
+}
+
+function CutOff({ recording, recover, busy, error }) {
+  const { t } = useTranslation('record', { keyPrefix: 'recovery' });
+  return (
+    <>
+      <Notice tone="waiting" message={t('message', { title: recording.title })}>
+        <Button title={t('recover')} busy={busy} onPress={recover} />
+      </Notice>
+      <ErrorNotice error={error} />
     </>
   );
 }

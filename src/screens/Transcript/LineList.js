@@ -1,4 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +18,6 @@ import { addTerms } from '../../services/vocabulary';
 import { themedStyles } from '../../theme';
 import { EditLineSheet } from './EditLineSheet';
 import { FailedSegment } from './FailedSegment';
-import { JobHeading } from './JobHeading';
 import { LineRow } from './LineRow';
 
 /** Lines in time order, with failed segments and a recording's gaps among them. */
@@ -36,7 +37,7 @@ function rowsOf({ lines, troubled, gaps, pattern }) {
   ].sort((a, b) => a.start - b.start);
 }
 
-export function LineList({ job, lines, pattern }) {
+export function LineList({ job, lines, pattern, header }) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
   const speakers = useSpeakers(job.id);
@@ -91,11 +92,14 @@ export function LineList({ job, lines, pattern }) {
         getItemType={row => (row.speakerId ? 'line' : 'notice')}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<JobHeading job={job} />}
+        ListHeaderComponent={header}
         ListEmptyComponent={
           job.status !== 'failed' ? (
             <View style={styles.inset}>
-              <EmptyCard message={t(emptyMessage)} />
+              <EmptyCard
+                icon={pattern ? SearchX : AudioLines}
+                message={t(emptyMessage)}
+              />
             </View>
           ) : null
         }

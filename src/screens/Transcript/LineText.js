@@ -1,6 +1,4 @@
-import { Text } from 'react-native';
-import { Label, RubyText } from '../../components/common';
-import { themedStyles } from '../../theme';
+import { MarkedText, RubyText } from '../../components/common';
 
 /** Plain and marked runs in turn: the spoken word, or else what a search found. */
 function runsOf(text, spoken, pattern) {
@@ -19,7 +17,6 @@ function runsOf(text, spoken, pattern) {
 }
 
 export function LineText({ text, spoken, pattern, readAs }) {
-  const styles = useStyles();
   const runs = runsOf(text, spoken, pattern);
   if (readAs) {
     const marks = runs.flatMap((run, at) =>
@@ -31,21 +28,5 @@ export function LineText({ text, spoken, pattern, readAs }) {
     }));
     return <RubyText tokens={tokens} />;
   }
-  return (
-    <Label kind="reading" testID="line">
-      {runs.map((run, at) =>
-        at % 2 ? (
-          <Text key={at} testID="marked" style={styles.marked}>
-            {run}
-          </Text>
-        ) : (
-          run
-        ),
-      )}
-    </Label>
-  );
+  return <MarkedText kind="reading" testID="line" runs={runs} />;
 }
-
-const useStyles = themedStyles(({ color }) => ({
-  marked: { backgroundColor: color.highlight },
-}));

@@ -1,24 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
+import Captions from 'lucide-react-native/icons/captions';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share';
 import Volume from 'lucide-react-native/icons/volume-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Label, OptionSheet, Touchable } from '../../components/common';
+import { Button, IconButton, OptionSheet } from '../../components/common';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { readTranscript } from '../../services/jobs';
 import {
   EXPORT_FORMATS,
   exportTranscript,
 } from '../../services/jobs/transcriptExport';
 import { inBackground } from '../../services/resume';
-import { themedStyles, useTheme } from '../../theme';
+import { themedStyles } from '../../theme';
+
+const TEXT = { icon: FileText, tone: 'info' };
+const SUBTITLES = { icon: Captions, tone: 'orange' };
 
 export function NextSteps({ job: { id: jobId, title } }) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
-  const { color } = useTheme();
+  const isTablet = useIsTablet();
   const navigation = useNavigation();
   const [exporting, setExporting] = useState(false);
   const readAloud = async () => {
@@ -26,8 +32,7 @@ export function NextSteps({ job: { id: jobId, title } }) {
     const text = lines.map(line => line.text).join('\n');
     navigation.navigate('ReadAloud', { text, title });
   };
-  const steps = [
-    [ListChecks, t('summary'), () => navigation.navigate('Summary', { jobId })],
+  const others = [
     [Volume, t('readAloud'), () => inBackground(readAloud)],
     [
       Clapperboard,
@@ -37,20 +42,32 @@ export function NextSteps({ job: { id: jobId, title } }) {
     [Share, t('export'), () => setExporting(true)],
   ];
   return (
-    <View style={styles.bar}>
-      {steps.map(([Icon, name, onPress]) => (
-        <Touchable key={name} style={styles.step} onPress={onPress}>
-          <Icon size={20} color={color.text} strokeWidth={1.8} />
-          <Label kind="tag" style={styles.name}>
-            {name}
-          </Label>
-        </Touchable>
-      ))}
+    <View style={[styles.steps, !isTablet && styles.inRow]}>
+      <Button
+        icon={ListChecks}
+        title={t('summary')}
+        style={!isTablet && styles.fill}
+        onPress={() => navigation.navigate('Summary', { jobId })}
+      />
+      {others.map(([icon, name, onPress]) =>
+        isTablet ? (
+          <Button key={name} kind="quiet" title={name} {...{ icon, onPress }} />
+        ) : (
+          <IconButton
+            key={name}
+            label={name}
+            iconSize={20}
+            style={styles.square}
+            {...{ icon, onPress }}
+          />
+        ),
+      )}
       <OptionSheet
         visible={exporting}
         title={t('export')}
         options={EXPORT_FORMATS.map(value => ({
           value,
+          ...(value === 'txt' ? TEXT : SUBTITLES),
           title: value.toUpperCase(),
           detail: t(`formats.${value}`),
         }))}
@@ -61,8 +78,9 @@ export function NextSteps({ job: { id: jobId, title } }) {
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
-  bar: { flexDirection: 'row', marginHorizontal: -space.md },
-  step: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.xs },
-  name: { textAlign: 'center' },
+const useStyles = themedStyles(({ color, radius, space }) => ({
+  steps: { gap: space.sm },
+  inRow: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  square: { borderRadius: radius.control, backgroundColor: color.quiet },
 }));

@@ -2,11 +2,21 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 import { searchPattern } from '../../../core/searchPattern';
-import { EmptyCard, Field, IconButton, Page } from '../../components/common';
+import {
+  Card,
+  EmptyCard,
+  IconButton,
+  Label,
+  Page,
+  SearchField,
+} from '../../components/common';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useJob } from '../../hooks/useJob';
 import { useLines } from '../../hooks/useLines';
 import { themedStyles } from '../../theme';
+import { JobHeading } from './JobHeading';
 import { JobMenu } from './JobMenu';
 import { JobProgress } from './JobProgress';
 import { LineList } from './LineList';
@@ -20,6 +30,7 @@ export const TranscriptScreen = ({ route: { params } }) => (
 function Transcript({ jobId, query: initialQuery = null }) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
+  const isTablet = useIsTablet();
   const job = useJob(jobId);
   const lines = useLines(jobId);
   const [query, setQuery] = useState(initialQuery);
@@ -33,48 +44,95 @@ function Transcript({ jobId, query: initialQuery = null }) {
     );
   }
   const searching = query !== null;
+  const hasText = lines.length > 0;
+  const heading = <JobHeading job={job} hasText={hasText} />;
+  const progress = <JobProgress job={job} />;
   return (
     <Page
+      wide
       title={t('title')}
       scroll={false}
       actions={
         <>
-          <IconButton
-            icon={searching ? X : Search}
-            label={t(searching ? 'endSearch' : 'search')}
-            onPress={() => setQuery(searching ? null : '')}
-          />
+          {(hasText || searching) && (
+            <IconButton
+              icon={searching ? X : Search}
+              label={t(searching ? 'endSearch' : 'search')}
+              onPress={() => setQuery(searching ? null : '')}
+            />
+          )}
           <JobMenu job={job} />
         </>
       }
-      // Progress sits below the text, so that its changes never move a line.
+      // Progress sits below or beside the text, so that its changes never move a line.
       footer={
-        (job.status !== 'done' || lines.length > 0) && (
+        hasText &&
+        !isTablet && (
           <>
-            <JobProgress job={job} />
-            {lines.length > 0 && <NextSteps job={job} />}
+            {progress}
+            <NextSteps job={job} />
           </>
         )
       }
     >
-      {searching && (
-        <Field
-          hideLabel
-          autoFocus={!initialQuery}
-          label={t('search')}
-          placeholder={t('search')}
-          value={query}
-          onChangeText={setQuery}
-          enterKeyHint="search"
-          maxLength={100}
-          style={styles.search}
-        />
-      )}
-      <LineList job={job} lines={lines} pattern={pattern} />
+      <View style={styles.panes}>
+        {isTablet && (
+          <ScrollView
+            style={styles.side}
+            contentContainerStyle={styles.sideContent}
+          >
+            <Card>
+              {heading}
+              {progress}
+              {hasText && <NextSteps job={job} />}
+            </Card>
+          </ScrollView>
+        )}
+        <View style={styles.text}>
+          {searching && (
+            <SearchField
+              autoFocus={!initialQuery}
+              label={t('search')}
+              value={query}
+              onChangeText={setQuery}
+              style={styles.search}
+            />
+          )}
+          <LineList
+            job={job}
+            lines={lines}
+            pattern={pattern}
+            header={
+              <View style={styles.header}>
+                {!isTablet && heading}
+                {!isTablet && !hasText && progress}
+                {hasText && (
+                  <Label kind="small" color="muted">
+                    {t('howTo')}
+                  </Label>
+                )}
+              </View>
+            }
+          />
+        </View>
+      </View>
     </Page>
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  search: { marginHorizontal: space.gutter, marginVertical: space.sm },
+  panes: { flex: 1, flexDirection: 'row' },
+  side: { width: '36%', flexGrow: 0 },
+  sideContent: { padding: space.gutter, paddingRight: 0 },
+  text: { flex: 1 },
+  search: {
+    marginHorizontal: space.gutter,
+    marginTop: space.md,
+    marginBottom: space.xs,
+  },
+  header: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.gutter,
+  },
 }));

@@ -3,7 +3,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Failure } from '../../../core/failures';
 import {
   ErrorNotice,
@@ -55,7 +55,9 @@ export function CaptionedPlayer({ video, target, onReopen }) {
   const styles = useStyles();
   const player = useRef(null);
   const isFocused = useIsFocused();
-  const isTablet = useIsTablet();
+  const screen = useWindowDimensions();
+  // About square, but with room below for the controls and a notice.
+  const height = Math.min(screen.width * 0.9, screen.height * 0.55);
   const [playing, setPlaying] = useState(true);
   const [seconds, setSeconds] = useState(0);
   const [dragged, setDragged] = useState(null);
@@ -91,7 +93,7 @@ export function CaptionedPlayer({ video, target, onReopen }) {
 
   return (
     <>
-      <View style={[styles.stage, isTablet ? styles.landscape : styles.square]}>
+      <View style={[styles.stage, { height }]}>
         <MediaView
           ref={player}
           uri={video.uri}
@@ -148,8 +150,6 @@ const useStyles = themedStyles(({ color, radius, space }) => ({
     borderRadius: radius.card,
     backgroundColor: color.video,
   },
-  square: { aspectRatio: 1 },
-  landscape: { aspectRatio: 4 / 3 },
   captions: {
     gap: space.xs,
     paddingHorizontal: space.md,

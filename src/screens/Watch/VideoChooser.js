@@ -22,6 +22,7 @@ export function VideoChooser({ choice }) {
         <Field
           testID="watchLink"
           label={t('link')}
+          placeholder="https://"
           value={text}
           onChangeText={typed => {
             setText(typed);

@@ -1,14 +1,17 @@
+import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  Columns,
   ErrorNotice,
   Label,
   OptionSheet,
   Page,
   ProgressBar,
   Row,
+  Working,
 } from '../../components/common';
 import { usePreference } from '../../hooks/usePreference';
 import { useLanguageOffer, useVideoChoice } from '../../hooks/useWatch';
@@ -36,6 +39,7 @@ function LanguageCard({ offer, target, onChoose }) {
         <Label kind="heading">{t('target')}</Label>
         <Button
           kind="outline"
+          icon={Languages}
           title={nameOf(target.id)}
           aria-label={`${t('target')}: ${nameOf(target.id)}`}
           onPress={() => setChoosing(true)}
@@ -63,31 +67,34 @@ function LanguageCard({ offer, target, onChoose }) {
   );
 }
 
-function Watching({ offer }) {
+function Watching({ offer, choice }) {
   const { t, i18n } = useTranslation('watch');
-  const choice = useVideoChoice();
   const [preferred, setPreferred] = usePreference('watchTarget', null);
   const target =
     offer.targets.find(({ id }) => id === preferred) ??
     defaultTarget(offer, i18n.language);
   const { video } = choice;
   return (
-    <>
-      {video && (
-        <CaptionedPlayer
-          video={video}
-          target={target.id}
-          onReopen={video.link && (() => choice.openLink(video.link))}
-        />
-      )}
-      {video && <ErrorNotice error={choice.error} />}
-      <LanguageCard offer={offer} target={target} onChoose={setPreferred} />
+    <Columns shares={video ? [5, 2] : [1, 1]}>
       {video ? (
-        <Button kind="quiet" title={t('another')} onPress={choice.close} />
+        <>
+          <CaptionedPlayer
+            video={video}
+            target={target.id}
+            onReopen={video.link && (() => choice.openLink(video.link))}
+          />
+          <ErrorNotice error={choice.error} />
+        </>
       ) : (
         <VideoChooser choice={choice} />
       )}
-    </>
+      <>
+        <LanguageCard offer={offer} target={target} onChoose={setPreferred} />
+        {video && (
+          <Button kind="outline" title={t('another')} onPress={choice.close} />
+        )}
+      </>
+    </Columns>
   );
 }
 
@@ -96,7 +103,7 @@ function Preparing({ progress }) {
   const words = t(progress ? 'fetchingModels' : 'loading');
   return (
     <Card>
-      <Label role="status">{words}</Label>
+      <Working message={words} />
       {progress && (
         <ProgressBar
           share={progress.doneBytes / progress.totalBytes}
@@ -110,10 +117,11 @@ function Preparing({ progress }) {
 export function WatchScreen() {
   const { t } = useTranslation('watch');
   const { data, error, refetch } = useLanguageOffer();
+  const choice = useVideoChoice();
   return (
-    <Page title={t('title')}>
+    <Page wide title={t('title')} showing={Boolean(choice.video)}>
       {data?.targets ? (
-        <Watching offer={data} />
+        <Watching offer={data} choice={choice} />
       ) : (
         <>
           <ErrorNotice error={error} onRetry={refetch} />

@@ -1,5 +1,4 @@
 import { timeWords } from '../../../core/captions/words';
-import { searchPattern } from '../../../core/searchPattern';
 import { readLibrary } from '../library';
 import { openWorkspace, setWorkspace, workspace } from '../workspace';
 import { editLine, renameSpeaker } from './edits';
@@ -91,9 +90,9 @@ test('a sentence cut by a join is one line, even while it is being edited', asyn
   await editLine(seen, { text: '我哋慢', speakerId: seen.speakerId });
   const { lines } = await readTranscript(jobId);
   expect(lines.map(line => line.text)).toEqual(['我哋慢慢行。', '好。']);
-  expect(await readLibrary({ pattern: searchPattern('哋慢慢') })).toMatchObject(
-    [{ id: jobId }],
-  );
+  expect(await readLibrary({ query: '哋慢慢' })).toMatchObject([
+    { id: jobId, found: { runs: ['我', '哋慢慢', '行。'] } },
+  ]);
 });
 
 test('a batch that cannot be stored leaves the cursor where it was', async () => {

@@ -6,7 +6,7 @@ export const projectFolder = id => `projects/${id}`;
 
 export const listProjects = () =>
   workspace().db.all(
-    'SELECT id, title, durationSec, updatedAt FROM projects ORDER BY updatedAt DESC',
+    'SELECT id, title, videoPath, durationSec, updatedAt FROM projects ORDER BY updatedAt DESC',
   );
 
 export const findProjectOfJob = async jobId =>

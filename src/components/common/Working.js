@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../theme';
-import { Label, Row } from '../common';
+import { Label } from './Label';
+import { Row } from './Row';
 
 export function Working({ message }) {
   return (
