@@ -31,7 +31,7 @@ export const en = {
   segmentFailed: '{{from}} to {{to}} failed',
   retryAll: 'Retry all',
   uploadInstead: 'Upload',
-  howTo: 'Tap a line to hear it, or a speaker to rename them.',
+  howTo: 'Tap a line to hear it, or a name to change it.',
   playHint: 'Plays this line',
   editAt: 'Edit the line at {{time}}',
   lineText: 'Text',

@@ -125,10 +125,12 @@ export function VoicePicker({ voice, onSelect }) {
         onPress={() => setOpen(true)}
       >
         <IconBadge icon={AudioLines} tone="violet" size={36} />
-        <Label kind="heading">{name}</Label>
-        <Label color="muted" style={styles.detail}>
-          {language} · {gender}
-        </Label>
+        <Row wrap style={styles.chosen}>
+          <Label kind="heading">{name}</Label>
+          <Label color="muted">
+            {language} · {gender}
+          </Label>
+        </Row>
         <ChevronDown size={20} color={color.muted} />
       </Touchable>
       <Sheet
@@ -160,7 +162,7 @@ const useStyles = themedStyles(({ color, radius, space }) => ({
     borderRadius: radius.card,
     backgroundColor: color.surface,
   },
-  detail: { flex: 1 },
+  chosen: { flex: 1, rowGap: 0, columnGap: space.md },
   option: {
     flex: 1,
     flexDirection: 'row',

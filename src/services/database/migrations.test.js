@@ -1,7 +1,6 @@
 // Each fixture was made through the screens of that release, and never changes.
 import fs from 'node:fs';
 import { Dirs } from 'react-native-file-access';
-import { searchPattern } from '../../../core/searchPattern';
 import { readReceipts, toReceipts } from '../account/credits';
 import { readJob, transcriptText } from '../jobs';
 import { readLibrary } from '../library';
@@ -47,7 +46,7 @@ test('what version 0.1.0 stored opens whole', async () => {
   });
   expect((await readProject(project.id)).layers[0].lines).toHaveLength(2);
   expect(await readVocabulary()).toEqual(['阿明']);
-  expect(await readLibrary({ pattern: searchPattern('粟米') })).toHaveLength(2);
+  expect(await readLibrary({ query: '粟米' })).toHaveLength(2);
   const { receipts } = toReceipts({ pages: [await readReceipts(null)] });
   expect(receipts.map(receipt => receipt.total)).toEqual([-1, -1, -2, 20]);
 });
