@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GapMark } from '../../components/capture/GapMark';
@@ -37,6 +37,9 @@ function rowsOf({ lines, troubled, gaps, pattern }) {
   ].sort((a, b) => a.start - b.start);
 }
 
+const keyOf = row => row.id;
+const typeOf = row => (row.speakerId ? 'line' : 'notice');
+
 export function LineList({ job, lines, pattern, header }) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
@@ -53,32 +56,38 @@ export function LineList({ job, lines, pattern, header }) {
     [lines, troubled, gaps, pattern],
   );
 
-  const renderItem = ({ item, index }) => {
-    if (item.segment || item.gap) {
+  // A new function would make the list draw and measure every row again.
+  const renderItem = useCallback(
+    ({ item, index }) => {
+      if (item.segment || item.gap) {
+        return (
+          <View style={styles.inset}>
+            {item.gap ? (
+              <GapMark gap={item.gap} />
+            ) : (
+              <FailedSegment key={item.id} segment={item.segment} />
+            )}
+          </View>
+        );
+      }
+      const opensTurn = rows[index - 1]?.speakerId !== item.speakerId;
       return (
-        <View style={styles.inset}>
-          {item.gap ? (
-            <GapMark gap={item.gap} />
-          ) : (
-            <FailedSegment key={item.id} segment={item.segment} />
-          )}
-        </View>
+        <LineRow
+          line={item}
+          speaker={
+            opensTurn && speakers.find(({ id }) => id === item.speakerId)
+          }
+          spoken={spoken?.lineId === item.id ? spoken : null}
+          pattern={pattern}
+          readAs={readAs}
+          onPlay={toggle}
+          onEdit={setEditing}
+          onRename={setRenaming}
+        />
       );
-    }
-    const opensTurn = rows[index - 1]?.speakerId !== item.speakerId;
-    return (
-      <LineRow
-        line={item}
-        speaker={opensTurn && speakers.find(({ id }) => id === item.speakerId)}
-        spoken={spoken?.lineId === item.id ? spoken : null}
-        pattern={pattern}
-        readAs={readAs}
-        onPlay={toggle}
-        onEdit={setEditing}
-        onRename={setRenaming}
-      />
-    );
-  };
+    },
+    [rows, speakers, spoken, pattern, readAs, toggle, styles],
+  );
   const emptyMessage =
     (pattern && 'noMatch') ||
     (job.status === 'done' ? 'noSpeech' : 'textToCome');
@@ -88,8 +97,8 @@ export function LineList({ job, lines, pattern, header }) {
       <FlashList
         data={rows}
         renderItem={renderItem}
-        keyExtractor={row => row.id}
-        getItemType={row => (row.speakerId ? 'line' : 'notice')}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
