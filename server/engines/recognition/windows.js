@@ -11,8 +11,8 @@ const MARGIN_SEC = 0.2;
 // Attention costs the square of the length, so longer windows part at a pause.
 const COMFORTABLE_SEC = 18;
 const LEAST_PART_SEC = 4;
-// Whisper hears 30 s, which must also hold its padding.
-const LONGEST_SEC = 28;
+// In longer unbroken talk the decoder loses its place, so that is cut where it is quietest.
+const LONGEST_SEC = 21;
 
 function partsOf(spans, from, to) {
   const parts = [];

@@ -1,3 +1,4 @@
+import { INT64 } from '../../onnx/graphWriter.js';
 import {
   blockProduct,
   byteProduct,
@@ -9,7 +10,7 @@ import { layerNorm } from './weights.js';
 const GELU_DEPTH = 0.17;
 const afterGelu = (...args) => lopsidedByteProduct(...args, GELU_DEPTH);
 
-function encoderLayer(graph, weights, config, x, n) {
+function encoderLayer(graph, weights, config, x, n, attend) {
   const layer = `encoder.layers.${n}`;
   // The product, and the bias that is still to be added.
   function product(input, name, multiply = byteProduct) {
@@ -21,23 +22,10 @@ function encoderLayer(graph, weights, config, x, n) {
     layerNorm(graph, weights, input, `${layer}.${name}`);
 
   const normed = norm(x, 'self_attn_layer_norm');
-  const mixed = graph.contrib(
-    'MultiHeadAttention',
-    ['q', 'k', 'v'].map(part =>
-      graph.op('Unsqueeze', [
-        linear(normed, `self_attn.${part}_proj`),
-        graph.indexes(0),
-      ]),
-    ),
-    { num_heads: config.encoder_attention_heads },
+  const mixed = attend(
+    ['q', 'k', 'v'].map(part => linear(normed, `self_attn.${part}_proj`)),
   );
-  const attended = graph.op('Add', [
-    x,
-    linear(
-      graph.op('Squeeze', [mixed, graph.indexes(0)]),
-      'self_attn.out_proj',
-    ),
-  ]);
+  const attended = graph.op('Add', [x, linear(mixed, 'self_attn.out_proj')]);
   const hidden = graph.contrib(
     'BiasGelu',
     product(norm(attended, 'final_layer_norm'), 'fc1'),
@@ -50,7 +38,29 @@ function encoderLayer(graph, weights, config, x, n) {
   return graph.op('Add', [attended, change]);
 }
 
-/** Samples to `[frames, width]`, 50 frames a second. */
+/** Attention in which each frame weighs as much as its count. */
+function countedAttention(graph, config) {
+  const reshape = (x, ...shape) =>
+    graph.op('Reshape', [x, graph.indexes(...shape)]);
+  const logCounts = graph.op('Log', [graph.input('counts', ['frames'])]);
+  const bias = graph.op('Expand', [
+    logCounts,
+    graph.op('Shape', [reshape(logCounts, 1, 1, -1, 1)]),
+  ]);
+  return function attend(queriesKeysValues) {
+    const batches = queriesKeysValues.map(x =>
+      reshape(x, 1, -1, config.d_model),
+    );
+    const mixed = graph.contrib(
+      'MultiHeadAttention',
+      [...batches, '', '', bias],
+      { num_heads: config.encoder_attention_heads },
+    );
+    return reshape(mixed, -1, config.d_model);
+  };
+}
+
+/** Samples to `[frames, width]`. `positions` picks among their 20 ms frames. */
 function stem(graph, weights, config) {
   const samples = graph.input('x', [1, 'samples']);
   let x = logMel(graph, samples, config.num_mel_bins);
@@ -62,28 +72,34 @@ function stem(graph, weights, config) {
     );
     x = graph.contrib('Gelu', [convolved]);
   }
-  const frames = graph.op('Transpose', [
-    graph.op('Squeeze', [x, graph.indexes(0)]),
-  ]);
-  const positions = graph.op('Slice', [
+  const frames = graph.op('Add', [
+    graph.op('Transpose', [graph.op('Squeeze', [x, graph.indexes(0)])]),
     graph.constant(weights.read('encoder.embed_positions.weight')),
-    graph.indexes(0),
-    graph.op('Shape', [frames], { end: 1 }),
   ]);
-  return graph.op('Add', [frames, positions]);
+  const positions = graph.input('positions', ['frames'], INT64);
+  return graph.op('Gather', [frames, positions]);
 }
 
-/** Encoder layers `from` to `to`. The first stage takes samples; the last ends with the norm. */
-export function writeEncoderStage(graph, weights, config, { from, to }) {
+/**
+ * Encoder layers `from` to `to`. The first stage takes 30 s of samples; the last
+ * ends with the norm. The states after each layer in `taps` come out too.
+ */
+export function writeEncoderStage(graph, weights, config, { from, to, taps }) {
   let x =
     from === 0
       ? stem(graph, weights, config)
       : graph.input('x', ['frames', config.d_model]);
+  const attend = countedAttention(graph, config);
+  const tapped = {};
   for (let n = from; n < to; n++) {
-    x = encoderLayer(graph, weights, config, x, n);
+    x = encoderLayer(graph, weights, config, x, n, attend);
+    if (taps.includes(n + 1)) {
+      tapped[`layer${n + 1}`] = x;
+    }
   }
   const isLast = to === config.encoder_layers;
   graph.finish({
+    ...tapped,
     y: isLast ? layerNorm(graph, weights, x, 'encoder.layer_norm') : x,
   });
 }

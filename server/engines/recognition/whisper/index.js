@@ -1,4 +1,6 @@
 import { secondsOf } from '../audio.js';
+import { createGuides } from '../guide/index.js';
+import { openWordList } from '../guide/wordList.js';
 import { timePieces } from './alignment.js';
 import {
   detectLanguage,
@@ -8,20 +10,21 @@ import {
 } from './languages.js';
 import { openModel } from './model.js';
 import { search } from './search.js';
+import { SYLLABLE_FRAME_SEC } from './syllableGraph.js';
 import { after } from './tokenTree.js';
 
-// Stock Whisper knows only full windows, and drops text from shorter ones.
+// Silence is thinned only for turbo, whose attention to it has been measured.
 const FULL_WINDOW_SEC = 30;
 const MOST_TOKENS_A_SECOND = 20;
-
-export const openWhisper = async options =>
-  createRecogniser(await openModel(options), options.model.adapterPath);
+const SPARE_SEC = 0.5;
 
 /** Whisper as a recogniser. The adapter, if there is one, serves the `transcribe` task. */
-export function createRecogniser(
-  { config, tokens, encode, openDecoder },
-  adapterPath,
-) {
+export async function openWhisper(options) {
+  const { config, tokens, encode, openSyllableHead, openDecoder } =
+    await openModel(options);
+  const { adapterPath } = options.model;
+  const hearSyllables = adapterPath && (await openSyllableHead(adapterPath));
+  const guideFor = adapterPath && createGuides(await openWordList());
   const adapterFor = task => (task === 'transcribe' ? adapterPath : undefined);
   const decoders = new Map();
   let latest;
@@ -51,18 +54,20 @@ export function createRecogniser(
   }
 
   async function recognise({ samples, spans }, { language, task, signal }) {
-    const { states, voiceStates } = await encodeOnce(samples);
+    const { states, layers, voiceStates } = await encodeOnce(samples);
+    const frames = (adapterFor(task) ? await hearSyllables(layers) : []).slice(
+      0,
+      (secondsOf(samples) + SPARE_SEC) / SYLLABLE_FRAME_SEC,
+    );
     const tree = await (await decoderFor(task))(states);
     const start = config.decoder_start_token_id;
     const [scores] = await tree.grow([after(null, start)]);
-    const detected = detectLanguage(config, scores, language);
+    const detected = detectLanguage(config, scores, language, frames);
+    const isAdapted = detected === 'zh' && adapterFor(task);
     const translates = task === 'translate';
     const opening = [
       start,
-      languageToken(
-        config,
-        detected === 'zh' && adapterFor(task) ? 'yue' : detected,
-      ),
+      languageToken(config, isAdapted ? 'yue' : detected),
       config.task_to_id[translates ? 'translate' : 'transcribe'],
       config.no_timestamps_token_id,
     ];
@@ -71,10 +76,11 @@ export function createRecogniser(
       tokens,
       spans,
       inOrder: !translates,
+      guide: isAdapted ? guideFor(frames) : undefined,
       forbidden: strayLetters(translates, detected),
       mostTokens: Math.min(
         config.max_target_positions - opening.length,
-        Math.ceil(MOST_TOKENS_A_SECOND * (secondsOf(samples) + 0.5)),
+        Math.ceil(MOST_TOKENS_A_SECOND * (secondsOf(samples) + SPARE_SEC)),
       ),
       signal,
     });

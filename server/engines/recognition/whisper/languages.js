@@ -1,6 +1,10 @@
+import { anyCantonese } from '../guide/syllables.js';
+
 // The adapter hears English and Mandarin well under the Cantonese token, so
 // another language must lead Chinese by this much, in log-probability.
 const CLEAR_LEAD = 4.5;
+// Whisper calls a window English even if it holds a Cantonese turn this long.
+const TURN_SYLLABLES = 4;
 const CANTONESE = /[嘅咗喺唔佢哋冇啲嗰嘢咁噉乜咩㗎喇啦嚟睇畀俾]/;
 const MANDARIN = /[的是了在們们這这那他她沒没嗎吗很]/;
 const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
@@ -9,10 +13,11 @@ const HAN = /\p{sc=Han}/u;
 export const languageToken = (config, code) => config.lang_to_id[`<|${code}|>`];
 
 /**
- * The language to decode in, from the `scores` of the first step. Whisper says
- * `zh` for Cantonese too. Only `auto` looks beyond Chinese and English.
+ * The language to decode in, from the `scores` of the first step and the syllable
+ * head's `frames`. Whisper says `zh` for Cantonese too. Only `auto` looks beyond
+ * Chinese and English.
  */
-export function detectLanguage(config, scores, asked) {
+export function detectLanguage(config, scores, asked, frames) {
   const scoreOf = code => scores[languageToken(config, code)];
   const codes =
     asked === 'auto'
@@ -20,7 +25,10 @@ export function detectLanguage(config, scores, asked) {
       : ['en'];
   const likeliest = codes.reduce((a, b) => (scoreOf(a) >= scoreOf(b) ? a : b));
 
-  return likeliest !== 'yue' && scoreOf(likeliest) > scoreOf('zh') + CLEAR_LEAD
+  const syllables = frames.filter(frame => anyCantonese(frame) > 0.5).length;
+  const hasCantonese =
+    likeliest === 'yue' || (likeliest === 'en' && syllables >= TURN_SYLLABLES);
+  return !hasCantonese && scoreOf(likeliest) > scoreOf('zh') + CLEAR_LEAD
     ? likeliest
     : 'zh';
 }

@@ -1,18 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { floats, openSession } from '../../onnx/session.js';
+import { floats, integers, openSession, rowOf } from '../../onnx/session.js';
 import { FRAME_SEC } from './alignment.js';
 import { writeDecoder, writeListener } from './decoderGraphs.js';
 import { writeEncoderStage } from './encoderGraphs.js';
 import { cachedGraph } from './graphCache.js';
+import { thinSilence } from './silence.js';
+import { SYLLABLE_LAYERS, writeSyllableHead } from './syllableGraph.js';
 import { openTokens } from './tokens.js';
 import { TokenTree } from './tokenTree.js';
 
 const SAMPLES_PER_FRAME = 320;
-// The adapter was trained to do without the silence that fills Whisper's 30 s.
-const PADDING_SEC = 1.5;
-// The encoder still hears a lone phrase worse in a window shorter than this.
-const LEAST_WINDOW_SEC = 10;
+const PADDING_SEC = 0.3;
 
 const SESSION_OPTIONS = {
   // Each session's arena would keep its own peak; malloc lets them share one.
@@ -53,7 +52,7 @@ export async function openModel({ model, folder, threads }) {
 
   const stage = (from, to) =>
     open(`encoder-${from}-${to}`, (...source) =>
-      writeEncoderStage(...source, { from, to }),
+      writeEncoderStage(...source, { from, to, taps: SYLLABLE_LAYERS }),
     );
   const quarter = config.encoder_layers / 4;
   const early = await stage(0, quarter);
@@ -62,28 +61,40 @@ export async function openModel({ model, folder, threads }) {
   /** The first quarter of the layers, whose states tell voices apart. */
   async function encodeEarly(samples, paddingSec = PADDING_SEC) {
     const heard = Math.ceil(samples.length / SAMPLES_PER_FRAME);
-    const frames = Math.min(
-      config.max_source_positions,
-      Math.max(
-        LEAST_WINDOW_SEC / FRAME_SEC,
-        heard + Math.round(paddingSec / FRAME_SEC),
-      ),
-    );
-    const padded = new Float32Array(frames * SAMPLES_PER_FRAME);
+    const all = config.max_source_positions;
+    const kept = thinSilence(heard + paddingSec / FRAME_SEC, all);
+    const { length } = kept.positions;
+    const counts = floats(Float32Array.from(kept.counts), length);
+    const padded = new Float32Array(all * SAMPLES_PER_FRAME);
     padded.set(samples);
-    const { y } = await early.run({ x: floats(padded, 1, padded.length) });
+    const { y } = await early.run({
+      x: floats(padded, 1, padded.length),
+      positions: integers(kept.positions, length),
+      counts,
+    });
     return {
-      states: y,
+      onward: { x: y, counts },
       voiceStates: { data: y.data.subarray(0, heard * width), width },
     };
   }
 
-  /** The states of `samples` and of `paddingSec` of silence after them. */
+  /** The states of `samples`. The silence after them is thinned from `paddingSec` on. */
   async function encode(samples, paddingSec) {
     late ??= await stage(quarter, config.encoder_layers);
-    const { states, voiceStates } = await encodeEarly(samples, paddingSec);
-    const { y } = await late.run({ x: states });
-    return { states: y, voiceStates };
+    const { onward, voiceStates } = await encodeEarly(samples, paddingSec);
+    const layers = await late.run(onward);
+    return { states: layers.y, layers, voiceStates };
+  }
+
+  /** A function from the encoder's `layers` to frames of syllable chances. */
+  async function openSyllableHead(adapterPath) {
+    const head = await open('syllables', writeSyllableHead, adapterPath);
+    return async layers => {
+      const { chances } = await head.run(layers);
+      return Array.from({ length: chances.dims[0] }, (_, row) =>
+        rowOf(chances, row),
+      );
+    };
   }
 
   /** A function from encoder states to a TokenTree. */
@@ -99,5 +110,5 @@ export async function openModel({ model, folder, threads }) {
       new TokenTree(decoder, config, await listener.run({ x: states }));
   }
 
-  return { config, tokens, encodeEarly, encode, openDecoder };
+  return { config, tokens, encodeEarly, encode, openSyllableHead, openDecoder };
 }

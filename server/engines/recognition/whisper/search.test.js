@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createGuides } from '../guide/index.js';
+import { framesOf } from '../guide/testing/frames.js';
+import { createWordList } from '../guide/wordList.js';
 import { timePieces } from './alignment.js';
-import { turnsOf } from './languages.js';
+import { detectLanguage, turnsOf } from './languages.js';
 import { search } from './search.js';
 
 const LIFT = Buffer.from('𨋢');
@@ -15,6 +18,7 @@ const [STOP, HEAD, TAIL, BROKEN, END] = [8, 9, 10, 11, 12];
 const tokens = {
   end: END,
   isAllowed: () => true,
+  continuing: character => SPELLINGS.indexOf(character),
   bytesOf: id => Buffer.from(SPELLINGS[id]),
 };
 
@@ -82,6 +86,25 @@ test('a text does not stop at its first sentence while speech remains', async ()
       ? { [length]: -0.9, [END]: length === 2 ? 0 : -30 }
       : { [END]: 0 };
   assert.equal(textOf(await run(next, { spans })), '甲乙丙丁戊己庚辛');
+});
+
+test('a guide mends a character that was not said, and an early end', async () => {
+  const words = createWordList([...'丁丙乙甲'].map(word => [word, 1e4]));
+  const guide = createGuides(words)(framesOf('gaap3 bing2 ding1'));
+  const script = [{ 0: 0 }, { 1: 0, 2: -5 }, { [END]: 0, 3: -3 }];
+  const next = ({ length }) => script[length] ?? { [END]: 0 };
+  assert.equal(textOf(await run(next)), '甲乙');
+  assert.equal(textOf(await run(next, { guide })), '甲丙丁');
+});
+
+test('a Cantonese turn makes an English window Chinese, but no other', () => {
+  const config = { lang_to_id: { '<|zh|>': 0, '<|en|>': 1, '<|vi|>': 2 } };
+  const detect = (scores, said) =>
+    detectLanguage(config, scores, 'auto', framesOf(said));
+  const turn = 'foreign gei2 dim2 hoi1 wui2';
+  assert.equal(detect([-9, 0, -9], 'foreign foreign hou2'), 'en');
+  assert.equal(detect([-9, 0, -9], turn), 'zh');
+  assert.equal(detect([-9, -9, 0], turn), 'vi');
 });
 
 test('a loop ends, even of punctuation or in a translation', async () => {

@@ -1,4 +1,4 @@
-import { floats, integers } from '../../onnx/session.js';
+import { floats, integers, rowOf } from '../../onnx/session.js';
 import { cacheNames } from './decoderGraphs.js';
 
 const HIDDEN = -1e9;
@@ -87,9 +87,4 @@ export class TokenTree {
     }
     this.#length = length;
   }
-}
-
-function rowOf({ data, dims }, row) {
-  const size = dims.at(-1);
-  return data.subarray(row * size, (row + 1) * size);
 }

@@ -1,7 +1,5 @@
 import { Tokenizer } from '@huggingface/tokenizers';
 
-const NOTHING = Buffer.alloc(0);
-
 // Byte-level BPE spells the bytes that do not print as U+0100 and up, in order.
 const prints = byte =>
   (byte > 32 && byte < 127) || (byte > 160 && byte !== 173);
@@ -15,7 +13,7 @@ const byteOf = letter =>
  * Adds `bytes` to the `pending` start of a character. Gives the characters that
  * are now whole and the bytes still pending, or null if no character goes so.
  */
-export function appendBytes(pending = NOTHING, bytes) {
+export function appendBytes(pending, bytes) {
   const all = Buffer.concat([pending, bytes]);
   const text = new TextDecoder('utf-8', { ignoreBOM: true }).decode(all, {
     stream: true,
@@ -33,8 +31,21 @@ export function openTokens(tokenizerJson, tokenizerConfig, config) {
     tokenizer.id_to_token(id),
   );
   const suppressed = new Set(config.suppress_tokens);
+
+  /** The token that goes on with `character` once so many of its bytes are `written`, if one does. */
+  function continuing(character, written) {
+    const { ids } = tokenizer.encode(character, { add_special_tokens: false });
+    let at = 0;
+    return ids.find(id => {
+      const begins = at;
+      at += spellings[id].length;
+      return begins === written;
+    });
+  }
+
   return {
     end,
+    continuing,
     isAllowed: id => !suppressed.has(id),
     bytesOf: id => Buffer.from([...spellings[id]].map(byteOf)),
   };

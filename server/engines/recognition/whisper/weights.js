@@ -38,6 +38,8 @@ export function openWeights(checkpointPath, adapterPath) {
     read,
     stored: name => checkpoint.stored(`model.${name}`),
     linear,
+    /** A tensor that only the adapter has. */
+    added: name => adapter.read(name),
     /** A norm's or a convolution's weight and bias, as constants of `graph`. */
     constants: (graph, name) =>
       ['weight', 'bias'].map(part => graph.constant(read(`${name}.${part}`))),
