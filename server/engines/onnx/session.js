@@ -16,3 +16,9 @@ export const floats = (data, ...shape) =>
 
 export const integers = (values, ...shape) =>
   new ort.Tensor('int64', BigInt64Array.from(values, BigInt), shape);
+
+/** One row along a tensor's last axis. */
+export function rowOf({ data, dims }, row) {
+  const size = dims.at(-1);
+  return data.subarray(row * size, (row + 1) * size);
+}
