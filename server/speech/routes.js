@@ -212,9 +212,8 @@ export async function speechRoutes(
       const pcm = readParts(state.folder, state.result.partSeconds.length);
       try {
         const encode = () => encodeClip(pcm, { ffmpeg, speed, signal });
-        return reply
-          .type(CLIP_TYPE)
-          .send(await encoding.add(encode, { signal }));
+        const clip = await encoding.add(encode, { signal });
+        return reply.type(CLIP_TYPE).send(clip);
       } catch (error) {
         // A caller who has left is no fault.
         if (signal.aborted) {
