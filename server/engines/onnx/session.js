@@ -4,8 +4,14 @@ import ort from 'onnxruntime-node';
 export function openSession(graph, { threads, ...options }) {
   return ort.InferenceSession.create(graph, {
     intraOpNumThreads: threads,
-    // Every session has its own threads: spinning ones would starve the next.
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    // Threads stay awake for a millisecond between the many small steps of a run.
+    // After it they sleep, or they would starve the next session's.
+    extra: {
+      session: {
+        force_spinning_stop: '1',
+        intra_op: { spin_duration_us: '1000' },
+      },
+    },
     logSeverityLevel: 3,
     ...options,
   });

@@ -1,6 +1,7 @@
 // Measures made speech, for tests and benchmarks.
 import { execa } from 'execa';
 import { PitchDetector } from 'pitchy';
+import { joinSamples } from '../recognition/audio.js';
 import { SAMPLE_RATE } from './kokoro/timing.js';
 
 const PITCH_WINDOW = 1024;
@@ -13,15 +14,6 @@ detector.minVolumeAbsolute = 0.005;
 
 export const median = values =>
   values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)];
-
-export function joinSamples(parts) {
-  const bytes = Buffer.concat(
-    parts.map(
-      part => new Uint8Array(part.buffer, part.byteOffset, part.byteLength),
-    ),
-  );
-  return new Float32Array(Uint8Array.from(bytes).buffer);
-}
 
 /** The samples of an audio file's bytes. */
 export async function decodeAudio(input, rate = SAMPLE_RATE) {
@@ -47,7 +39,7 @@ export async function decodeAudio(input, rate = SAMPLE_RATE) {
       maxBuffer: Infinity,
     },
   );
-  return joinSamples([stdout]);
+  return new Float32Array(Uint8Array.from(stdout).buffer);
 }
 
 /** Hertz at every 10 ms between two times at which there is a clear pitch. */

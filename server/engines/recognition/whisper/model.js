@@ -13,18 +13,6 @@ import { TokenTree } from './tokenTree.js';
 const SAMPLES_PER_FRAME = 320;
 const PADDING_SEC = 0.3;
 
-const SESSION_OPTIONS = {
-  // Each session's arena would keep its own peak; malloc lets them share one.
-  enableCpuMemArena: false,
-  // Threads stay awake for a millisecond between the many small steps of a run.
-  extra: {
-    session: {
-      force_spinning_stop: '1',
-      intra_op: { spin_duration_us: '1000' },
-    },
-  },
-};
-
 /** Any Whisper checkpoint in the hub's layout, with its graphs cached beside it. */
 export async function openModel({ model, folder, threads }) {
   const json = async name =>
@@ -47,7 +35,8 @@ export async function openModel({ model, folder, threads }) {
       adapterPath,
       write: (graph, weights) => write(graph, weights, config),
     });
-    return openSession(path, { threads, ...SESSION_OPTIONS });
+    // Each session's arena would keep its own peak; malloc lets them share one.
+    return openSession(path, { threads, enableCpuMemArena: false });
   }
 
   const stage = (from, to) =>

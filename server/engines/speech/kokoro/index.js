@@ -34,10 +34,6 @@ const MIXER_BIAS = 'decoder.decoder.generator.m_source.l_linear.bias';
 
 // The duration model has no positions for more.
 const MOST_SYMBOLS = 510;
-// Threads wait a moment for a run's next step: there are thousands, and waking is slow.
-const AWAKE = {
-  session: { force_spinning_stop: '1', intra_op: { spin_duration_us: '1000' } },
-};
 
 /** The column of each symbol in a [1, channels, symbols] tensor. */
 const columnsOf = ({ data, dims: [, channels, symbols] }) =>
@@ -97,7 +93,7 @@ async function openStages(folder, { fast, ...options }) {
   };
   release(file);
   for (const [name, graph] of Object.entries(graphs)) {
-    stages[name] = await openSession(graph, { extra: AWAKE, ...options });
+    stages[name] = await openSession(graph, options);
     release(graph);
   }
   return stages;
