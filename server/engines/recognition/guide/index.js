@@ -113,6 +113,11 @@ class Guide {
     return this.#score + soundScore(this.#trail.at(-1));
   }
 
+  /** Whether each syllable of `text` must be heard. A run of letters could go on for ever. */
+  counts(text) {
+    return HAN.test(text);
+  }
+
   #chance(sound) {
     this.#chanceOf ??= chanceOfNext(this.#frames, this.#trail);
     return this.#chanceOf(sound);
@@ -172,4 +177,5 @@ export const NO_GUIDE = {
   proposals: () => [],
   score: () => 0,
   finalScore: () => 0,
+  counts: () => false,
 };

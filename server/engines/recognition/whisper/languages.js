@@ -1,9 +1,9 @@
-import { anyCantonese } from '../guide/syllables.js';
+import { anyCantonese, anyForeign, anyMandarin } from '../guide/syllables.js';
 
 // The adapter hears English and Mandarin well under the Cantonese token, so
 // another language must lead Chinese by this much, in log-probability.
 const CLEAR_LEAD = 4.5;
-// Whisper calls a window English even if it holds a Cantonese turn this long.
+// Whisper calls a window English even if it holds a Chinese turn this long.
 const TURN_SYLLABLES = 4;
 const CANTONESE = /[嘅咗喺唔佢哋冇啲嗰嘢咁噉乜咩㗎喇啦嚟睇畀俾]/;
 const MANDARIN = /[的是了在們们這这那他她沒没嗎吗很]/;
@@ -11,6 +11,19 @@ const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
 const HAN = /\p{sc=Han}/u;
 
 export const languageToken = (config, code) => config.lang_to_id[`<|${code}|>`];
+
+// The head takes a syllable of English for Chinese now and then, but seldom several in a row.
+function longestChineseTurn(frames) {
+  let [run, longest] = [0, 0];
+  for (const frame of frames) {
+    if (anyForeign(frame) > 0.2) {
+      run = 0;
+    } else if (anyCantonese(frame) + anyMandarin(frame) > 0.5) {
+      longest = Math.max(longest, ++run);
+    }
+  }
+  return longest;
+}
 
 /**
  * The language to decode in, from the `scores` of the first step and the syllable
@@ -25,12 +38,13 @@ export function detectLanguage(config, scores, asked, frames) {
       : ['en'];
   const likeliest = codes.reduce((a, b) => (scoreOf(a) >= scoreOf(b) ? a : b));
 
-  const syllables = frames.filter(frame => anyCantonese(frame) > 0.5).length;
-  const hasCantonese =
-    likeliest === 'yue' || (likeliest === 'en' && syllables >= TURN_SYLLABLES);
-  return !hasCantonese && scoreOf(likeliest) > scoreOf('zh') + CLEAR_LEAD
-    ? likeliest
-    : 'zh';
+  const leads = scoreOf(likeliest) > scoreOf('zh') + CLEAR_LEAD;
+  if (likeliest !== 'en') {
+    return leads && likeliest !== 'yue' ? likeliest : 'zh';
+  }
+  return longestChineseTurn(frames) >= (leads ? TURN_SYLLABLES : 1)
+    ? 'zh'
+    : 'en';
 }
 
 /**

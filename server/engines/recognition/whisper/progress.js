@@ -27,23 +27,27 @@ export const START = { reach: 0, recent: [], behind: [], stalled: [] };
 /**
  * `progress` after the step at `index`, which wrote `text` while looking at
  * `focus`. `behind` lists the latest steps that went over old ground, and
- * `stalled` those that gained none.
+ * `stalled` those that gained none. Text that a `guide` has found in the speech
+ * is neither.
  */
-export function advance(progress, { text, focus }, index) {
+export function advance(progress, { text, focus, guide }, index) {
   if (!isSaid(text)) {
     return progress;
   }
   const recent = [...progress.recent, focus].slice(-STEADY_TOKENS);
   const steady = recent.length < STEADY_TOKENS ? 0 : Math.min(...recent);
+  const isFound = guide.counts(text);
   return {
     recent,
     reach: Math.max(progress.reach, steady),
     stalled:
-      steady > progress.reach + LEAST_STRIDE_SEC
+      isFound || steady > progress.reach + LEAST_STRIDE_SEC
         ? []
         : [...progress.stalled, index],
     behind:
-      focus < progress.reach - REWOUND_SEC ? [...progress.behind, index] : [],
+      !isFound && focus < progress.reach - REWOUND_SEC
+        ? [...progress.behind, index]
+        : [],
   };
 }
 

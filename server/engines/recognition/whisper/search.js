@@ -80,8 +80,6 @@ export async function search(tree, options) {
   const { opening, spans, inOrder, mostTokens, signal } = options;
   const { guide = NO_GUIDE } = options;
   const blank = { pending: Buffer.alloc(0), guide };
-  // A guide follows the speech more surely than the decoder's attention does.
-  const mayRewind = !inOrder || guide !== NO_GUIDE;
   const shortfall = ({ progress }) =>
     inOrder
       ? COST_OF_SECOND_LEFT *
@@ -99,7 +97,7 @@ export async function search(tree, options) {
 
   function endIfAstray(beam) {
     const keep =
-      (mayRewind ? undefined : rewoundAt(beam.progress)) ??
+      (inOrder ? rewoundAt(beam.progress) : undefined) ??
       endingLoop(
         beam.steps.map(step => step.token),
         inOrder ? LOOP : LOOSE_LOOP,
@@ -133,7 +131,10 @@ export async function search(tree, options) {
           .filter(beam => merit(beam) > merit(ranked[0]) - MARGIN)
           .map(endIfAstray)
       : [{ ...beams[0], isEnded: true }];
-    [best] = [best, ...kept].filter(beam => beam?.isEnded).sort(byMerit);
+    // An ended text has paid for what it left out, and open ones have not yet.
+    [best] = [best, ...kept, ...ranked]
+      .filter(beam => beam?.isEnded)
+      .sort(byMerit);
     beams = kept.filter(
       beam => !beam.isEnded && (!best || merit(beam) > merit(best)),
     );

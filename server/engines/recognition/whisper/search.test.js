@@ -13,8 +13,9 @@ const SPELLINGS = [
   LIFT.subarray(0, 2),
   LIFT.subarray(2),
   '\uFFFD',
+  ...[...'abcdefgh'].map(letter => ` ${letter}`),
 ];
-const [STOP, HEAD, TAIL, BROKEN, END] = [8, 9, 10, 11, 12];
+const [STOP, HEAD, TAIL, BROKEN, ENGLISH, END] = [8, 9, 10, 11, 12, 20];
 const tokens = {
   end: END,
   isAllowed: () => true,
@@ -52,6 +53,9 @@ async function run(next, options) {
 
 const textOf = steps => steps.map(step => step.text).join('');
 const spans = [{ start: 0, end: 3.2 }];
+const guideFor = createGuides(
+  createWordList([...'丁丙乙甲'].map(word => [word, 1e4])),
+);
 
 test('bytes always make whole characters', async () => {
   const script = [
@@ -89,12 +93,25 @@ test('a text does not stop at its first sentence while speech remains', async ()
 });
 
 test('a guide mends a character that was not said, and an early end', async () => {
-  const words = createWordList([...'丁丙乙甲'].map(word => [word, 1e4]));
-  const guide = createGuides(words)(framesOf('gaap3 bing2 ding1'));
+  const guide = guideFor(framesOf('gaap3 bing2 ding1'));
   const script = [{ 0: 0 }, { 1: 0, 2: -5 }, { [END]: 0, 3: -3 }];
   const next = ({ length }) => script[length] ?? { [END]: 0 };
   assert.equal(textOf(await run(next)), '甲乙');
   assert.equal(textOf(await run(next, { guide })), '甲丙丁');
+});
+
+test('under a guide, English neither starts over nor runs on past a stray syllable', async () => {
+  const guide = guideFor(framesOf('foreign foreign aa3 aa3'));
+  const again = ({ length }) => ({
+    [ENGLISH + (length % 8)]: 0,
+    lookAt: 0.4 * (length % 8),
+  });
+  assert.equal(textOf(await run(again, { spans, guide })), ' a b c d e f g h');
+  const onward = ({ length }) =>
+    length < 2
+      ? { [ENGLISH + length]: 0 }
+      : { [END]: 0, [ENGLISH + length]: -1 };
+  assert.equal(textOf(await run(onward, { guide })), ' a b');
 });
 
 test('a Cantonese turn makes an English window Chinese, but no other', () => {
@@ -102,7 +119,7 @@ test('a Cantonese turn makes an English window Chinese, but no other', () => {
   const detect = (scores, said) =>
     detectLanguage(config, scores, 'auto', framesOf(said));
   const turn = 'foreign gei2 dim2 hoi1 wui2';
-  assert.equal(detect([-9, 0, -9], 'foreign foreign hou2'), 'en');
+  assert.equal(detect([-9, 0, -9], 'si1 dou1 foreign hou2 laa1'), 'en');
   assert.equal(detect([-9, 0, -9], turn), 'zh');
   assert.equal(detect([-9, -9, 0], turn), 'vi');
 });
