@@ -19,6 +19,7 @@ function leaveClip(project, clip) {
 export function usePreviewPlayer() {
   const ref = useRef(null);
   const doubts = useRef(0);
+  const isBetweenClips = useRef(false);
   const [isLoaded, setLoaded] = useState(false);
   const clips = useEditor(state => state.project.tracks.video);
   const seeks = useEditor(state => state.seeks);
@@ -39,10 +40,11 @@ export function usePreviewPlayer() {
       return;
     }
     const clip = videoClipAt(project, time);
-    if (seconds < clip.out) {
-      followPlayer(clip.at + Math.max(0, seconds - clip.in));
-    } else {
+    isBetweenClips.current = seconds >= clip.out;
+    if (isBetweenClips.current) {
       leaveClip(project, clip);
+    } else {
+      followPlayer(clip.at + Math.max(0, seconds - clip.in));
     }
   }
 
@@ -53,9 +55,14 @@ export function usePreviewPlayer() {
     }
     const { project, time } = useEditor.getState();
     pause();
-    if (leaveClip(project, videoClipAt(project, time))) {
-      requestAnimationFrame(play);
+    if (isBetweenClips.current) {
+      // Its last position came first, and has already moved the playhead on.
+      isBetweenClips.current = false;
+      seek(time);
+    } else if (!leaveClip(project, videoClipAt(project, time))) {
+      return;
     }
+    requestAnimationFrame(play);
   }
 
   const onLoad = () => setLoaded(true);
