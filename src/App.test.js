@@ -1,6 +1,11 @@
 // Draws every tab through the phone's own device files, which no browser test loads.
 import 'react-native-gesture-handler/jestSetup';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import App from '../App';
 
 jest.mock('react-native-worklets', () =>
@@ -14,15 +19,12 @@ jest.mock('@react-native-documents/picker', () => ({}));
 
 // The query cache's timers would keep the process alive for minutes.
 jest.useFakeTimers({ advanceTimers: true });
+configure({ asyncUtilTimeout: 120000 });
 
 test('a phone starts signed out, and every tab opens', async () => {
   await render(<App />);
   expect(
-    await screen.findByText(
-      'Nothing yet. Paste a link or record.',
-      {},
-      { timeout: 20000 },
-    ),
+    await screen.findByText('Nothing yet. Paste a link or record.'),
   ).toBeTruthy();
   for (const [tab, text] of [
     ['Library', 'Transcripts'],

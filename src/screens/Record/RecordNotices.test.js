@@ -1,4 +1,3 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import {
   act,
   fireEvent,
@@ -9,6 +8,7 @@ import {
 import { AppState, Linking } from 'react-native';
 import { askForMicrophone } from '../../services/device/microphoneAccess';
 import { queryClient } from '../../services/queryClient';
+import { WITH_QUERIES } from '../../testing/queries';
 import { AudioManager, phone } from 'react-native-audio-api';
 import { MicrophoneNotice } from './RecordNotices';
 
@@ -18,14 +18,9 @@ const DENIED = 'The microphone is turned off for this app';
 
 async function show(permission) {
   phone.permission = permission;
-  await render(
-    <QueryClientProvider client={queryClient}>
-      <MicrophoneNotice />
-    </QueryClientProvider>,
-  );
+  await render(<MicrophoneNotice />, WITH_QUERIES);
 }
 
-beforeAll(() => queryClient.setQueryDefaults([], { gcTime: 0 }));
 beforeEach(() => queryClient.clear());
 
 test('the microphone is explained before the system asks for it', async () => {

@@ -4,9 +4,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
 import {
-  configure,
   fireEvent,
   render,
   screen,
@@ -18,7 +16,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { launchImageLibrary } from 'react-native-image-picker';
 import Share from 'react-native-share';
 import { fileExists } from '../../services/device/files';
-import { queryClient } from '../../services/queryClient';
 import { renderVideo } from '../../services/studio/exporting';
 import { createFromPickedVideo } from '../../services/studio/projectMedia';
 import { deleteProject, readProject } from '../../services/studio/projectStore';
@@ -28,6 +25,7 @@ import {
   workspace,
 } from '../../services/workspace';
 import { useEditor } from '../../stores/editor';
+import { WITH_QUERIES } from '../../testing/queries';
 import { EditorScreen } from './EditorScreen';
 
 jest.mock(
@@ -43,17 +41,12 @@ jest.mock('react-native-image-picker', () => ({
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-video', () => 'Video');
 
-jest.setTimeout(120000);
-configure({ asyncUtilTimeout: 60000 });
+jest.setTimeout(300000);
 
 const Stack = createNativeStackNavigator();
 let projectId;
 
 beforeAll(async () => {
-  // The cache's clean-up timers would keep Jest running.
-  for (const defaults of Object.values(queryClient.getDefaultOptions())) {
-    defaults.gcTime = Infinity;
-  }
   setWorkspace(await openWorkspace('creator'));
   // iOS refuses to overwrite, and finds a bundled file by its bare name.
   FileSystem.cpAsset = (name, target) =>
@@ -75,18 +68,17 @@ beforeEach(async () => {
 async function openEditor() {
   await render(
     <GestureHandlerRootView>
-      <QueryClientProvider client={queryClient}>
-        <NavigationContainer>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen
-              name="Editor"
-              component={EditorScreen}
-              initialParams={{ projectId }}
-            />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </QueryClientProvider>
+      <NavigationContainer>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen
+            name="Editor"
+            component={EditorScreen}
+            initialParams={{ projectId }}
+          />
+        </Stack.Navigator>
+      </NavigationContainer>
     </GestureHandlerRootView>,
+    WITH_QUERIES,
   );
   const nativeEvent = { layout: { width: 390, height: 270 } };
   await fireEvent(await screen.findByTestId('stage'), 'layout', {

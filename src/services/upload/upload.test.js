@@ -152,7 +152,9 @@ test('extraction carries on from where it stopped, to the sample', async () => {
 });
 
 test('the first segment is queued while FFmpeg still runs, and deleting stops it', async () => {
-  const jobId = await transcribePicked(make('slow.wav', NOISE));
+  // At the pace below, FFmpeg would run for longer than the test may.
+  const longNoise = '-f lavfi -i anoisesrc=r=8000:d=4000 -c:a pcm_u8';
+  const jobId = await transcribePicked(make('slow.wav', longNoise));
   const run = FFmpegKit.executeWithArgumentsAsync;
   const runNormally = run.getMockImplementation();
   let hasEnded = false;
