@@ -70,8 +70,8 @@ export function useLinkForm() {
     busy: submit.busy,
     error: submit.error ?? (form.text ? null : paste.error),
     paste: () => paste.run(),
-    submit: () => !submit.busy && submit.run({ again: false }),
-    submitAgain: () => !submit.busy && submit.run({ again: true }),
+    submit: () => submit.run({ again: false }),
+    submitAgain: () => submit.run({ again: true }),
     openExisting: () => open(form.existing.id),
   };
 }

@@ -90,7 +90,7 @@ export function SignInCard() {
         autoComplete={isNew ? 'new-password' : 'current-password'}
         maxLength={MAX_PASSWORD_CHARACTERS}
         enterKeyHint="go"
-        onSubmitEditing={() => !busy && run()}
+        onSubmitEditing={() => run()}
       />
       {errorAt(undefined) && (
         <Notice tone="danger" message={errorAt(undefined)} />
