@@ -7,15 +7,16 @@ export const queryClient = new QueryClient({
   defaultOptions: { queries: defaults, mutations: defaults },
 });
 
-/** Call after anything that charges or refunds. */
-export const refreshCredits = () =>
-  queryClient.invalidateQueries({ queryKey: ['credits'] });
-
-export async function refreshTables(tables) {
-  const readers = {
-    predicate: query => query.meta?.tables?.some(table => tables.has(table)),
-  };
-  // Invalidating alone lets a first read that is under way finish with old rows.
+async function refresh(readers) {
+  // Invalidating alone lets a first read that is under way finish with old data.
   await queryClient.cancelQueries(readers);
   await queryClient.invalidateQueries(readers);
 }
+
+/** Call after anything that charges or refunds. */
+export const refreshCredits = () => refresh({ queryKey: ['credits'] });
+
+export const refreshTables = tables =>
+  refresh({
+    predicate: query => query.meta?.tables?.some(table => tables.has(table)),
+  });

@@ -1,11 +1,15 @@
-import { isWaiting, isPassing } from '../../../core/failures';
+import { Failure, isWaiting, isPassing } from '../../../core/failures';
 import { fetchCredits } from '../../api/account';
 import { getPreference, setPreference } from '../../stores/preferences';
 import { resumeWork } from '../resume';
 import { workspace } from '../workspace';
 
-export async function readBalance() {
+export async function readBalance({ signal }) {
   const { balance } = await fetchCredits();
+  // A newer read has begun, and its reply may have come first.
+  if (signal.aborted) {
+    throw new Failure('cancelled');
+  }
   const known = getPreference('balance', balance);
   await setPreference('balance', balance);
   if (balance > known) {
