@@ -45,12 +45,12 @@ async function request(t) {
     }
     await startTranscript(project);
   }
-  awaitCaptions(layer.id);
+  awaitCaptions(project.id, layer.id);
 }
 
 async function fillLayer(jobId) {
   const { project, captioningLayerId } = useEditor.getState();
-  awaitCaptions(null);
+  awaitCaptions(project.id, null);
   const words = await transcriptWords(jobId);
   if (words.length === 0) {
     throw new Failure('studio_no_speech');

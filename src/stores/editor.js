@@ -23,6 +23,7 @@ export const useEditor = create(() => fresh(null, null));
 const { getState, setState } = useEditor;
 
 let saves = Promise.resolve();
+let openings = 0;
 
 /** A save that fails is made good by the next, which starts from what is stored. */
 export function saveProject() {
@@ -43,9 +44,14 @@ export function saveProject() {
 export async function openProject(id) {
   const { db } = workspace();
   const { project, stored } = getState();
+  const opening = ++openings;
   if (project?.id !== id || stored.db !== db) {
     await saves;
-    setState(fresh(await readProject(id, db), db));
+    const read = await readProject(id, db);
+    // The person may have gone on to another meanwhile.
+    if (opening === openings) {
+      setState(fresh(read, db));
+    }
   }
   return id;
 }
@@ -63,9 +69,11 @@ function advance(step) {
 export const edit = (change, gesture) =>
   advance(state => history.record(state, change(state.project), gesture));
 
+const isOpen = projectId => getState().project.id === projectId;
+
 /** For work that ends later, when another project may be open. */
 export function editIfOpen(projectId, change) {
-  if (getState().project.id === projectId) {
+  if (isOpen(projectId)) {
     edit(change);
   }
 }
@@ -76,8 +84,11 @@ export const redo = () => advance(history.redo);
 export const selectLayer = layerId => setState({ layerId });
 
 /** The layer to fill when the transcript is ready, or null. */
-export const awaitCaptions = captioningLayerId =>
-  setState({ captioningLayerId });
+export function awaitCaptions(projectId, captioningLayerId) {
+  if (isOpen(projectId)) {
+    setState({ captioningLayerId });
+  }
+}
 
 export const seek = time =>
   setState(({ project, seeks }) => ({
