@@ -4,6 +4,9 @@ import * as fc from 'fast-check';
 import { MAX_LINE_SEC, captionLines, reflowLine } from './lines.js';
 import { oneRow, textOf, tidyText, timeWords, widthOf } from './words.js';
 
+// Every run tries the same cases.
+fc.configureGlobal({ seed: 1, numRuns: 500 });
+
 const said = (text, end, start = 0) => timeWords(text, { start, end });
 const texts = lines => lines.map(line => line.text);
 const rowsOf = lines => texts(lines).flatMap(text => text.split('\n'));
