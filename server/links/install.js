@@ -1,6 +1,5 @@
 // Imports only Node's own modules, so that set-up can run before `npm install`.
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { join, resolve, sep } from 'node:path';
 import { promisify } from 'node:util';
@@ -88,9 +87,11 @@ export async function installYtDlp(
   try {
     await run(python, ['-m', 'venv', draft], { signal });
     await pipInstall(draft, signal);
-    const arrivedMeanwhile =
-      existsSync(home) && (await succeeds(ytDlpVersion(settings)));
-    if (!arrivedMeanwhile) {
+    // A rename replaces no folder, and so none that another process just installed.
+    const isInPlace =
+      (await succeeds(rename(draft, home))) ||
+      (await succeeds(ytDlpVersion(settings)));
+    if (!isInPlace) {
       await rm(home, { recursive: true, force: true });
       await rename(draft, home);
     }
