@@ -13,7 +13,7 @@ const STALL_MS = 120_000;
  * What yt-dlp writes. Its failure only ends `chunks`, so that all that did
  * arrive is still decoded; `fault()` then tells of it.
  */
-function watchDownload(download) {
+export function watchDownload(download) {
   let fault = null;
   const cut = why => {
     fault ??= linkFault('cut', why);
@@ -32,6 +32,8 @@ function watchDownload(download) {
     for await (const chunk of download.stdout) {
       clearTimeout(stall);
       // Lets the notice of a restart overtake the repeated bytes that follow it.
+      // The pipes are polled between two turns, but not always before the first.
+      await nextTurn();
       await nextTurn();
       if (fault) {
         return;

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { parseLink } from '../../core/links.js';
 import { pcmToFloat } from '../../core/wav.js';
+import { watchDownload } from './audio.js';
 import { PCM_BYTES_PER_SEC } from './decode.js';
 import { startLinkHarness } from './testing/harness.js';
 
@@ -131,6 +133,28 @@ test('a server that cannot resume never makes audio repeat', async () => {
   const { seconds, code } = await listen(await probe({ file: webm, serve }));
   assert.equal(code, 'download_cut');
   assert.ok(seconds <= 62, `${seconds} s`);
+});
+
+test('the notice of a restart holds back repeated bytes that are read ahead of it', async t => {
+  const pipe = createServer().listen(join(folder, 'stderr'));
+  await once(pipe, 'listening');
+  const writer = connect(pipe.address());
+  const [stderr] = await once(pipe, 'connection');
+  t.after(() => [writer.end(), pipe.close()]);
+  async function* stdout() {
+    writer.write('Retrying. ');
+    // Resumes inside a poll of the pipes, which is too late to see the notice.
+    await once(stderr, 'data');
+    writer.write('Unable to resume');
+    yield 'the start again';
+  }
+  const { chunks, fault } = watchDownload({
+    stdout: stdout(),
+    stderr,
+    kill() {},
+  });
+  assert.deepEqual(await Array.fromAsync(chunks), []);
+  assert.equal(fault().code, 'download_cut');
 });
 
 test('the probe is reused once, and a retry extracts again', async () => {
