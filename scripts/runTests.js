@@ -11,6 +11,7 @@ const run = (program, ...args) => attempt(program, args, { stdio: 'inherit' });
 const nodeTests = (concurrency, ...patterns) =>
   run(
     process.execPath,
+    `--import=${import.meta.resolve('./seedProperties.js')}`,
     '--test',
     '--test-reporter=spec',
     '--test-timeout=900000',

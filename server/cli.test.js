@@ -6,7 +6,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { remove } from './storage/files.js';
 import { createClient, newAccount, PASSWORD, until } from './testing/client.js';
-import { freePort } from './testing/postgres.js';
+import { reservePort } from './testing/ports.js';
 import { runCommand, startRealServer } from './testing/realServer.js';
 import { refusal } from './testing/standInSuite.js';
 
@@ -22,7 +22,7 @@ before(async () => {
   folder = await mkdtemp(path.join(tmpdir(), 'cantonese-cli-'));
   await writeFile(path.join(folder, 'index.html'), PAGE);
   env = {
-    PORT: String(await freePort()),
+    PORT: String(await reservePort()),
     DATA_DIR: path.join(folder, '資料 folder'),
     MODELS_DIR: path.join(folder, 'models'),
     WEB_DIR: folder,
@@ -93,7 +93,7 @@ test('a command that cannot work says why in a line, and fails', async () => {
       /^No account uses nobody@example.com\.$/,
     ],
     [['grant', 'a@example.com', 'many'], {}, /whole number/],
-    [['audit'], { PORT: String(await freePort()) }, /^No server answers/],
+    [['audit'], { PORT: String(await reservePort()) }, /^No server answers/],
     [['serve'], {}, /^Another server is using/],
     [['worker'], {}, /Set DATABASE_URL\.$/],
     [['fetch-models', 'music'], {}, /no engine music/],

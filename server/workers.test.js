@@ -10,7 +10,7 @@ import { createClient, newAccount, until } from './testing/client.js';
 import { API, startCluster, WORKER } from './testing/cluster.js';
 import { descendantsOf, signalProcess } from './testing/processes.js';
 import { query, startPostgres } from './testing/postgres.js';
-import { refusal, spending } from './testing/standInSuite.js';
+import { PATIENT, refusal, spending } from './testing/standInSuite.js';
 
 const AT_ONCE = { options: { headers: { prefer: 'respond-async' } } };
 
@@ -23,7 +23,7 @@ before(async () => {
   cluster = await startCluster({
     roles: [API],
     env: { DATABASE_URL: postgres.url },
-    segmentMs: 2000,
+    limits: PATIENT,
   });
   await newAccount(cluster);
 });
@@ -44,6 +44,14 @@ const untilClaimed = () =>
         )
       ).rowCount,
   );
+
+// Its next segment stays unfinished, however long the test takes.
+async function freezeEngine(t) {
+  const [{ pid }] = await descendantsOf([worker.child.pid]);
+  signalProcess(pid, 'SIGSTOP');
+  t.after(() => signalProcess(pid, 'SIGCONT'));
+  return pid;
+}
 
 async function passDeadline() {
   const log = createLog('silent');
@@ -73,8 +81,9 @@ test('an API process takes work only once a worker is ready', async () => {
   );
 });
 
-test('a stalled worker that wakes after the refund writes nothing', async () => {
+test('a stalled worker that wakes after the refund writes nothing', async t => {
   const user = await newAccount(cluster, 2);
+  const engine = await freezeEngine(t);
   await user.segment('job', 0, AT_ONCE);
   await untilClaimed();
   worker.child.kill('SIGSTOP');
@@ -84,6 +93,7 @@ test('a stalled worker that wakes after the refund writes nothing', async () => 
     ['job:0:refund', 1],
   ]);
 
+  signalProcess(engine, 'SIGCONT');
   worker.child.kill('SIGCONT');
   await until(isReady);
   // The worker has one slot, so it is through with the first before this ends.
@@ -94,17 +104,13 @@ test('a stalled worker that wakes after the refund writes nothing', async () => 
   assert.equal(await user.balance(), 1);
 });
 
-test('a worker stops cleanly, and its segment goes on without losing an attempt', async () => {
+test('a worker stops cleanly, and its segment goes on without losing an attempt', async t => {
   const user = await newAccount(cluster, 1);
+  const engine = await freezeEngine(t);
   await user.segment('job', 0, AT_ONCE);
   await untilClaimed();
-  const children = await descendantsOf([worker.child.pid]);
-  assert.ok(children.length > 0);
   assert.equal(await worker.stop('SIGTERM'), 0);
-  assert.deepEqual(
-    children.filter(({ pid }) => signalProcess(pid, 0)),
-    [],
-  );
+  assert.equal(signalProcess(engine, 0), false);
 
   await worker.start();
   const [{ status, attempts }] = (await user.reach('job')).segments;

@@ -8,6 +8,7 @@ import { videoUrl } from '../standIn/index.js';
 import { wavOf } from '../testing/client.js';
 import { PriceModel } from '../testing/priceModel.js';
 import {
+  calmDown,
   DATABASES,
   range,
   refusal,
@@ -147,7 +148,7 @@ async function playHistory(server, credits, history) {
   model.topUp(credits);
   const steps = stepsOn(server, user, model);
   for (const step of history) {
-    server.faults.reset();
+    await calmDown(server);
     await steps[step.kind](step);
     if (step.job) {
       const { segments = [] } = await user.reach(

@@ -85,7 +85,7 @@ describe('deleting a job', () => {
     const user = await server.account(5);
     server.faults.holdSegments(2);
     await user.link(videoOfLength(240), 'job');
-    await user.reach('job', ({ job }) => job.doneCount === 2);
+    await until(() => server.heard.some(({ index }) => index === 2));
     const events = user.stream('job');
     await events.next();
 

@@ -1,37 +1,30 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, test } from 'node:test';
+import { test } from 'node:test';
 import { sql } from 'kysely';
 import { VOICES } from '../../core/voices.js';
 import { parseWav } from '../../core/wav.js';
 import { decodeAudio, medianPitch } from '../engines/speech/listening.js';
 import { SAMPLE_RATE } from '../engines/speech/kokoro/timing.js';
-import { createLog } from '../log.js';
-import { startStandIn } from '../standIn/index.js';
-import { createClient, newAccount, until } from '../testing/client.js';
+import {
+  createClient,
+  newAccount,
+  until,
+  untilFinal,
+} from '../testing/client.js';
+import { useStandIn } from '../testing/standInSuite.js';
 
 const TEXT = '今日天氣好好，不如去行山。你去唔去？';
 const BODY = { refKey: 'key', text: TEXT, voiceId: 'yue-female' };
 const SPEECH = '/tts/speeches/key';
 
-let standIn;
-before(async () => {
-  standIn = await startStandIn({
-    log: createLog('silent'),
-    limits: { sweepSec: 0.2 },
-  });
-});
-afterEach(async () => {
-  standIn.faults.reset();
-  assert.deepEqual(await standIn.audit(), []);
-});
-after(() => standIn.close());
+const standIn = useStandIn({ limits: { sweepSec: 0.2 } });
 
-async function bytesOf(reply) {
-  const response = await reply;
+async function bytesOf(client, ...request) {
+  const response = await untilFinal(() => client.request(...request));
   assert.equal(response.status, 200);
   return Buffer.from(await response.arrayBuffer());
 }
-const soundOf = async reply => decodeAudio(await bytesOf(reply));
+const soundOf = async (...request) => decodeAudio(await bytesOf(...request));
 const secondsOf = samples => samples.length / SAMPLE_RATE;
 const spending = async user =>
   (await user.entries()).slice(1).map(({ reason, delta }) => [reason, delta]);
@@ -51,8 +44,7 @@ test('there are two voices of each language, each with a free preview made once'
   const guest = createClient(standIn.url);
   for (const { id } of [...voices, voices[0]]) {
     assert.ok(
-      secondsOf(await soundOf(guest.request('GET', `/voices/${id}/preview`))) >
-        2,
+      secondsOf(await soundOf(guest, 'GET', `/voices/${id}/preview`)) > 2,
     );
   }
   assert.equal(standIn.context.engines.speech.spoken.length, VOICES.length);
@@ -61,8 +53,7 @@ test('there are two voices of each language, each with a free preview made once'
 
 test('POST /tts answers the audio, and charges a key once', async () => {
   const user = await newAccount(standIn, 1);
-  const send = () =>
-    bytesOf(user.request('POST', '/tts', { ...BODY, speed: 1.5 }));
+  const send = () => bytesOf(user, 'POST', '/tts', { ...BODY, speed: 1.5 });
   const [first, ...others] = [
     ...(await Promise.all([send(), send()])),
     await send(),
@@ -90,7 +81,7 @@ test('a lost reply is answered again with no second charge', async () => {
   const user = await newAccount(standIn, 5);
   standIn.faults.dropResponse('POST /tts');
   await assert.rejects(user.post('/tts', BODY));
-  assert.ok(secondsOf(await soundOf(user.request('POST', '/tts', BODY))) > 3);
+  assert.ok(secondsOf(await soundOf(user, 'POST', '/tts', BODY)) > 3);
   assert.deepEqual(await spending(user), [['tts', -1]]);
 });
 
@@ -103,8 +94,7 @@ test('the first part can be had while the rest waits', async () => {
     [...new Set(speech.parts.map(({ start, end }) => TEXT.slice(start, end)))],
     ['今日天氣好好，不如去行山。', '你去唔去？'],
   );
-  const partAt = index =>
-    bytesOf(user.request('GET', `${SPEECH}/parts/${index}`));
+  const partAt = index => bytesOf(user, 'GET', `${SPEECH}/parts/${index}`);
   assert.equal(parseWav(await partAt(0)).sampleRate, SAMPLE_RATE);
 
   const waiting = Promise.all(speech.parts.map((_, index) => partAt(index)));
@@ -126,8 +116,7 @@ test('the first part can be had while the rest waits', async () => {
 test('a clip at any speed is free, as long as the speed implies, and at one pitch', async () => {
   const user = await newAccount(standIn, 5);
   await user.post('/tts/speeches', { ...BODY, text: '好' });
-  const clipAt = speed =>
-    soundOf(user.request('GET', `${SPEECH}/clip?speed=${speed}`));
+  const clipAt = speed => soundOf(user, 'GET', `${SPEECH}/clip?speed=${speed}`);
   const normal = await clipAt(1);
   for (const speed of [0.5, 1.25, 2]) {
     const clip = await clipAt(speed);
@@ -150,7 +139,7 @@ test('600 characters with only commas cost 2 and are said to the end', async () 
     (await user.post('/tts/speeches', { ...BODY, text })).speech.credits,
     2,
   );
-  await bytesOf(user.request('GET', `${SPEECH}/clip`));
+  await bytesOf(user, 'GET', `${SPEECH}/clip`);
   const said = standIn.context.engines.speech.spoken[0].parts
     .flatMap(({ utterance, first, last }) =>
       utterance.tokens.slice(first, last),
@@ -168,7 +157,7 @@ test('a failure is refunded, and the same key then runs free', async () => {
   standIn.faults.failSpeech(1);
   const failed = await user.post('/tts', { ...BODY, refKey: 'whole' });
   assert.deepEqual([failed.status, failed.refunded], [500, true]);
-  await bytesOf(user.request('POST', '/tts', { ...BODY, refKey: 'whole' }));
+  await bytesOf(user, 'POST', '/tts', { ...BODY, refKey: 'whole' });
 
   standIn.faults.failSpeech(1);
   standIn.faults.holdSpeech(1);
@@ -176,7 +165,7 @@ test('a failure is refunded, and the same key then runs free', async () => {
   standIn.faults.releaseSpeech();
   assert.equal((await user.get(`${SPEECH}/parts/1`)).refunded, true);
   await user.post('/tts/speeches', BODY);
-  await bytesOf(user.request('GET', `${SPEECH}/clip`));
+  await bytesOf(user, 'GET', `${SPEECH}/clip`);
   assert.deepEqual(await spending(user), [
     ['tts', -1],
     ['refund', 1],
@@ -188,7 +177,7 @@ test('a failure is refunded, and the same key then runs free', async () => {
 test('an expired speech is made again free', async () => {
   const user = await newAccount(standIn, 1);
   await user.post('/tts/speeches', BODY);
-  const clip = await bytesOf(user.request('GET', `${SPEECH}/clip`));
+  const clip = await bytesOf(user, 'GET', `${SPEECH}/clip`);
   await standIn.context.db
     .updateTable('paidRequests')
     .set({ expiresAt: sql`now()` })
@@ -198,7 +187,7 @@ test('an expired speech is made again free', async () => {
     async () => (await user.request('GET', `${SPEECH}/parts/0`)).status === 404,
   );
   await user.post('/tts/speeches', BODY);
-  assert.ok(clip.equals(await bytesOf(user.request('GET', `${SPEECH}/clip`))));
+  assert.ok(clip.equals(await bytesOf(user, 'GET', `${SPEECH}/clip`)));
   assert.deepEqual(await spending(user), [['tts', -1]]);
 });
 
@@ -209,7 +198,7 @@ test("a key opens only its own user's speech in parts", async () => {
   ];
   await user.post('/tts/speeches', BODY);
   assert.equal((await other.get(`${SPEECH}/parts/0`)).status, 404);
-  await bytesOf(other.request('POST', '/tts', BODY));
+  await bytesOf(other, 'POST', '/tts', BODY);
   assert.equal((await other.get(`${SPEECH}/clip`)).status, 404);
   assert.equal(
     (await createClient(standIn.url).get(`${SPEECH}/clip`)).status,

@@ -43,6 +43,13 @@ export async function until(
   throw new Error(`Gave up waiting for ${what}`);
 }
 
+// Sends again while the answer is 202, as the app does.
+export const untilFinal = send =>
+  until(async () => {
+    const reply = await send();
+    return reply.status !== 202 && reply;
+  }, String(send));
+
 export function createClient(url, token) {
   function request(method, route, body, { headers, signal } = {}) {
     const isJson = body !== undefined && !(body instanceof FormData);

@@ -7,7 +7,7 @@ import path from 'node:path';
 import { newToken } from '../accounts/passwords.js';
 import { TEST_LIMITS } from '../standIn/index.js';
 import { remove } from '../storage/files.js';
-import { freePort } from './postgres.js';
+import { reservePort } from './ports.js';
 
 const ENTRY = new URL('./scriptedProcess.js', import.meta.url);
 const KEPT_LOG_CHARACTERS = 4000;
@@ -18,7 +18,7 @@ export const BOTH = { api: true, worker: true };
 
 // One process, which `start()` brings back on the same port after it has ended.
 async function startMember(env, options) {
-  const port = await freePort();
+  const port = await reservePort();
   const member = { ...options, url: `http://127.0.0.1:${port}`, log: '' };
   member.start = async () => {
     const child = fork(ENTRY, [JSON.stringify(options)], {
@@ -29,7 +29,7 @@ async function startMember(env, options) {
     child.stderr.setEncoding('utf8').on('data', text => {
       member.log = (member.log + text).slice(-KEPT_LOG_CHARACTERS);
     });
-    Object.assign(member, { child, ended: once(child, 'exit') });
+    Object.assign(member, { child, ended: once(child, 'close') });
     const [first] = await Promise.race([once(child, 'message'), member.ended]);
     if (first !== 'ready') {
       throw new Error(`A server did not start:\n${member.log}`);
@@ -37,6 +37,12 @@ async function startMember(env, options) {
   };
   member.isAlive = () =>
     member.child.exitCode === null && !member.child.signalCode;
+  // isAlive() is still true of a process that has begun to exit.
+  member.answers = () => {
+    const answer = once(member.child, 'message').then(() => true);
+    member.child.send('ping', () => {});
+    return Promise.race([answer, member.ended.then(() => false)]);
+  };
   member.stop = async (signal = 'SIGTERM') => {
     member.child.kill(signal);
     return (await member.ended)[0];

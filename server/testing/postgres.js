@@ -1,15 +1,14 @@
 // A throwaway PostgreSQL on loopback, from the system's own installation.
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { existsSync, globSync } from 'node:fs';
 import { chown, mkdtemp, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { execa } from 'execa';
 import pg from 'pg';
 import { remove } from '../storage/files.js';
 import { until } from './client.js';
+import { reservePort } from './ports.js';
 
 // Debian and Homebrew keep the server's programs off the PATH.
 const INSTALL_FOLDERS = [
@@ -27,14 +26,6 @@ function findPrograms() {
     throw new Error('PostgreSQL is missing. Run: sudo apt install postgresql');
   }
   return folder;
-}
-
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
 }
 
 export async function query(connectionString, text) {
@@ -64,7 +55,7 @@ export async function startPostgres({ durable = false } = {}) {
     ...['--username=test', '--pwfile=password', '--auth=password'],
     ...['--encoding=UTF8', '--no-locale', '--no-sync'],
   ]);
-  const port = await freePort();
+  const port = await reservePort();
   const server = run(
     'postgres',
     ['-h', '127.0.0.1', '-p', String(port), '-k', '', '-c', `fsync=${durable}`],

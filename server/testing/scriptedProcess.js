@@ -57,4 +57,5 @@ closeOnSignal(log, () =>
 // A file size limit stands in for a full disk, which sends no such signal.
 process.on('SIGXFSZ', () => log.debug('A write met the size limit'));
 process.on('disconnect', () => process.exit(1));
+process.on('message', () => process.send('ready'));
 process.send('ready');

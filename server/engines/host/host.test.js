@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { execa } from 'execa';
 import pino from 'pino';
+import { until } from '../../testing/client.js';
 import { createEngineHost } from './index.js';
 
 const module = new URL('./testEngine.js', import.meta.url);
@@ -16,12 +16,10 @@ function startHost(t, more) {
   return host;
 }
 
-async function untilGone(pid) {
+function untilGone(pid) {
   const state = () =>
     execa('ps', ['-o', 'stat=', '-p', pid], { reject: false });
-  while (/^\s*[^Z\s]/.test((await state()).stdout)) {
-    await sleep(50);
-  }
+  return until(async () => !/^\s*[^Z\s]/.test((await state()).stdout));
 }
 
 function abortOnceStarted(host, method) {
@@ -118,22 +116,14 @@ test('stopping fails running, waiting and later calls', async t => {
   await assert.rejects(host.call('echo'), stopped);
 });
 
-test(
-  'a busy engine ends when the server is killed',
-  { timeout: 60_000 },
-  async () => {
-    const script = `
+test('a busy engine ends when the server is killed', async () => {
+  const script = `
     import { createEngineHost } from ${JSON.stringify(import.meta.resolve('./index.js'))};
     const host = createEngineHost({ name: 'test', module: ${JSON.stringify(module)} });
     host.call('block', null, { onUpdate: () => process.stdout.write(String(host.pid())) });`;
-    const server = spawn(process.execPath, [
-      '--input-type=module',
-      '-e',
-      script,
-    ]);
-    const pid = String(await once(server.stdout, 'data'));
-    assert.match(pid, /^\d+$/);
-    server.kill('SIGKILL');
-    await untilGone(pid);
-  },
-);
+  const server = spawn(process.execPath, ['--input-type=module', '-e', script]);
+  const pid = String(await once(server.stdout, 'data'));
+  assert.match(pid, /^\d+$/);
+  server.kill('SIGKILL');
+  await untilGone(pid);
+});

@@ -38,7 +38,10 @@ export function createSabotage({ cluster: { members }, dice, patiently }) {
     await limit(0);
     await sleep(DISK_FULL_MS);
     await limit('unlimited');
-    for (const member of members.filter(({ isAlive }) => !isAlive())) {
+    for (const member of members) {
+      if (await member.answers()) {
+        continue;
+      }
       if (!/Is the disk full/.test(member.log)) {
         throw new Error(`A full disk crashed a server:\n${member.log}`);
       }
