@@ -10,7 +10,8 @@
  *   assertReady  throws if the engine is down; called only when work would start
  *   jobId?       deleting that job erases the result, and refunds running work
  *   meter?       {group, minute}: only the first request in a minute is charged
- *   keepSec?     the result and its files expire; the same key then runs free
+ *   keepSec?     the result and its files expire this long after the last
+ *                request for them; the same key then runs free
  *   waitMs?      how long to wait for the result; by default, until it ends
  *
  * The work runs in this process and outlives the HTTP request. It returns JSON.
@@ -54,6 +55,7 @@ import {
   failAttempt,
   findRequest,
   interrupted,
+  keepResult,
   saveAttempt,
   takeFailure,
   updateAttempt,
@@ -106,6 +108,10 @@ export function createPaidRequests(context) {
 
   const begin = request =>
     withAccount(context, request.userId, async trx => {
+      // Or a result could expire between being found and being sent.
+      if (request.keepSec !== undefined) {
+        await keepResult(trx, request);
+      }
       if (!(await admit(trx, request))) {
         return null;
       }

@@ -4,16 +4,21 @@ import { existsSync } from 'node:fs';
 import { readFile, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { ApiError } from '../errors.js';
 import { ownedKey, writeDurably } from '../storage/files.js';
 import { removeStrayFiles } from '../storage/strayFiles.js';
 import { until } from '../testing/client.js';
 import { range, spending, useStandIn } from '../testing/standInSuite.js';
-import { refundAbandoned, releaseAllAttempts } from './records.js';
+import {
+  expireResults,
+  refundAbandoned,
+  releaseAllAttempts,
+} from './records.js';
 
 const server = useStandIn({
   on: 'PostgreSQL',
-  limits: { sweepSec: 0.05, runningRequestsPerUser: 2, requestLeaseSec: 600 },
+  limits: { sweepSec: 0.05, runningRequestsPerUser: 2 },
 });
 
 async function payer(credits) {
@@ -49,6 +54,39 @@ const REFUNDED = [
   ['key', -1],
   ['key:refund', 1],
 ];
+const KEEP_SEC = 3600;
+
+const age = ({ userId }, seconds) =>
+  server.context.db
+    .updateTable('paidRequests')
+    .set({ expiresAt: sql`expires_at - make_interval(secs => ${seconds})` })
+    .where('userId', '=', userId)
+    .execute();
+
+// Resolves to the gate on which the work waits.
+async function startAndLoseLease(user) {
+  const { db, limits } = server.context;
+  const stalled = gate();
+  await user.run(() => stalled.promise, NO_WAIT);
+  // Work renews its lease as it starts, which would undo an earlier release.
+  const firstLeaseEnd = sql`created_at + make_interval(secs => ${limits.requestLeaseSec})`;
+  await until(() =>
+    db
+      .selectFrom(['paidRequests as request', 'ledger'])
+      .select('key')
+      .where(eb =>
+        eb.and({
+          'request.userId': user.userId,
+          'ledger.userId': user.userId,
+          'ledger.refKey': 'key',
+        }),
+      )
+      .where('leaseUntil', '>', firstLeaseEnd)
+      .executeTakeFirst(),
+  );
+  await releaseAllAttempts(db);
+  return stalled;
+}
 
 test('racing duplicates run once and are charged once, and replay at balance 0', async () => {
   const user = await payer(2);
@@ -129,10 +167,21 @@ test('a failure is refunded and told once; the key then runs free', async () => 
 
 test('an expired result loses its files, and is made again free', async () => {
   const user = await payer(1);
-  const { folder } = await user.run(succeed, { keepSec: 1 });
+  const { folder } = await user.run(succeed, { keepSec: KEEP_SEC });
+  await age(user, KEEP_SEC);
   await until(() => !existsSync(folder));
   assert.equal((await user.run(async () => 'again')).result, 'again');
   assert.deepEqual(await spending(user), [['key', -1]]);
+});
+
+test('a result that is asked for again is kept afresh, so no sweep takes it mid-reply', async () => {
+  const user = await payer(1);
+  const kept = await user.run(succeed, { keepSec: KEEP_SEC });
+  for (const share of [0.75, 0.75]) {
+    await age(user, share * KEEP_SEC);
+    await expireResults(server.context);
+    assert.deepEqual(await user.run(mustNotRun, { keepSec: KEEP_SEC }), kept);
+  }
 });
 
 test('a meter charges the first request of each minute', async () => {
@@ -170,9 +219,7 @@ test('deleting the job erases its results, and stops and refunds running work', 
 
 test('work whose process died is taken over, and the first attempt may not write', async () => {
   const user = await payer(1);
-  const stalled = gate();
-  await user.run(() => stalled.promise, NO_WAIT);
-  await releaseAllAttempts(server.context.db);
+  const stalled = await startAndLoseLease(user);
   assert.equal((await user.run(succeed)).result, 'result');
   stalled.resolve('stale');
   await server.context.paid.settled();
@@ -182,9 +229,7 @@ test('work whose process died is taken over, and the first attempt may not write
 
 test('abandoned work is refunded, and stays so when it wakes', async () => {
   const user = await payer(1);
-  const stalled = gate();
-  await user.run(() => stalled.promise, NO_WAIT);
-  await releaseAllAttempts(server.context.db);
+  const stalled = await startAndLoseLease(user);
   await refundAbandoned({
     ...server.context,
     limits: { abandonedRequestSec: 0 },

@@ -92,6 +92,14 @@ export const failAttempt = (context, attempt, error) =>
     trx => refund(trx, attempt),
   );
 
+export const keepResult = (trx, { userId, refKey, keepSec }) =>
+  trx
+    .updateTable('paidRequests')
+    .set({ expiresAt: secondsFromNow(keepSec) })
+    .where('key', '=', ownedKey(userId, refKey))
+    .where('status', '=', 'done')
+    .execute();
+
 export async function takeFailure(db, { key, lease, error }) {
   await db
     .updateTable('paidRequests')
