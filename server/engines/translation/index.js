@@ -9,6 +9,7 @@ import { Converter } from 'opencc-js';
 import { createModelChoice, createModelStore } from '../../models/index.js';
 import { createLanguageModels } from '../languageModel/index.js';
 import { toHongKong } from '../recognition/script/index.js';
+import { createEnglishTranslator } from './intoEnglish/index.js';
 import {
   HY_MT,
   TARGET_NAMES,
@@ -49,7 +50,7 @@ export function createTranslationEngine(
   settings,
   log,
   recognition,
-  { models = [HY_MT] } = {},
+  { models = [HY_MT], english = createEnglishTranslator(settings, log) } = {},
 ) {
   const writers = createLanguageModels({
     name: 'translation',
@@ -64,7 +65,7 @@ export function createTranslationEngine(
     if (model !== WHISPER) {
       return writers.open(model, folder);
     }
-    await recognition.prepare('translate', onProgress);
+    await english.prepare(onProgress);
     await recognition.prepare('written-chinese', onProgress);
     return null;
   }
@@ -97,8 +98,10 @@ export function createTranslationEngine(
     if (writer) {
       return translateText(writer, text, target, signal);
     }
-    const task = target === 'en' ? 'translate' : 'written-chinese';
-    return (await hear({ audioPath, task }, signal)).text;
+    if (target === 'en') {
+      return english.translate({ audioPath, language }, { signal });
+    }
+    return (await hear({ audioPath, task: 'written-chinese' }, signal)).text;
   }
 
   async function translate(request, { signal }) {
@@ -108,7 +111,7 @@ export function createTranslationEngine(
 
   function stop() {
     choice.stop();
-    return writers.stop();
+    return Promise.all([writers.stop(), english.stop()]);
   }
 
   return {

@@ -6,9 +6,11 @@ import pino from 'pino';
 import { HubUnreachable } from '../../models/index.js';
 import { createTranslationEngine } from './index.js';
 
-const HEARD = {
-  translate: 'They eat now.',
-  'written-chinese': '他們現在吃飯。',
+const HEARD = { 'written-chinese': '他們現在吃飯。' };
+const english = {
+  prepare() {},
+  translate: ({ language }) => `English from ${language}`,
+  stop() {},
 };
 
 function withWhisperAlone(t, prepare = () => {}) {
@@ -18,6 +20,7 @@ function withWhisperAlone(t, prepare = () => {}) {
     settings,
     pino({ enabled: false }),
     recognition,
+    { english },
   );
   t.after(engine.stop);
   return engine;
@@ -27,7 +30,7 @@ test('without Hy-MT2, each pair takes the Whisper task that it needs, or none', 
   const engine = withWhisperAlone(t);
   assert.match((await engine.offer()).missingModel, /Hy-MT2/);
   for (const [text, language, target, expected] of [
-    ['佢哋而家食飯。', 'yue', 'en', 'They eat now.'],
+    ['佢哋而家食飯。', 'yue', 'en', 'English from yue'],
     ['佢哋而家食飯。', 'yue', 'zh-Hant', '他們現在吃飯。'],
     ['佢哋而家食飯。', 'yue', 'zh-Hans', '他们现在吃饭。'],
     ['說話', 'cmn', 'zh-Hans', '说话'],
