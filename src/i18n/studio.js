@@ -24,6 +24,7 @@ export const en = {
     voice: 'Voice-over',
     music: 'Music',
   },
+  crowdedBlocks: '{{times}} and {{more}} more',
   tools: {
     caption: 'Auto-caption',
     design: 'Style design',
@@ -179,6 +180,7 @@ export const zhHant = {
   playhead: '播放位置',
   cannotPreview: '此裝置無法預覽這個檔案，但仍可匯出。',
   tracks: { video: '影片', captions: '字幕', voice: '旁白', music: '音樂' },
+  crowdedBlocks: '{{times}} 及另外 {{more}} 項',
   tools: {
     caption: '自動字幕',
     design: '智能樣式',

@@ -10,8 +10,9 @@ import { oneRow } from '../../../core/captions/words';
 import { clipEnd, durationOf, placeLines } from '../../../core/studio/timeline';
 import { useEditor, useProject, useSelectedLayer } from '../../stores/editor';
 import { themedStyles, useTheme } from '../../theme';
-import { Card, Label, Row, Touchable } from '../common';
-import { preciseClock, spanText } from './preciseClock';
+import { Card, Label, Row } from '../common';
+import { Lane } from './Lane';
+import { preciseClock } from './preciseClock';
 
 const LONGEST_PAGE_SEC = 20;
 const ICON_SIZE = 18;
@@ -48,48 +49,12 @@ function Playhead({ page }) {
 
 function Track({ kind, blocks, page }) {
   const { t } = useTranslation('studio');
-  const styles = useStyles();
   const { icon: Icon, tone } = TRACKS[kind];
-  const { text: ink, tint } = useTheme().tone[tone];
-  const name = t(`tracks.${kind}`);
-  const place = block => {
-    const start = Math.max(block.start, page.start);
-    return {
-      left: percent(page, start - page.start),
-      width: percent(page, Math.min(block.end, page.end) - start),
-      borderColor: ink,
-      backgroundColor: tint,
-    };
-  };
+  const ink = useTheme().tone[tone].text;
   return (
     <Row>
       <Icon size={ICON_SIZE} color={ink} strokeWidth={1.8} />
-      <View style={styles.lane}>
-        {blocks.length === 0 && (
-          <Label
-            kind="small"
-            color="muted"
-            numberOfLines={1}
-            style={styles.name}
-          >
-            {name}
-          </Label>
-        )}
-        {blocks
-          .filter(block => block.end > page.start && block.start < page.end)
-          .map(block => (
-            <Touchable
-              key={`${block.id}:${block.start}`}
-              aria-label={`${name}, ${spanText(block)}`}
-              style={[styles.block, place(block)]}
-              onPress={block.onPress}
-            >
-              <Label kind="tag" color={tone} numberOfLines={1}>
-                {block.title}
-              </Label>
-            </Touchable>
-          ))}
-      </View>
+      <Lane name={t(`tracks.${kind}`)} {...{ tone, blocks, page }} />
     </Row>
   );
 }
@@ -140,27 +105,10 @@ export function Timeline({ onOpenClip, onOpenLine }) {
   );
 }
 
-const useStyles = themedStyles(({ color, size, space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   card: { gap: space.xs, padding: space.md },
   ruler: { marginLeft: ICON_SIZE + space.sm },
   tracks: { gap: 2 },
-  lane: {
-    flex: 1,
-    height: size.touch,
-    justifyContent: 'center',
-    borderRadius: 6,
-    backgroundColor: color.quiet,
-  },
-  name: { paddingHorizontal: space.sm },
-  block: {
-    position: 'absolute',
-    minWidth: 2,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    paddingHorizontal: space.xs,
-    borderWidth: 1,
-    borderRadius: 6,
-  },
   playhead: {
     position: 'absolute',
     top: 0,
