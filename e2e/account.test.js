@@ -18,6 +18,10 @@ import { assertWholeTranscript, untilDone } from './support/transcript.js';
 const product = productUnderTest();
 afterEach(() => product.standIn.faults.reset());
 
+// Its role tells a Home in front from one beneath another tab.
+const linkField = page =>
+  page.getByRole('textbox').and(page.getByTestId('link'));
+
 async function signOut(page) {
   await openTab(page, 'Account');
   await button(page, 'Sign out').click();
@@ -25,7 +29,7 @@ async function signOut(page) {
     .getByRole('dialog')
     .getByRole('button', { name: 'Sign out' })
     .click();
-  await page.getByTestId('link').waitFor();
+  await linkField(page).waitFor();
   await button(page, 'Sign in').waitFor();
 }
 
@@ -42,7 +46,7 @@ test('signing up shows each error beside its field', async t => {
   await field(page, 'Email').fill(` New-${email} `);
   await button(page, 'Create account').click();
   await button(page, '0 credits').waitFor();
-  assert.ok(await page.getByTestId('link').isVisible());
+  await linkField(page).waitFor();
 });
 
 test('a 401 leads to Account, loses nothing, and the job resumes after sign-in', async t => {
@@ -109,7 +113,7 @@ test('the chosen language survives a relaunch', async t => {
   await openTab(page, 'Account');
   await page.getByRole('radio', { name: '繁體中文' }).click();
   await shown(page, '我的詞彙').waitFor();
-  assert.ok(await button(await device.relaunch(), '開始轉錄').isVisible());
+  await button(await device.relaunch(), '開始轉錄').waitFor();
 });
 
 test('a history that cannot be fetched is not called empty', async t => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { videoOfLength } from '../server/standIn/index.js';
+import { until } from '../server/testing/client.js';
 import {
   button,
   chargesOf,
@@ -9,6 +10,7 @@ import {
   shown,
   transcribeLink,
 } from './support/index.js';
+import { holdClock, holdLongTimers } from './support/holds.js';
 import { mediaFolder, upload } from './support/media.js';
 import { assertWholeTranscript, untilDone } from './support/transcript.js';
 
@@ -30,11 +32,15 @@ test('check 3: a segment whose reply was lost is charged once', async t => {
     times: 2,
     when: reply => reply.segment?.index === 4,
   });
+  const releaseRetries = await holdLongTimers(page);
+  const releaseClock = await holdClock(page);
   await upload(
     page,
     await media.make('talk.wav', '-f lavfi -i sine=d=180:r=16000'),
   );
   await shown(page, /Trying again in \d s/).waitFor();
+  await releaseClock();
+  await releaseRetries();
   await untilDone(page);
   await assertWholeTranscript(page, 6);
   assert.equal(requestsTo('POST /segments').length, 8);
@@ -76,8 +82,10 @@ test('a segment that keeps failing is refunded, and Retry runs it alone', async 
   await transcribeLink(page, videoOfLength(120));
   await button(page, 'Retry all').waitFor();
   await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, 400);
-  await shown(page, '1:00 to 1:30 failed').waitFor();
+  await until(async () => {
+    await page.mouse.wheel(0, 100);
+    return shown(page, '1:00 to 1:30 failed').isVisible();
+  }, 'the failed segment’s row');
   product.standIn.heard.length = 0;
   await button(page, 'Retry').click();
   await button(page, 'Retry all').waitFor({ state: 'detached' });
@@ -113,7 +121,7 @@ test('a silent stream is noticed, and broken ones give way to polling', async t 
   faults.stallStreams();
   faults.refuse('GET /jobs/:id/stream', 502, { times: 99 });
   faults.holdSegments(4);
-  await shown(page, '4 of 8 parts').waitFor({ timeout: 60_000 });
+  await shown(page, '4 of 8 parts').waitFor();
   faults.releaseSegments();
   await untilDone(page);
   await assertWholeTranscript(page, 8);

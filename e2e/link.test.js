@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { videoOfLength, videoUrl } from '../server/standIn/index.js';
+import { until } from '../server/testing/client.js';
 import {
   button,
   chargesOf,
@@ -9,6 +10,7 @@ import {
   shown,
   signIn,
   transcribeLink,
+  untilCount,
 } from './support/index.js';
 import { assertWholeTranscript, untilDone } from './support/transcript.js';
 
@@ -23,7 +25,7 @@ test('check 1: a 12-minute link streams in order and reaches done', async t => {
   await shown(page, '1 of 24 parts').waitFor();
   await shown(page, '12:00 · 12 credits').waitFor();
   await shown(page, '大家好，今日我哋傾下點樣煲湯。').waitFor();
-  assert.equal(await page.getByTestId('line').count(), 3);
+  await untilCount(page.getByTestId('line'), 3);
 
   faults.holdSegments(6);
   await shown(page, '6 of 24 parts').waitFor();
@@ -99,6 +101,10 @@ test('Stop charges no further, and Resume finishes the job', async t => {
   product.standIn.faults.holdSegments(2);
   await transcribeLink(page, videoOfLength(600));
   await shown(page, '2 of 20 parts').waitFor();
+  await until(
+    () => product.standIn.heard.some(({ index }) => index === 2),
+    'a segment for Stop to wait on',
+  );
   await button(page, 'Stop').click();
   await shown(page, 'Stopping…').waitFor();
   product.standIn.faults.releaseSegments();

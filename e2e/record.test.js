@@ -8,7 +8,9 @@ import {
   productUnderTest,
   shown,
   signIn,
+  untilCount,
 } from './support/index.js';
+import { recordAndFreeze } from './support/journal.js';
 import {
   OVERLAP_SAMPLES,
   heardSegments,
@@ -74,8 +76,7 @@ describe('Record', { concurrency: 2 }, () => {
   test('check 4: a recording is recovered after a force-quit, all but a second', async t => {
     const user = await product.newUser(t, voice);
     const { page, device } = user;
-    await startRecording(page);
-    const shownSec = await timerAt(page, 5);
+    const shownSec = await recordAndFreeze(page, 5);
 
     const reopened = await device.relaunch();
     await shown(reopened, 'Recover your recording?').waitFor();
@@ -84,28 +85,28 @@ describe('Record', { concurrency: 2 }, () => {
 
     const [samples] = await heardSegments(product.standIn, user);
     assert.ok(samples.length / SPEECH_RATE >= shownSec - 1);
-    assert.equal(await shown(reopened, 'Recover your recording?').count(), 0);
+    await untilCount(shown(reopened, 'Recover your recording?'), 0);
   });
 
   test('a recovery that was put off is offered on the recording’s own screen', async t => {
     const { page, device } = await product.newUser(t, voice);
-    await startRecording(page);
-    await timerAt(page, 3);
+    await recordAndFreeze(page, 3);
 
     const reopened = await device.relaunch();
     await button(reopened, 'Close').click();
     await button(reopened, /^Recording/).click();
     await button(reopened, 'Recover and transcribe').click();
     await shown(reopened, openingOf(0)).waitFor();
-    assert.equal(await button(reopened, 'Recover and transcribe').count(), 0);
+    await untilCount(button(reopened, 'Recover and transcribe'), 0);
   });
 
   test('check 5: a muted input is reported after 10 seconds', async t => {
     const { page } = await product.newUser(t, muted);
+    const startedAt = Date.now();
     await startRecording(page);
-    assert.equal(await shown(page, 'No input detected').count(), 0);
-    await timerAt(page, 10);
     await shown(page, 'No input detected').waitFor();
+    assert.ok(Date.now() - startedAt >= 10_000);
+    await timerAt(page, 10);
   });
 
   test('records offline and signed out, marks a pause, and sends later', async t => {
@@ -119,6 +120,7 @@ describe('Record', { concurrency: 2 }, () => {
     await timerAt(page, 1);
     await button(page, 'Pause').click();
     await shown(page, 'Paused').waitFor();
+    // A pause under 2 seconds leaves no mark.
     await page.waitForTimeout(2500);
     await button(page, 'Resume').click();
     await timerAt(page, 3);

@@ -11,6 +11,7 @@ import {
   shown,
   transcribeLink,
 } from './support/index.js';
+import { holdLongTimers, slowPlayers } from './support/holds.js';
 import { upload } from './support/media.js';
 import {
   choice,
@@ -99,10 +100,10 @@ test('edits made offline undo, redo and outlast a relaunch', async t => {
   await page.getByText(/^3[0-4]%$/).waitFor();
   const down = await valueOf(page, 'Down');
 
-  // Leaving the tab reads the database, and so waits for the last save.
-  await button(page, 'Back').click();
-  await button(page, /^廚房/).waitFor();
   await device.context.setOffline(false);
+  await button(page, 'Back').click();
+  // Another project opens only after the last save of this one.
+  await createProject(page, await makeVideo(file('next.mp4'), { seconds: 1 }));
   const again = await device.relaunch();
   await openTab(again, 'Studio');
   await button(again, /^廚房/).click();
@@ -178,8 +179,10 @@ test('style design, music and a highlight cut, which the preview and subtitles f
   await button(page, 'Auto-caption').click();
   await button(page, 'Transcribe').click();
   await button(page, 'Edit line 3').waitFor();
+  const releaseToast = await holdLongTimers(page);
   await button(page, 'Style design').click();
   await shown(page, /so the text is light/).waitFor();
+  await releaseToast();
   assert.ok(await choice(page, 'Yellow').isChecked());
 
   await button(page, 'Add music').click();
@@ -193,8 +196,10 @@ test('style design, music and a highlight cut, which the preview and subtitles f
   await button(page, 'Highlight cut').click();
   await slideTo(page, 'Target length', 3);
   await button(page, /^Cut to 0:05/).click();
+  const releasePlayer = await slowPlayers(page);
   await button(page, 'Play').click();
   await button(page, 'Pause').waitFor();
+  await releasePlayer();
   await button(page, 'Play').waitFor();
   const length = await valueOf(page, 'Playhead');
   assert.ok(length >= 5 && length <= 6);
@@ -226,4 +231,30 @@ test('the preview plays clips in their new order, past the end of the source', a
     );
   assert.ok(played[0][0] < 0.1 && played[0][1] >= 1);
   assert.ok(played.at(-1)[1] > 3.9);
+});
+
+test('very short lines take a thumb’s tap, and crowded ones open a list', async t => {
+  const { page } = await product.newUser(t, { signedIn: false });
+  await createProject(page, video);
+  for (const [text, start] of [
+    ['一', 0],
+    ['二', 0.3],
+    ['三', 3],
+  ]) {
+    await slideTo(page, 'Playhead', start * 10);
+    await button(page, 'Add line').click();
+    await fillSheet(page, { Text: text, 'End (s)': start + 0.2 });
+  }
+  async function tapEdge(name) {
+    const target = button(page, `Captions, ${name}`);
+    const { width, height } = await target.boundingBox();
+    assert.ok(width >= 44 && height >= 44);
+    await target.click({ position: { x: 42, y: 22 } });
+  }
+  await tapEdge('0:03.0 – 0:03.2');
+  assert.equal(await field(page, 'Text').inputValue(), '三');
+  await button(page, 'Done').click();
+  await tapEdge('0:00.0 – 0:00.2 and 1 more');
+  await page.getByRole('dialog').getByText('0:00.3 – 0:00.5').click();
+  assert.equal(await field(page, 'Text').inputValue(), '二');
 });

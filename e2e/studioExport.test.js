@@ -5,10 +5,11 @@ import {
   TABLET,
   button,
   field,
-  openTab,
   productUnderTest,
   shown,
 } from './support/index.js';
+import { stallNewWorkers } from './support/holds.js';
+import { type } from './support/speech.js';
 import {
   choice,
   createProject,
@@ -36,8 +37,7 @@ const FILM_HZ = 3000;
 
 test('check 9: the MP4 has burned-in captions and the voice, and the SRT the lines’ timings', async t => {
   const { page, ledger } = await product.newUser(t, { credits: 5 });
-  await openTab(page, 'Voice');
-  await page.getByRole('textbox').first().fill('歡迎收睇');
+  await type(page, '歡迎收睇');
   await button(page, 'Play').click();
   await shown(page, 'Saved to Library').waitFor();
   await button(page, /Studio/).click();
@@ -163,12 +163,14 @@ test('an export is blocked by low storage, can be cancelled, and names what it c
   await button(page, 'Export MP4').click();
   await shown(page, /needs 3 MB free, and there is 2 MB/).waitFor();
   await setFreeBytes(2.1e6);
+  const releaseFfmpeg = await stallNewWorkers(page);
   await button(page, 'Export MP4').click();
   await button(page, 'Cancel').click();
   await button(page, 'Export MP4').waitFor();
   assert.equal(await page.getByRole('alert').count(), 0);
   assert.deepEqual(downloads, []);
 
+  await releaseFfmpeg();
   await exportTo(page, file('again.mp4'));
   await shown(page, /the font has no 这\./).waitFor();
 });

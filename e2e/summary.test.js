@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { videoOfLength } from '../server/standIn/index.js';
 import {
   button,
+  copiedText,
   field,
   openTab,
   productUnderTest,
@@ -45,7 +46,7 @@ test('check 7: an action list with "owners only" is saved and costs 1 credit', a
     /^Speaker 1: 大家好/,
   );
   await button(page, 'Copy').click();
-  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  const copied = await copiedText(page);
   assert.equal(copied.replace(/\s/g, ''), text.replace(/\s/g, ''));
 
   const relaunched = await device.relaunch();
@@ -79,10 +80,13 @@ test('without credit the request is kept, and a long one is stopped in the form'
   await shown(page, /Shorten it to 300/).waitFor();
   assert.ok(await button(page, SUMMARISE).isDisabled());
   await request.fill('');
+  // An app that saw the new balance would carry on before Retry is pressed.
+  product.standIn.faults.refuse('GET /credits', 503, { times: Infinity });
   await button(page, SUMMARISE).click();
   await button(page, 'Top up').waitFor();
   await product.standIn.grant(email, 1);
   await button(page, 'Retry').click();
   await page.getByTestId('summary').waitFor();
+  product.standIn.faults.reset();
   assert.equal(await charges(), 1);
 });

@@ -3,13 +3,16 @@ import { afterEach, test } from 'node:test';
 import { videoOfLength } from '../server/standIn/index.js';
 import {
   button,
+  copiedText,
   exportAs,
   field,
   openTab,
   productUnderTest,
   shown,
   transcribeLink,
+  untilCount,
 } from './support/index.js';
+import { holdLongTimers, slowPlayers } from './support/holds.js';
 import { untilDone } from './support/transcript.js';
 
 const product = productUnderTest();
@@ -50,6 +53,7 @@ test('an edit made offline is kept, exported, and offered to the vocabulary', as
   await button(page, 'Edit the line at 0:00').click();
   await field(page, 'Text').fill('大家好，今日我哋傾下點樣保糖。');
   await page.getByRole('radio', { name: 'Someone else' }).click();
+  await holdLongTimers(page);
   await button(page, 'Save').click();
   await shown(page, 'Prefer “保糖” next time?').waitFor();
   await button(page, 'Add').click();
@@ -79,9 +83,13 @@ test('an edit made offline is kept, exported, and offered to the vocabulary', as
 
 test('tapping a line plays it with the spoken word marked', async t => {
   const { page } = await finishedTranscript(t);
+  const releasePlayer = await slowPlayers(page);
   await shown(page, '咁要煲幾耐先夠火候呀？').click();
   const marked = page.getByTestId('marked');
+  await marked.filter({ hasText: /[咁要煲]/ }).waitFor();
+  await page.locator('video').evaluate(video => (video.currentTime += 3));
   await marked.filter({ hasText: /[先夠火候呀]/ }).waitFor();
+  await releasePlayer();
   await marked.waitFor({ state: 'detached' });
   assert.ok(
     product.standIn.requests.some(({ url }) =>
@@ -98,22 +106,17 @@ test('search takes either script, Jyutping shows, and Copy takes all', async t =
   assert.deepEqual(await page.getByTestId('marked').allTextContents(), [
     '紅蘿蔔',
   ]);
-  assert.equal(
-    await page.getByTestId('line').filter({ visible: true }).count(),
-    1,
-  );
+  await untilCount(page.getByTestId('line').filter({ visible: true }), 1);
   await button(page, 'End search').click();
 
   await page.getByRole('switch', { name: 'Jyutping' }).click();
   await shown(page, 'tong1').first().waitFor();
 
+  await holdLongTimers(page);
   await button(page, 'More').click();
   await button(page, 'Copy all text').click();
   await shown(page, 'Copied').waitFor();
-  assert.match(
-    await page.evaluate(() => navigator.clipboard.readText()),
-    /\[0:10\] Speaker 2: 好呀/,
-  );
+  assert.match(await copiedText(page), /\[0:10\] Speaker 2: 好呀/);
 });
 
 test('Library finds a word inside a transcript, and a swipe deletes with undo', async t => {
@@ -130,6 +133,8 @@ test('Library finds a word inside a transcript, and a swipe deletes with undo', 
 
   const row = button(page, /煲湯入門 EP2 🍲/);
   async function swipe() {
+    // Waits for the row to come to rest.
+    await row.hover();
     const { x, y, width, height } = await row.boundingBox();
     await page.mouse.move(x + width - 30, y + height / 2);
     await page.mouse.down();
@@ -137,6 +142,7 @@ test('Library finds a word inside a transcript, and a swipe deletes with undo', 
     await page.mouse.up();
     await row.waitFor({ state: 'hidden' });
   }
+  const releaseToast = await holdLongTimers(page);
   await swipe();
   await button(page, 'Undo').click();
   await row.waitFor();
@@ -144,5 +150,6 @@ test('Library finds a word inside a transcript, and a swipe deletes with undo', 
     response => response.request().method() === 'DELETE',
   );
   await swipe();
+  await releaseToast();
   assert.equal((await deleting).status(), 204);
 });

@@ -194,35 +194,29 @@ test('check 10: with no credits an upload waits, and nothing is lost', async t =
   assert.equal(Math.round((await latestAudio(user)).length / SPEECH_RATE), 65);
 });
 
-test(
-  'a long file is sent while it is extracted, and carries on after a relaunch',
-  { timeout: 180_000 },
-  async t => {
-    const user = await product.newUser(t);
-    const { page, device, ledger } = user;
-    const file = await media.make(
-      'long noise.wav',
-      '-f lavfi -i anoisesrc=d=300:r=16000:a=0.5',
-    );
-    // Extraction stalls at its sixth window, a little past the second segment.
-    await page.evaluate(() => {
-      const { decodeAudioData } = BaseAudioContext.prototype;
-      let windows = 0;
-      BaseAudioContext.prototype.decodeAudioData = function (bytes) {
-        return ++windows > 6
-          ? new Promise(() => {})
-          : decodeAudioData.call(this, bytes);
-      };
-    });
-    await upload(page, file);
-    await shown(page, FIRST_LINE).waitFor();
+test('a long file is sent while it is extracted, and carries on after a relaunch', async t => {
+  const user = await product.newUser(t);
+  const { page, device, ledger } = user;
+  const file = await media.make(
+    'long noise.wav',
+    '-f lavfi -i anoisesrc=d=300:r=16000:a=0.5',
+  );
+  // Extraction stalls at its sixth window, a little past the second segment.
+  await page.evaluate(() => {
+    const { decodeAudioData } = BaseAudioContext.prototype;
+    let windows = 0;
+    BaseAudioContext.prototype.decodeAudioData = function (bytes) {
+      return ++windows > 6
+        ? new Promise(() => {})
+        : decodeAudioData.call(this, bytes);
+    };
+  });
+  await upload(page, file);
+  await shown(page, FIRST_LINE).waitFor();
 
-    await device.relaunch();
-    const [heard, source] = [await latestAudio(user), await readSamples(file)];
-    assert.equal(heard.length, source.length);
-    assert.ok(
-      heard.every((sample, i) => Math.abs(sample - source[i]) < 0.0002),
-    );
-    assert.equal((await ledger()).balance, 15);
-  },
-);
+  await device.relaunch();
+  const [heard, source] = [await latestAudio(user), await readSamples(file)];
+  assert.equal(heard.length, source.length);
+  assert.ok(heard.every((sample, i) => Math.abs(sample - source[i]) < 0.0002));
+  assert.equal((await ledger()).balance, 15);
+});

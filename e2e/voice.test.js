@@ -10,9 +10,12 @@ import {
   productUnderTest,
   shown,
   transcribeLink,
+  untilCount,
 } from './support/index.js';
+import { slowPlayers } from './support/holds.js';
 import {
   chooseVoice,
+  holdProgressAt,
   listenTo,
   pitchOf,
   setSpeed,
@@ -32,6 +35,7 @@ beforeEach(() => product.standIn.faults.reset());
 const THREE = ['今日天氣好好。', '我哋去銀行攞錢。', '跟住一齊去飲茶。'];
 const untilSaved = page => shown(page, 'Saved to Library').waitFor();
 const untilIdle = page => button(page, 'Play').waitFor();
+const latestParts = () => product.standIn.engines.speech.spoken.at(-1).parts;
 
 const near = (actual, wanted, share) =>
   assert.ok(
@@ -87,11 +91,12 @@ test('check 8: 600 characters in an English voice at 1.5× play, are saved and c
   await device.context.setOffline(true);
   await openTab(again, 'Library');
   await button(again, /The ferry leaves at noon/).click();
+  await slowPlayers(again);
   await button(again, 'Play').click();
   await again.waitForFunction(
     () => document.querySelector('video')?.currentTime > 0.3,
   );
-  assert.equal(await spokenSentence(again).count(), 1);
+  await untilCount(spokenSentence(again), 1);
   const { name, file } = await exported(again);
   assert.match(name, /^The ferry leaves at noon.*\.m4a$/);
   assert.equal((await probe(file)).streams[0].codec_name, 'aac');
@@ -104,9 +109,11 @@ test('sound starts before the rest is made, and pause, seek and stop follow the 
   product.standIn.faults.holdSpeech(1);
   await type(page, THREE.join(''));
   await setSpeed(page, 0.5);
+  await holdProgressAt(page, 0.5);
   await button(page, 'Play').click();
   await untilSound(page);
   assert.equal(await spokenSentence(page).innerText(), THREE[0]);
+  await holdProgressAt(page, Infinity);
   await shown(page, 'Making speech…').waitFor();
   await shown(page, 'Saving…').waitFor();
 
@@ -120,6 +127,7 @@ test('sound starts before the rest is made, and pause, seek and stop follow the 
   await spokenSentence(page).getByText(THREE[0]).waitFor();
   assert.equal(trimmed((await heard()).samples).length, 0);
 
+  await holdProgressAt(page, latestParts()[0].seconds + 0.5);
   await button(page, 'Resume').click();
   await spokenSentence(page).getByText(THREE[1]).waitFor();
   await button(page, 'Stop').click();
@@ -134,7 +142,12 @@ test('parts meet with no gap, and the slider changes the pace at once, free, at 
     product.standIn.faults.holdSpeech();
     await button(page, 'Play').click();
     await button(page, 'Pause').click();
+    const lastPart = page.waitForResponse(
+      response =>
+        response.url().endsWith('/parts/2') && response.status() === 200,
+    );
     product.standIn.faults.releaseSpeech();
+    await (await lastPart).finished();
     await untilSaved(page);
     await setSpeed(page, speed);
     await heard();
@@ -191,8 +204,7 @@ test('the reading is shown free, and a chosen reading is remembered for its word
   assert.equal((await ledger()).balance, 20);
   await button(again, 'Play').click();
   await untilSaved(again);
-  const { tokens } =
-    product.standIn.engines.speech.spoken.at(-1).parts[0].utterance;
+  const { tokens } = latestParts()[0].utterance;
   assert.equal(tokens.at(-1).reading, 'hong2');
 
   await button(again, '行 hong2').click();
@@ -208,6 +220,7 @@ test('a transcript is read aloud after its price is shown, and its clip can go t
   await button(page, 'Read aloud').click();
   await shown(page, '1 credit in all').waitFor();
   assert.equal((await ledger()).balance, 19);
+  await holdProgressAt(page, 1);
   await button(page, 'Play').click();
   await untilSound(page);
   const sentence = await spokenSentence(page).innerText();
@@ -234,9 +247,11 @@ test('a tablet lists the voices by language, and a sample is free without signin
     await group.waitFor();
     assert.equal(await group.getByRole('radio').count(), 2);
   }
+  const releasePlayer = await slowPlayers(page);
   await button(page, 'Hear Chi Ho').click();
   await page.waitForFunction(
     () => document.querySelector('video')?.currentTime > 0.2,
   );
+  await releasePlayer();
   await button(page, 'Hear Chi Ho').waitFor();
 });

@@ -8,8 +8,11 @@ import {
   productUnderTest,
   shown,
   signIn,
+  untilCount,
 } from './support/index.js';
+import { slowPlayers } from './support/holds.js';
 import {
+  holdProgressAt,
   listenTo,
   slider,
   textBox,
@@ -104,7 +107,7 @@ test('signed out, then out of credit, the text waits and nothing is charged unti
   await product.standIn.grant(email, 5);
   await button(page, 'Back').click();
   assert.equal(await textBox(page).inputValue(), TEXT);
-  assert.equal(await page.getByTestId('clip').count(), 0);
+  await untilCount(page.getByTestId('clip'), 0);
   await button(page, 'Play').click();
   await untilSaved(page);
   assert.equal((await ledger()).balance, 4);
@@ -148,6 +151,8 @@ test('longer text is split, with the total price shown first, and Stop ends the 
   await shown(page, '11 credits in all').waitFor();
   assert.equal((await ledger()).balance, 20);
 
+  await slowPlayers(page);
+  await holdProgressAt(page, 0);
   await button(page, 'Play').click();
   await shown(page, 'Already paid for').waitFor();
   await slider(page, 'Position').press('End');

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { until } from '../../server/testing/client.js';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -16,6 +17,16 @@ export const shown = (page, text) =>
     .getByText(text, { exact: typeof text === 'string' })
     .and(page.locator(':not([aria-hidden="true"] *)'))
     .filter({ visible: true });
+
+export const untilCount = (locator, count) =>
+  until(
+    async () => (await locator.count()) === count,
+    `${count} of ${locator}`,
+  );
+
+/** Waits for the device's first copy. */
+export const copiedText = page =>
+  until(() => page.evaluate(() => navigator.clipboard.readText()), 'a copy');
 
 /** Takes the English name, in either language. */
 export const openTab = (page, name) =>

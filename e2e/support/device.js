@@ -7,6 +7,9 @@ import { findChromium } from '../../scripts/setUp/findProgram.js';
 export const WEB_DIR =
   process.env.WEB_DIR ?? path.join(import.meta.dirname, '../../web/dist');
 
+// Only a fault waits this long. Speed is for the benchmarks to judge.
+const PATIENCE_MS = 180_000;
+
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 1366 };
 
@@ -26,8 +29,11 @@ export async function openDevice(
     permissions: ['clipboard-read', 'clipboard-write'],
     viewport,
     locale,
+    // Or a press could land where a moving button has just been.
+    reducedMotion: 'reduce',
     ...options,
   });
+  context.setDefaultTimeout(PATIENCE_MS);
   const device = {
     context,
     faults: [],

@@ -45,11 +45,7 @@ export async function heardSegments(standIn, { email, ledger }) {
   const folder = ownedKey(userId, refKey.split(':')[0]);
   const heard = () =>
     standIn.heard.filter(({ audioPath }) => audioPath.includes(folder));
-  await until(
-    () => heard().some(({ last }) => last),
-    'the last segment',
-    120_000,
-  );
+  await until(() => heard().some(({ last }) => last), 'the last segment');
   return Promise.all(
     heard()
       .sort((a, b) => a.index - b.index)
@@ -109,7 +105,7 @@ export async function timerAt(page, seconds) {
       return minutes * 60 + rest >= least && minutes * 60 + rest;
     },
     seconds,
-    { timeout: 180_000, polling: 50 },
+    { polling: 50 },
   );
   return reading.jsonValue();
 }

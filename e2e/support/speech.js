@@ -1,3 +1,4 @@
+import { VOICE_SAMPLE_RATE } from '../../core/voices.js';
 import { button, field, openTab } from './actions.js';
 
 export const slider = (page, name) => page.getByRole('slider', { name });
@@ -27,7 +28,8 @@ export const spokenSentence = page =>
 
 /**
  * Records what the page's Web Audio sends to the speakers, from the audio thread.
- * The result gives `{samples, rate}` of everything since it was last called.
+ * Once paused or ended, the result gives `{samples, rate}` of everything since it
+ * was last called.
  */
 export async function listenTo(page) {
   await page.evaluate(() => {
@@ -40,11 +42,13 @@ export async function listenTo(page) {
     const { addModule } = Worklet.prototype;
     const { connect } = AudioNode.prototype;
     window.heard = [];
+    window.isSounding = () => false;
     Worklet.prototype.addModule = async function (module) {
       await addModule.call(this, url);
       return addModule.call(this, module);
     };
     AudioNode.prototype.connect = function (target) {
+      window.isSounding = () => this.context.state === 'running';
       const listener = new AudioWorkletNode(this.context, 'tap');
       listener.port.onmessage = ({ data }) => {
         window.heard.push(data);
@@ -58,7 +62,15 @@ export async function listenTo(page) {
     };
   });
   return async () => {
-    const { pcm, rate } = await page.evaluate(() => {
+    const { pcm, rate } = await page.evaluate(async () => {
+      // A page that was held up has blocks still queued.
+      for (
+        let count = -1;
+        count < window.heard.length || window.isSounding();
+      ) {
+        count = window.heard.length;
+        await new Promise(resolve => setTimeout(resolve, 50));
+      }
       const blocks = window.heard.splice(0);
       const joined = new Float32Array(blocks.length * 128);
       blocks.forEach((block, i) => joined.set(block, i * 128));
@@ -67,6 +79,32 @@ export async function listenTo(page) {
     return { samples: pcm, rate };
   };
 }
+
+/**
+ * Live speech is reported to go no further than `seconds` past its last seek, so
+ * that the screen stays there. Call it before Play, and again to move the line.
+ */
+export const holdProgressAt = (page, seconds) =>
+  page.evaluate(samples => {
+    if (!window.progress) {
+      const progress = (window.progress = { repeat() {} });
+      AudioWorkletNode.prototype.connect = function (target) {
+        const report = this.port.onmessage;
+        if (this.numberOfInputs === 0) {
+          this.port.onmessage = ({ data }) => {
+            progress.repeat = () => {
+              const played = Math.min(data.played, progress.limit);
+              report({ data: { ...data, played } });
+            };
+            progress.repeat();
+          };
+        }
+        return AudioNode.prototype.connect.call(this, target);
+      };
+    }
+    window.progress.limit = samples;
+    window.progress.repeat();
+  }, seconds * VOICE_SAMPLE_RATE);
 
 export const untilSound = page =>
   page.waitForFunction(() => window.firstSoundAt);

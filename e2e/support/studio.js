@@ -1,9 +1,6 @@
 import path from 'node:path';
 import { button, field, openTab } from './actions.js';
 
-// The browser's FFmpeg is slow on a busy machine.
-const SLOW = { timeout: 180000 };
-
 export const choice = (page, name) =>
   page.getByRole('radio', { name, exact: typeof name === 'string' });
 
@@ -18,7 +15,9 @@ export async function pickFile(page, buttonName, file) {
 export async function createProject(page, video) {
   await openTab(page, 'Studio');
   await pickFile(page, 'Create from a video', video);
-  await button(page, 'Auto-caption').waitFor(SLOW);
+  await button(page, 'Auto-caption').waitFor();
+  // The picture comes once the editor has measured itself.
+  await page.getByTestId('picture').waitFor();
 }
 
 /** Fills the open sheet's fields by their labels, and closes it. */
@@ -43,7 +42,7 @@ export async function exportTo(page, file) {
   if (!(await page.getByRole('dialog').isVisible())) {
     await button(page, 'Export').click();
   }
-  const downloading = page.waitForEvent('download', SLOW);
+  const downloading = page.waitForEvent('download');
   await button(page, `Export ${format}`).click();
   await (await downloading).saveAs(file);
   return file;

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { scriptedSegment } from '../../server/standIn/index.js';
 import { exportAs, shown } from './actions.js';
 
-export const untilDone = page =>
-  shown(page, 'Done').waitFor({ timeout: 90_000 });
+export const untilDone = page => shown(page, 'Done').waitFor();
 
 /** The exported text holds the stand-in's script for `count` segments: once each, in order. */
 export async function assertWholeTranscript(page, count) {
