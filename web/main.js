@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import App from '../App';
+import AwaitDatabaseFiles from './awaitDatabaseFiles.js?worker&inline';
 
 const INSECURE =
   '此應用程式需要 HTTPS 或 localhost。\nThis app needs HTTPS or localhost.';
@@ -11,10 +12,19 @@ const root = createRoot(document.getElementById('root'), {
   onCaughtError: error => window.reportError(error),
 });
 
+async function untilDatabaseFilesAreFree() {
+  const worker = new AwaitDatabaseFiles();
+  await new Promise(done =>
+    Object.assign(worker, { onmessage: done, onerror: done }),
+  );
+  worker.terminate();
+}
+
 if (window.isSecureContext) {
   // Only one tab can hold the database. The lock is kept until the tab closes.
   const notice = setTimeout(() => root.render(<p>{OTHER_TAB}</p>), 1000);
-  navigator.locks.request('database', () => {
+  navigator.locks.request('database', async () => {
+    await untilDatabaseFilesAreFree();
     clearTimeout(notice);
     navigator.storage.persist();
     root.render(<App />);

@@ -18,7 +18,8 @@ export function MediaView({
 }) {
   const element = useRef(null);
   const report = useEffectEvent(() => {
-    if (element.current.readyState > 0) {
+    // The element goes a moment before the timer is cleared.
+    if (element.current?.readyState > 0) {
       onProgress?.(element.current.currentTime);
     }
   });

@@ -8,11 +8,16 @@ export const pickMedia = ({ from, kind }) =>
       from === 'gallery' || kind === 'video'
         ? 'video/*'
         : 'video/*,audio/*,.m4a,.ogg,.oga,.opus';
-    input.oncancel = () => resolve(null);
-    input.onchange = () => {
+    const finish = () => {
       const [file] = input.files;
+      input.remove();
       resolve(file ? { file, name: file.name, bytes: file.size } : null);
     };
+    input.oncancel = finish;
+    input.onchange = finish;
+    // Outside the page it could be collected as garbage before the choice is made.
+    input.hidden = true;
+    document.body.append(input);
     input.click();
   });
 
