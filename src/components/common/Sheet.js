@@ -1,6 +1,8 @@
 import X from 'lucide-react-native/icons/x';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Animated,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -9,24 +11,47 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEntrance } from '../../hooks/useEntrance';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { themedStyles } from '../../theme';
 import { DialogLayer } from './DialogLayer';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 
+const RISE = { phone: 160, tablet: 24 };
+
 /**
  * A modal panel: at the foot of a phone, in the middle of a tablet.
  * `footer` does not scroll, and so stays above the keyboard.
  */
-export function Sheet({ visible = true, title, onClose, footer, children }) {
+export const Sheet = ({ visible = true, ...props }) =>
+  visible ? <OpenSheet {...props} /> : null;
+
+function OpenSheet({ title, onClose, footer, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isTablet = useIsTablet();
-  if (!visible) {
-    return null;
-  }
+  const entrance = useEntrance();
+  const rise = isTablet ? RISE.tablet : RISE.phone;
+  const arriving = useMemo(
+    () => ({
+      // Solid early, so that the screen does not show through it for long.
+      opacity: entrance.interpolate({
+        inputRange: [0, 0.5, 1],
+        outputRange: [0, 1, 1],
+      }),
+      transform: [
+        {
+          translateY: entrance.interpolate({
+            inputRange: [0, 1],
+            outputRange: [rise, 0],
+          }),
+        },
+      ],
+    }),
+    [entrance, rise],
+  );
   return (
     <Modal
       transparent
@@ -36,9 +61,12 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.scrim, { opacity: entrance }]}
+      />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, isTablet && styles.centred, { paddingTop: top }]}
+        style={[styles.room, isTablet && styles.centred, { paddingTop: top }]}
       >
         <Pressable
           aria-hidden
@@ -46,10 +74,12 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
           style={StyleSheet.absoluteFill}
           onPress={onClose}
         />
-        <View
+        <Animated.View
+          testID="sheet"
           style={[
             styles.panel,
             isTablet ? styles.floating : { paddingBottom: bottom },
+            arriving,
           ]}
         >
           <View style={styles.header}>
@@ -68,7 +98,7 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
       <DialogLayer />
     </Modal>
@@ -76,7 +106,8 @@ export function Sheet({ visible = true, title, onClose, footer, children }) {
 }
 
 const useStyles = themedStyles(({ color, radius, space }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: color.scrim },
+  scrim: { backgroundColor: color.scrim },
+  room: { flex: 1, justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', alignItems: 'center' },
   panel: {
     maxHeight: '92%',
