@@ -1,7 +1,7 @@
 import { UINT8 } from './graphWriter.js';
 import { toFloats } from './safetensors.js';
 
-const BLOCK = 128;
+export const BLOCK = 128;
 const TINY = 1e-8;
 
 const nearest = value => Math.floor(value + 0.5);
@@ -18,7 +18,7 @@ export function quantiseRows({ data, shape: [rows, columns] }) {
   const scales = new Float32Array(rows);
   const sums = new Float32Array(rows);
   for (let row = 0; row < rows; row++) {
-    const values = data.subarray(row * columns, (row + 1) * columns);
+    const values = toFloats(data.subarray(row * columns, (row + 1) * columns));
     let largest = TINY;
     for (let i = 0; i < columns; i += 2) {
       const a = values[i];
@@ -54,7 +54,7 @@ function multiplyBytes(graph, weight, { bytes, scales }, inputs, zero) {
 }
 
 /**
- * `x · weightᵀ` on bytes, the fastest product for many rows. Each row of `x`
+ * `x · weightᵀ` on bytes, the fastest product. Each row of `x`
  * has its own scale, so that one outlying frame does not coarsen the others.
  */
 export function byteProduct(graph, x, weight) {
@@ -94,7 +94,7 @@ export function lopsidedByteProduct(graph, x, weight, depth) {
   return graph.op('Mul', [product, asColumn(graph, steps)]);
 }
 
-/** `x · weightᵀ + bias` on blocks of bytes: nearly exact, and fast on few rows. */
+/** `x · weightᵀ + bias` on blocks of bytes: nearly exact, at a third of the speed. */
 export function blockProduct(graph, x, weight, bias) {
   const [rows, columns] = weight.shape;
   const bytes = new Uint8Array(rows * columns);

@@ -1,6 +1,6 @@
 import { FLOAT, INT64 } from '../../onnx/graphWriter.js';
-import { blockProduct, byteProduct } from '../../onnx/quantise.js';
-import { layerNorm } from './weights.js';
+import { byteProduct } from '../../onnx/quantise.js';
+import { layerNorm, linear, productAfterGelu } from './layers.js';
 
 /** `k0, v0, k1, …`: one name for each layer's keys and values. */
 export const cacheNames = config =>
@@ -24,15 +24,8 @@ export function writeListener(graph, weights, config) {
   const states = graph.input('x', ['frames', config.d_model]);
   const outputs = cacheNames(config).map(name => {
     const layer = `decoder.layers.${name.slice(1)}.encoder_attn.${name[0]}_proj`;
-    const [weight, bias] = weights.linear(layer);
-    const product = [
-      byteProduct(graph, states, weight),
-      graph.constant({ data: bias }),
-    ];
-    return [
-      `audio_${name}`,
-      splitHeads(graph, config, graph.op('Add', product)),
-    ];
+    const projected = linear(graph, states, weights.linear(layer));
+    return [`audio_${name}`, splitHeads(graph, config, projected)];
   });
   graph.finish(Object.fromEntries(outputs));
 }
@@ -64,13 +57,14 @@ export function writeDecoder(graph, weights, config) {
     'frames',
     headSize(config),
   ];
-  const linear = (x, name) => blockProduct(graph, x, ...weights.linear(name));
+  const project = (x, name, multiply) =>
+    linear(graph, x, weights.linear(name), multiply);
   const norm = (x, name) => layerNorm(graph, weights, x, name);
 
   function attend(name, query, [keys, values], bias) {
     const scores = graph.contrib(
       'FusedMatMul',
-      [splitHeads(graph, config, linear(query, `${name}.q_proj`)), keys],
+      [splitHeads(graph, config, project(query, `${name}.q_proj`)), keys],
       { transB: 1, alpha: headSize(config) ** -0.5 },
     );
     const shares = graph.op('Softmax', [
@@ -84,7 +78,7 @@ export function writeDecoder(graph, weights, config) {
       },
     );
     const joined = graph.op('Reshape', [mixed, graph.indexes(0, -1)]);
-    return { shares, change: linear(joined, `${name}.out_proj`) };
+    return { shares, change: project(joined, `${name}.out_proj`) };
   }
 
   const outputs = {};
@@ -95,7 +89,7 @@ export function writeDecoder(graph, weights, config) {
     const normed = norm(x, `${layer}.self_attn_layer_norm`);
     const text = ['k', 'v'].map(part => {
       const past = graph.input(`past_${part}${n}`, ['past', config.d_model]);
-      const fresh = linear(normed, `${layer}.self_attn.${part}_proj`);
+      const fresh = project(normed, `${layer}.self_attn.${part}_proj`);
       outputs[`new_${part}${n}`] = fresh;
       return splitHeads(
         graph,
@@ -120,10 +114,17 @@ export function writeDecoder(graph, weights, config) {
       alignment.push(graph.op('Gather', [shares, chosen]));
     }
 
-    const hidden = linear(norm(x, `${layer}.final_layer_norm`), `${layer}.fc1`);
+    const hidden = project(
+      norm(x, `${layer}.final_layer_norm`),
+      `${layer}.fc1`,
+    );
     x = graph.op('Add', [
       x,
-      linear(graph.contrib('Gelu', [hidden]), `${layer}.fc2`),
+      project(
+        graph.contrib('Gelu', [hidden]),
+        `${layer}.fc2`,
+        productAfterGelu,
+      ),
     ]);
   }
 
@@ -131,7 +132,7 @@ export function writeDecoder(graph, weights, config) {
     x,
     graph.input('wanted', ['rows'], INT64),
   ]);
-  const logits = blockProduct(
+  const logits = byteProduct(
     graph,
     norm(wanted, 'decoder.layer_norm'),
     weights.stored('decoder.embed_tokens.weight'),

@@ -7,7 +7,7 @@ import { GraphWriter } from '../../onnx/graphWriter.js';
 import { openWeights } from './weights.js';
 
 // Raise this when a change to the code alters what a graph computes.
-const FORMAT = 4;
+const FORMAT = 5;
 
 async function keyOf(recipe, adapterPath) {
   const hash = createHash('sha256').update(JSON.stringify([FORMAT, recipe]));

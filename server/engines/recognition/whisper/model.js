@@ -53,12 +53,15 @@ export async function openModel({ model, folder, threads }) {
     const all = config.max_source_positions;
     const kept = thinSilence(heard + paddingSec / FRAME_SEC, all);
     const { length } = kept.positions;
-    const counts = floats(Float32Array.from(kept.counts), length);
-    const padded = new Float32Array(all * SAMPLES_PER_FRAME);
+    const counts = floats(Float32Array.from(kept.counts), length, 1);
+    const padded = new Float32Array(
+      (kept.sources.at(-1) + 1) * SAMPLES_PER_FRAME,
+    );
     padded.set(samples);
     const { y } = await early.run({
       x: floats(padded, 1, padded.length),
       positions: integers(kept.positions, length),
+      sources: integers(kept.sources, length),
       counts,
     });
     return {

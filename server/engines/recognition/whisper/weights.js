@@ -49,6 +49,3 @@ export function openWeights(checkpointPath, adapterPath) {
     },
   };
 }
-
-export const layerNorm = (graph, weights, x, name) =>
-  graph.op('LayerNormalization', [x, ...weights.constants(graph, name)]);
