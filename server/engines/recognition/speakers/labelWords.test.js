@@ -67,6 +67,15 @@ test('a short phrase that sounds a little different is no new voice', () => {
   );
 });
 
+test('brief words that sound like either of two close voices do not merge them', () => {
+  const { voiceprints } = label([
+    [A, LONG],
+    ...Array(6).fill([at(0.8), '係呀。']),
+    [at(3.5), LONG],
+  ]);
+  assert.equal(voiceprints.length, 2);
+});
+
 test('the speaker changes more readily between sentences than inside one', () => {
   const doubtful = at(5.6);
   const lastVoice = text =>

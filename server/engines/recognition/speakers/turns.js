@@ -9,6 +9,8 @@ const FAMILIAR_LEEWAY = 0.5;
 // A long job offers many chances for an odd phrase to pass as a newcomer, so one needs more speech.
 const NEWCOMER_SHARE = 0.1;
 const NEWCOMER_SEC = 3;
+// A briefer phrase tells little of its voice, and would draw two close voices together.
+const TELLING_SEC = 0.7;
 
 const distance = (a, b) =>
   a.point.reduce((sum, value, i) => sum + (value - b.point[i]) ** 2, 0);
@@ -74,6 +76,12 @@ function cluster(known, phrases, model) {
   return groups;
 }
 
+/** The phrases that are long enough to find voices by, or all if few are. */
+function tellingOf(phrases) {
+  const telling = phrases.filter(({ seconds }) => seconds >= TELLING_SEC);
+  return telling.length > 1 ? telling : phrases;
+}
+
 const leewayOf = ({ known }) =>
   1 + FAMILIAR_LEEWAY * Math.min(1, (known?.seconds ?? 0) / FAMILIAR_SEC);
 
@@ -123,7 +131,10 @@ function bestPath(phrases, groups, model) {
  */
 export function findTurns(known, phrases, voiceModel) {
   const model = fittedTo([...known, ...phrases], voiceModel);
-  const groups = withoutDoubtful(cluster(known, phrases, model), model);
+  const groups = withoutDoubtful(
+    cluster(known, tellingOf(phrases), model),
+    model,
+  );
   const path = bestPath(phrases, groups, model);
   return groups.flatMap((group, index) => {
     const own = phrases.filter((_, i) => path[i] === index);
