@@ -2,6 +2,7 @@
 // words. A guide scores each text that the search tries by both, and proposes
 // characters that Whisper would not think of.
 import { toHongKong } from '../script/index.js';
+import { readingsOf } from '../sounds.js';
 import { isSaid } from '../words.js';
 import {
   anyCantonese,
@@ -59,7 +60,12 @@ export function createGuides(wordList) {
   const lexicon = {
     entryOf,
     follow: wordList.follow,
-    common: wordList.commonCharacters.map(entryOf),
+    homophones: Object.values(
+      Object.groupBy(
+        wordList.commonCharacters.map(entryOf),
+        ({ listed }) => readingsOf(listed)[0],
+      ),
+    ),
   };
   return frames =>
     new Guide(lexicon, frames, { trail: emptyTrail(frames), score: 0 });
@@ -158,8 +164,9 @@ class Guide {
   }
 
   #beginningWith(pending) {
-    this.#likely ??= this.#lexicon.common
-      .filter(({ cantonese }) => this.#chance(cantonese) > LEAST_PROPOSED)
+    this.#likely ??= this.#lexicon.homophones
+      .filter(([{ cantonese }]) => this.#chance(cantonese) > LEAST_PROPOSED)
+      .flat()
       .map(entry => ({
         entry,
         gain: soundScore(this.#chance(entry.sound)) + this.#asWord(entry).gain,

@@ -40,20 +40,34 @@ export function createWordList(rows) {
     return low;
   }
 
+  /** The counts of the word that is `begun` itself, and of all `longer` ones. */
+  function countsOf(begun) {
+    const first = placeOf(begun);
+    const second = words[first] === begun ? first + 1 : first;
+    const end = words[second]?.startsWith(begun)
+      ? placeOf(`${begun}\uFFFF`)
+      : second;
+    return {
+      itself: countsBefore[second] - countsBefore[first],
+      longer: countsBefore[end] - countsBefore[second],
+    };
+  }
+
+  // Every proposed character is tried as the start of a word.
+  const commonCharacters = [...new Set(common.join(''))];
+  const starts = new Map(commonCharacters.map(one => [one, countsOf(one)]));
+
   /** The `chance` that `character` follows, and the `context` after it. */
   function follow(context, character) {
     const ended = { begun: '', share: UNLISTED_COUNT / total };
     const ways = [ended];
     for (const way of context) {
       const begun = way.begun + character;
-      const first = placeOf(begun);
-      const longer = words[first] === begun ? first + 1 : first;
-      const count =
-        countsBefore[placeOf(`${begun}\uFFFF`)] - countsBefore[longer];
+      const { itself, longer } = starts.get(begun) ?? countsOf(begun);
       const shareOfOne = way.share / (way.count ?? total);
-      ended.share += shareOfOne * (countsBefore[longer] - countsBefore[first]);
-      if (count) {
-        ways.push({ begun, count, share: shareOfOne * count });
+      ended.share += shareOfOne * itself;
+      if (longer) {
+        ways.push({ begun, count: longer, share: shareOfOne * longer });
       }
     }
     const chance = ways.reduce((sum, way) => sum + way.share, 0);
@@ -61,7 +75,7 @@ export function createWordList(rows) {
     return { chance, context: ways };
   }
 
-  return { follow, commonCharacters: [...new Set(common.join(''))] };
+  return { follow, commonCharacters };
 }
 
 /** Each line of the file is a word and the base-2 logarithm of its count. */
