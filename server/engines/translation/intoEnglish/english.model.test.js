@@ -25,6 +25,5 @@ test('whisper-small translates every sentence of a window', async t => {
   await writeFile(audioPath, encodeWav(floatToPcm(samples)));
 
   const text = await english.translate({ audioPath, language: 'yue' });
-  t.diagnostic(text);
   Object.values(SENTENCES).forEach(words => assert.match(text, words));
 });

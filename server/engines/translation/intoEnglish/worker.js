@@ -3,6 +3,8 @@ import { openVoiceActivity } from '../../recognition/voiceActivity.js';
 import { languageToken } from '../../recognition/whisper/languages.js';
 import { openModel } from '../../recognition/whisper/model.js';
 import { search } from '../../recognition/whisper/search.js';
+import { speechSeconds } from '../../recognition/windows.js';
+import { discourageEarlyEnd } from './earlyEnd.js';
 import { cutPhrases } from './phrases.js';
 
 const WHISPER_CODES = { yue: 'zh', cmn: 'zh' };
@@ -19,13 +21,19 @@ export default async function open(options) {
 
   async function translatePhrase({ samples, spans }, language, signal) {
     const { states } = await encode(samples);
-    const steps = await search(await startDecoding(states), {
-      opening: [
-        config.decoder_start_token_id,
-        languageToken(config, WHISPER_CODES[language] ?? language),
-        config.task_to_id.translate,
-        config.no_timestamps_token_id,
-      ],
+    const opening = [
+      config.decoder_start_token_id,
+      languageToken(config, WHISPER_CODES[language] ?? language),
+      config.task_to_id.translate,
+      config.no_timestamps_token_id,
+    ];
+    const tree = discourageEarlyEnd(await startDecoding(states), {
+      opening,
+      endToken: tokens.end,
+      speechSec: speechSeconds(spans, 0, Infinity),
+    });
+    const steps = await search(tree, {
+      opening,
       tokens,
       spans,
       inOrder: false,
