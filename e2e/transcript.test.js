@@ -119,6 +119,19 @@ test('search takes either script, Jyutping shows, and Copy takes all', async t =
   assert.match(await copiedText(page), /\[0:10\] Speaker 2: 好呀/);
 });
 
+test('a search narrows the list within the keystroke, where nothing can interrupt it', async t => {
+  const { page } = await finishedTranscript(t);
+  await shown(page, /紅蘿蔔/).waitFor();
+  await button(page, 'Search this transcript').click();
+  await page.evaluate(() =>
+    window.addEventListener('input', () => {
+      window.marks = document.querySelectorAll('[data-testid=marked]').length;
+    }),
+  );
+  await field(page, 'Search this transcript').fill('紅蘿蔔');
+  assert.equal(await page.evaluate(() => window.marks), 1);
+});
+
 test('Library finds a word inside a transcript, and a swipe deletes with undo', async t => {
   const { page } = await finishedTranscript(t);
   await openTab(page, 'Library');

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { searchPattern } from '../../../core/searchPattern';
@@ -34,8 +34,8 @@ function Transcript({ jobId, query: initialQuery = null }) {
   const job = useJob(jobId);
   const lines = useLines(jobId);
   const [query, setQuery] = useState(initialQuery);
-  const typed = useDeferredValue(query);
-  const pattern = useMemo(() => searchPattern(typed ?? ''), [typed]);
+  // Not deferred: FlashList takes new rows as it renders, and crashes if that is interrupted.
+  const pattern = useMemo(() => searchPattern(query ?? ''), [query]);
   if (!job) {
     return (
       <Page title={t('title')}>
