@@ -19,9 +19,7 @@ export async function hearRecording(
     signal,
   });
   return {
-    text: textOf(
-      task === 'translate' ? words : writeNumbers(punctuate(words, spans)),
-    ).trim(),
+    text: textOf(writeNumbers(punctuate(words, spans))).trim(),
     language: mainLanguage(words),
   };
 }

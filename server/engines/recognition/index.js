@@ -4,13 +4,12 @@
  *   transcribe({audioPath, startSec, last, language, vocabulary, previous, voiceModel}, {signal, priority})
  *     → {text, words: [{w, start, end, voice}], voiceprints, voiceModel, language, carry}
  *   hear({audioPath, task}, {signal, priority}) → {text, language}
- *     `task` is transcribe, translate (into English) or written-chinese.
+ *     `task` is transcribe or written-chinese.
  *   prepare(task, onProgress) fetches, builds and checks the model for that task.
- *   taskStatus(task) is its `{ready, model, skipped, problem?, progress?}`.
  */
 import { createModelChoice, createModelStore } from '../../models/index.js';
 import { createEngineHost } from '../host/index.js';
-import { recognisers, WHISPER_SMALL, WHISPER_TURBO } from './catalogue.js';
+import { recognisers, WHISPER_TURBO } from './catalogue.js';
 import { CAM_PLUS, ENCODER_VOICES } from './speakers/catalogue.js';
 
 const WORKER = new URL('./worker.js', import.meta.url);
@@ -82,30 +81,20 @@ export function createRecognitionEngine(
     },
   });
 
-  const onDemand = (only, check) =>
-    createModelChoice({
-      store,
-      log,
-      candidates: [only],
-      open: (model, folder) => startChecked(check, { model, folder }, IDLE_MS),
-    });
-  const translator = onDemand(WHISPER_SMALL, 'checkTranslation');
-  const polyglot = onDemand(WHISPER_TURBO, 'checkTranscription');
+  const polyglot = createModelChoice({
+    store,
+    log,
+    candidates: [WHISPER_TURBO],
+    open: (model, folder) =>
+      startChecked('checkTranscription', { model, folder }, IDLE_MS),
+  });
 
   // SenseVoice knows five languages, so hearing any other takes Whisper.
-  function choiceFor(task) {
-    if (task === 'translate') {
-      return translator;
-    }
+  async function whisperHost(onProgress) {
+    await main.choose(onProgress);
     const running = candidates.find(({ id }) => id === main.status().model);
-    return running?.kind === 'sensevoice' ? polyglot : main;
-  }
-
-  async function hostFor(task, onProgress) {
-    if (task !== 'translate') {
-      await main.choose(onProgress);
-    }
-    return (await choiceFor(task).choose(onProgress)).opened;
+    const choice = running?.kind === 'sensevoice' ? polyglot : main;
+    return (await choice.choose(onProgress)).opened;
   }
 
   function status() {
@@ -127,15 +116,14 @@ export function createRecognitionEngine(
       return host.call('transcribe', request, options);
     },
     async hear(request, options) {
-      return (await hostFor(request.task)).call('hear', request, options);
+      return (await whisperHost()).call('hear', request, options);
     },
     async prepare(task, onProgress) {
-      await (await hostFor(task, onProgress)).call('prepare', task);
+      await (await whisperHost(onProgress)).call('prepare', task);
     },
-    taskStatus: task => choiceFor(task).status(),
     pids: () => [...hosts].map(host => host.pid()).filter(Boolean),
     async stop() {
-      [main, voices, translator, polyglot].forEach(choice => choice.stop());
+      [main, voices, polyglot].forEach(choice => choice.stop());
       await Promise.all([...hosts].map(host => host.stop()));
     },
   };

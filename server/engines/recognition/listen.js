@@ -79,11 +79,7 @@ export async function listen(
 
   const heard = await hearBetween(from, to, spans);
   const words = heard.flatMap(part => part.words);
-  // A translation does not follow the speech word for word.
-  const gaps =
-    words.length && options.task !== 'translate'
-      ? skippedStretches(words, spans, from, to)
-      : [];
+  const gaps = words.length ? skippedStretches(words, spans, from, to) : [];
   for (const { start, end } of gaps) {
     const unheard = spans.filter(
       span => speechSeconds([span], start, end) > SLIVER_SEC,

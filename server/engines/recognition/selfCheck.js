@@ -17,13 +17,3 @@ export async function checkTranscription(parts) {
     throw new Error(`it heard "${text}" for "${SAID}"`);
   }
 }
-
-export async function checkTranslation(parts) {
-  const { text } = await hearRecording(parts, {
-    audioPath: CLIP,
-    task: 'translate',
-  });
-  if (!/\bwe\b|continu|follow/i.test(text)) {
-    throw new Error(`it translated "${SAID}" as "${text}"`);
-  }
-}

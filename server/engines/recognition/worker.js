@@ -1,5 +1,5 @@
 import { hearRecording } from './hear.js';
-import { checkTranscription, checkTranslation } from './selfCheck.js';
+import { checkTranscription } from './selfCheck.js';
 import { openSenseVoice } from './senseVoice.js';
 import { createSpeakerFinder } from './speakers/index.js';
 import { transcribeSegment } from './transcribe.js';
@@ -18,7 +18,6 @@ export default async function open(options) {
     // Opening the speaker finder was its check.
     checkSpeakers() {},
     checkTranscription: () => checkTranscription(parts),
-    checkTranslation: () => checkTranslation(parts),
     prepare: task => parts.recogniser.prepare(task),
     transcribe: (request, { signal }) =>
       transcribeSegment(parts, request, signal),

@@ -5,7 +5,7 @@ import { timePieces } from './alignment.js';
 import {
   detectLanguage,
   languageToken,
-  strayLetters,
+  STRAY_LETTERS,
   turnsOf,
 } from './languages.js';
 import { openModel } from './model.js';
@@ -13,8 +13,6 @@ import { search } from './search.js';
 import { SYLLABLE_FRAME_SEC } from './syllableGraph.js';
 import { after } from './tokenTree.js';
 
-// Silence is thinned only for turbo, whose attention to it has been measured.
-const FULL_WINDOW_SEC = 30;
 const MOST_TOKENS_A_SECOND = 20;
 const SPARE_SEC = 0.5;
 
@@ -45,10 +43,7 @@ export async function openWhisper(options) {
       samples.byteLength,
     );
     if (!latest?.bytes.equals(bytes)) {
-      latest = {
-        bytes,
-        ...(await encode(samples, adapterPath ? undefined : FULL_WINDOW_SEC)),
-      };
+      latest = { bytes, ...(await encode(samples)) };
     }
     return latest;
   }
@@ -64,34 +59,26 @@ export async function openWhisper(options) {
     const [scores] = await tree.grow([after(null, start)]);
     const detected = detectLanguage(config, scores, language, frames);
     const isAdapted = detected === 'zh' && adapterFor(task);
-    const translates = task === 'translate';
     const opening = [
       start,
       languageToken(config, isAdapted ? 'yue' : detected),
-      config.task_to_id[translates ? 'translate' : 'transcribe'],
+      config.task_to_id.transcribe,
       config.no_timestamps_token_id,
     ];
     const steps = await search(tree, {
       opening,
       tokens,
       spans,
-      inOrder: !translates,
+      inOrder: true,
       guide: isAdapted ? guideFor(frames) : undefined,
-      forbidden: strayLetters(translates, detected),
+      forbidden: detected === 'zh' ? STRAY_LETTERS : undefined,
       mostTokens: Math.min(
         config.max_target_positions - opening.length,
         Math.ceil(MOST_TOKENS_A_SECOND * (secondsOf(samples) + SPARE_SEC)),
       ),
       signal,
     });
-    const pieces = timePieces(steps, spans);
-    const spoken = detected === 'zh' ? 'yue' : detected;
-    return {
-      turns: translates
-        ? [{ language: spoken, pieces }]
-        : turnsOf(pieces, detected),
-      voiceStates,
-    };
+    return { turns: turnsOf(timePieces(steps, spans), detected), voiceStates };
   }
 
   return {

@@ -47,19 +47,9 @@ export function detectLanguage(config, scores, asked, frames) {
     : 'en';
 }
 
-/**
- * Letters that the text may not have. Asked to translate Cantonese, Whisper often
- * writes it down instead; and it takes slurred Cantonese for Vietnamese.
- */
-export function strayLetters(translates, detected) {
-  if (translates) {
-    // A token that completes no character is the start of a Chinese one.
-    return /[^\p{sc=Latin}\p{sc=Common}]|^$/u;
-  }
-  return detected === 'zh'
-    ? /[\p{L}--[\0-\xff\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}]]/v
-    : undefined;
-}
+/** Letters that Chinese text may not have: Whisper takes slurred Cantonese for Vietnamese. */
+export const STRAY_LETTERS =
+  /[\p{L}--[\0-\xff\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}]]/v;
 
 function chineseOf(text) {
   if (CANTONESE.test(text)) {
