@@ -99,7 +99,7 @@ export function createTranslationEngine(
       return translateText(writer, text, target, signal);
     }
     if (target === 'en') {
-      return english.translate({ audioPath, language }, { signal });
+      return english.translate({ audioPath, language, text }, { signal });
     }
     return (await hear({ audioPath, task: 'written-chinese' }, signal)).text;
   }

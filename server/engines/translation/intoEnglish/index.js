@@ -14,13 +14,13 @@ const KNOWN_SPEECH = {
 };
 
 const translateOn = async (host, speech, options) =>
-  captionOf(await host.call('translatePhrases', speech, options));
+  captionOf(await host.call('translatePhrases', speech, options), speech.text);
 
 /**
  * Speech into English by Whisper's own translation, in a child process.
  *
  *   prepare(onProgress) fetches, builds and checks the model.
- *   translate({audioPath, language}, {signal}) → text
+ *   translate({audioPath, language, text}, {signal}) → English, where `text` is the transcript
  */
 export function createEnglishTranslator(settings, log) {
   let host;

@@ -64,3 +64,14 @@ test('a caption makes a sentence of each phrase', () => {
     'You have not slept? iPhones cost more. Please understand.',
   );
 });
+
+test('a sign-off is kept only if someone gave thanks', () => {
+  const texts = [' Chaozhou beef balls', ' Thank you for watching!'];
+  assert.equal(
+    captionOf(texts, '潮州牛肉丸。不世之功。'),
+    'Chaozhou beef balls.',
+  );
+  for (const said of ['潮州牛肉丸。多謝收睇！', 'Merci de votre attention.']) {
+    assert.match(captionOf(texts, said), /Thank you for watching!$/);
+  }
+});
