@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import { videoOfLength } from '../server/standIn/index.js';
+import { videoOfLength } from '../server/testing/standIn/index.js';
 import {
   button,
   callApi,
@@ -12,8 +12,8 @@ import {
   shown,
   signIn,
   transcribeLink,
-} from './support/index.js';
-import { assertWholeTranscript, untilDone } from './support/transcript.js';
+} from './testing/index.js';
+import { assertWholeTranscript, untilDone } from './testing/transcript.js';
 
 const product = productUnderTest();
 afterEach(() => product.standIn.faults.reset());

@@ -1,15 +1,15 @@
 // Hazards that only the browser build has.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { videoOfLength } from '../server/standIn/index.js';
+import { videoOfLength } from '../server/testing/standIn/index.js';
 import {
   button,
   productUnderTest,
   shown,
   transcribeLink,
-} from './support/index.js';
-import { mediaFolder, upload } from './support/media.js';
-import { untilDone } from './support/transcript.js';
+} from './testing/index.js';
+import { mediaFolder, upload } from './testing/media.js';
+import { untilDone } from './testing/transcript.js';
 
 const product = productUnderTest();
 const media = mediaFolder();

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import { videoOfLength } from '../server/standIn/index.js';
+import { videoOfLength } from '../server/testing/standIn/index.js';
 import { until } from '../server/testing/client.js';
 import {
   button,
@@ -9,10 +9,10 @@ import {
   productUnderTest,
   shown,
   transcribeLink,
-} from './support/index.js';
-import { holdClock, holdLongTimers } from './support/holds.js';
-import { mediaFolder, upload } from './support/media.js';
-import { assertWholeTranscript, untilDone } from './support/transcript.js';
+} from './testing/index.js';
+import { holdClock, holdLongTimers } from './testing/holds.js';
+import { mediaFolder, upload } from './testing/media.js';
+import { assertWholeTranscript, untilDone } from './testing/transcript.js';
 
 const product = productUnderTest({
   limits: { retryDelaysSec: [0.1, 0.1, 0.1] },

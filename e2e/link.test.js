@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import { videoOfLength, videoUrl } from '../server/standIn/index.js';
+import { videoOfLength, videoUrl } from '../server/testing/standIn/index.js';
 import { until } from '../server/testing/client.js';
 import {
   button,
@@ -11,8 +11,8 @@ import {
   signIn,
   transcribeLink,
   untilCount,
-} from './support/index.js';
-import { assertWholeTranscript, untilDone } from './support/transcript.js';
+} from './testing/index.js';
+import { assertWholeTranscript, untilDone } from './testing/transcript.js';
 
 const product = productUnderTest();
 afterEach(() => product.standIn.faults.reset());

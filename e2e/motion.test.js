@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { button, productUnderTest } from './support/index.js';
+import { button, productUnderTest } from './testing/index.js';
 
 const product = productUnderTest();
 

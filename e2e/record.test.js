@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 import { SPEECH_RATE } from '../core/wav.js';
-import { scriptedSegment } from '../server/standIn/index.js';
+import { scriptedSegment } from '../server/testing/standIn/index.js';
 import {
   button,
   openTab,
@@ -9,8 +9,8 @@ import {
   shown,
   signIn,
   untilCount,
-} from './support/index.js';
-import { recordAndFreeze } from './support/journal.js';
+} from './testing/index.js';
+import { recordAndFreeze } from './testing/journal.js';
 import {
   OVERLAP_SAMPLES,
   heardSegments,
@@ -20,7 +20,7 @@ import {
   startRecording,
   timerAt,
   withoutOverlaps,
-} from './support/media.js';
+} from './testing/media.js';
 
 const product = productUnderTest();
 const media = mediaFolder();

@@ -26,7 +26,7 @@ import {
   render,
   scratchFiles,
   soundOf,
-} from './support/video.js';
+} from './testing/video.js';
 
 // Each of these characters means something in a filter graph.
 const file = scratchFiles("it's [a], b;c:d=");

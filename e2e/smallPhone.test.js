@@ -1,8 +1,8 @@
 // What a tap brings must be in sight, also on the smallest phone.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { videoOfLength } from '../server/standIn/index.js';
-import { makeNumberedVideo } from '../server/standIn/scriptedTranslation.js';
+import { videoOfLength } from '../server/testing/standIn/index.js';
+import { makeNumberedVideo } from '../server/testing/standIn/scriptedTranslation.js';
 import { until } from '../server/testing/client.js';
 import {
   button,
@@ -10,9 +10,9 @@ import {
   productUnderTest,
   shown,
   transcribeLink,
-} from './support/index.js';
-import { mediaFolder } from './support/media.js';
-import { choice, createProject, pickFile } from './support/studio.js';
+} from './testing/index.js';
+import { mediaFolder } from './testing/media.js';
+import { choice, createProject, pickFile } from './testing/studio.js';
 
 const product = productUnderTest();
 const video = await makeNumberedVideo(mediaFolder().at('clip.mp4'), 20);

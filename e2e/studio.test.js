@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { videoOfLength } from '../server/standIn/index.js';
+import { videoOfLength } from '../server/testing/standIn/index.js';
 import {
   TABLET,
   button,
@@ -10,9 +10,9 @@ import {
   productUnderTest,
   shown,
   transcribeLink,
-} from './support/index.js';
-import { holdLongTimers, slowPlayers } from './support/holds.js';
-import { upload } from './support/media.js';
+} from './testing/index.js';
+import { holdLongTimers, slowPlayers } from './testing/holds.js';
+import { upload } from './testing/media.js';
 import {
   choice,
   createProject,
@@ -21,8 +21,8 @@ import {
   pickFile,
   slideTo,
   slider,
-} from './support/studio.js';
-import { cuesIn, ffmpeg, makeVideo, scratchFiles } from './support/video.js';
+} from './testing/studio.js';
+import { cuesIn, ffmpeg, makeVideo, scratchFiles } from './testing/video.js';
 
 const product = productUnderTest();
 const file = scratchFiles();

@@ -7,16 +7,16 @@ import {
   field,
   productUnderTest,
   shown,
-} from './support/index.js';
-import { stallNewWorkers } from './support/holds.js';
-import { type } from './support/speech.js';
+} from './testing/index.js';
+import { stallNewWorkers } from './testing/holds.js';
+import { type } from './testing/speech.js';
 import {
   choice,
   createProject,
   exportTo,
   fillSheet,
   slideTo,
-} from './support/studio.js';
+} from './testing/studio.js';
 import {
   cuesIn,
   frameAt,
@@ -28,7 +28,7 @@ import {
   probe,
   scratchFiles,
   soundOf,
-} from './support/video.js';
+} from './testing/video.js';
 
 const product = productUnderTest();
 const file = scratchFiles();

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { chromium } from 'playwright-core';
 import { WORD_JOINER, toSrt, toVtt } from '../core/captions/subtitles.js';
 import { findChromium } from '../scripts/setUp/findProgram.js';
-import { cuesIn, scratchFiles } from './support/video.js';
+import { cuesIn, scratchFiles } from './testing/video.js';
 
 const file = scratchFiles();
 const TEXTS = [

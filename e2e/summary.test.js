@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { videoOfLength } from '../server/standIn/index.js';
+import { videoOfLength } from '../server/testing/standIn/index.js';
 import {
   button,
   copiedText,
@@ -9,7 +9,7 @@ import {
   productUnderTest,
   shown,
   transcribeLink,
-} from './support/index.js';
+} from './testing/index.js';
 
 const product = productUnderTest();
 const SUMMARISE = 'Summarise · 1 credit';

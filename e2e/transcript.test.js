@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import { videoOfLength } from '../server/standIn/index.js';
+import { videoOfLength } from '../server/testing/standIn/index.js';
 import {
   button,
   copiedText,
@@ -11,9 +11,9 @@ import {
   shown,
   transcribeLink,
   untilCount,
-} from './support/index.js';
-import { holdLongTimers, slowPlayers } from './support/holds.js';
-import { untilDone } from './support/transcript.js';
+} from './testing/index.js';
+import { holdLongTimers, slowPlayers } from './testing/holds.js';
+import { untilDone } from './testing/transcript.js';
 
 const product = productUnderTest();
 afterEach(() => product.standIn.faults.reset());

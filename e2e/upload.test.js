@@ -12,7 +12,7 @@ import {
   productUnderTest,
   shown,
   signIn,
-} from './support/index.js';
+} from './testing/index.js';
 import {
   heardSegments,
   loudness,
@@ -20,7 +20,7 @@ import {
   readSamples,
   upload,
   withoutOverlaps,
-} from './support/media.js';
+} from './testing/media.js';
 
 const product = productUnderTest();
 const media = mediaFolder();

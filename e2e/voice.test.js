@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { scriptedSegment, videoOfLength } from '../server/standIn/index.js';
+import {
+  scriptedSegment,
+  videoOfLength,
+} from '../server/testing/standIn/index.js';
 import { until } from '../server/testing/client.js';
 import {
   TABLET,
@@ -11,8 +14,8 @@ import {
   shown,
   transcribeLink,
   untilCount,
-} from './support/index.js';
-import { slowPlayers } from './support/holds.js';
+} from './testing/index.js';
+import { slowPlayers } from './testing/holds.js';
 import {
   chooseVoice,
   holdProgressAt,
@@ -25,9 +28,9 @@ import {
   trimmed,
   type,
   untilSound,
-} from './support/speech.js';
-import { untilDone } from './support/transcript.js';
-import { probe, soundOf } from './support/video.js';
+} from './testing/speech.js';
+import { untilDone } from './testing/transcript.js';
+import { probe, soundOf } from './testing/video.js';
 
 const product = productUnderTest();
 beforeEach(() => product.standIn.faults.reset());

@@ -9,8 +9,8 @@ import {
   shown,
   signIn,
   untilCount,
-} from './support/index.js';
-import { slowPlayers } from './support/holds.js';
+} from './testing/index.js';
+import { slowPlayers } from './testing/holds.js';
 import {
   holdProgressAt,
   listenTo,
@@ -18,7 +18,7 @@ import {
   textBox,
   type,
   untilSound,
-} from './support/speech.js';
+} from './testing/speech.js';
 
 const product = productUnderTest();
 beforeEach(() => product.standIn.faults.reset());

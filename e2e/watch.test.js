@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { videoUrl } from '../server/standIn/index.js';
-import { makeNumberedVideo } from '../server/standIn/scriptedTranslation.js';
-import { button, productUnderTest, shown } from './support/index.js';
-import { slowPlayers } from './support/holds.js';
-import { mediaFolder } from './support/media.js';
+import { videoUrl } from '../server/testing/standIn/index.js';
+import { makeNumberedVideo } from '../server/testing/standIn/scriptedTranslation.js';
+import { button, productUnderTest, shown } from './testing/index.js';
+import { slowPlayers } from './testing/holds.js';
+import { mediaFolder } from './testing/media.js';
 
 const product = productUnderTest();
 const file = await makeNumberedVideo(mediaFolder().at('煲湯 片段.mp4'), 115);

@@ -3,7 +3,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import manifest from '../package.json' with { type: 'json' };
 import * as operator from './commands/operator.js';
 import { say } from './commands/statusLines.js';
-import { updateYtDlp } from './links/install.js';
+import { updateYtDlp } from './engines/links/install.js';
 import { readSettings } from './settings.js';
 
 // These load the engines and the database, which the other commands never need.

@@ -4,7 +4,7 @@ import { mkdtemp, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
-import { remove } from './storage/files.js';
+import { remove } from './plumbing/storage/files.js';
 import { createClient, newAccount, PASSWORD, until } from './testing/client.js';
 import { reservePort } from './testing/ports.js';
 import { runCommand, startRealServer } from './testing/realServer.js';

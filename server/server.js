@@ -1,11 +1,11 @@
 import { setMaxListeners } from 'node:events';
-import { openQueue } from './database/queue.js';
-import { createApp } from './http/app.js';
+import { openQueue } from './plumbing/database/queue.js';
+import { createApp } from './app.js';
 import { LIMITS } from './limits.js';
-import { createPaidRequests } from './paidRequests/index.js';
-import { releaseAllAttempts } from './paidRequests/records.js';
+import { createPaidRequests } from './features/paidRequests/index.js';
+import { releaseAllAttempts } from './features/paidRequests/records.js';
 import { addressOf } from './settings.js';
-import { openStorage } from './storage/files.js';
+import { openStorage } from './plumbing/storage/files.js';
 import { runUpkeep } from './upkeep.js';
 import { runWorker, trackWorkers } from './workers.js';
 

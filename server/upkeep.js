@@ -1,9 +1,12 @@
 // Work that runs on a timer in every process.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { forgetExpiredSessions } from './accounts/accounts.js';
-import { failOverdueJobs } from './jobs/transcriber.js';
-import { expireResults, refundAbandoned } from './paidRequests/records.js';
-import { removeStrayFiles } from './storage/strayFiles.js';
+import { forgetExpiredSessions } from './features/accounts/accounts.js';
+import { failOverdueJobs } from './features/jobs/transcriber.js';
+import {
+  expireResults,
+  refundAbandoned,
+} from './features/paidRequests/records.js';
+import { removeStrayFiles } from './plumbing/storage/strayFiles.js';
 
 const TIDY_SEC = 10 * 60;
 

@@ -1,10 +1,10 @@
 // The worker role, and how an API process learns that some worker is ready.
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { json, secondsFromNow } from './database/index.js';
-import { DOWNLOAD, TRANSCRIBE } from './database/queue.js';
-import { downloader } from './jobs/downloader.js';
-import { transcriber } from './jobs/transcriber.js';
+import { json, secondsFromNow } from './plumbing/database/index.js';
+import { DOWNLOAD, TRANSCRIBE } from './plumbing/database/queue.js';
+import { downloader } from './features/jobs/downloader.js';
+import { transcriber } from './features/jobs/transcriber.js';
 import { repeat } from './upkeep.js';
 
 const READY_CHECK_SEC = 0.1;

@@ -1,11 +1,11 @@
 // Separate API and worker processes on PostgreSQL.
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { connectPostgres } from './database/index.js';
-import { openQueue } from './database/queue.js';
-import { failOverdueJobs } from './jobs/transcriber.js';
-import { createLog } from './log.js';
-import { videoOfLength } from './standIn/index.js';
+import { connectPostgres } from './plumbing/database/index.js';
+import { openQueue } from './plumbing/database/queue.js';
+import { failOverdueJobs } from './features/jobs/transcriber.js';
+import { createLog } from './plumbing/log.js';
+import { videoOfLength } from './testing/standIn/index.js';
 import { createClient, newAccount, until } from './testing/client.js';
 import { API, startCluster, WORKER } from './testing/cluster.js';
 import { descendantsOf, signalProcess } from './testing/processes.js';

@@ -2,10 +2,10 @@
 import { mkdir, mkdtemp, rmdir, statfs } from 'node:fs/promises';
 import path from 'node:path';
 import { execa } from 'execa';
-import { connectPostgres } from '../database/index.js';
+import { connectPostgres } from '../plumbing/database/index.js';
 import { createEngines } from '../engines/index.js';
-import { createLinkSource } from '../links/index.js';
-import { createLog } from '../log.js';
+import { createLinkSource } from '../engines/links/index.js';
+import { createLog } from '../plumbing/log.js';
 import {
   changePrinter,
   describeProgress,

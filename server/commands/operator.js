@@ -1,7 +1,7 @@
 // Commands that ask a running server, with the operator's token.
 import { randomUUID } from 'node:crypto';
-import { newToken } from '../accounts/passwords.js';
-import { readOperatorToken } from '../operator/token.js';
+import { newToken } from '../features/accounts/passwords.js';
+import { readOperatorToken } from '../features/operator/token.js';
 import { addressOf } from '../settings.js';
 import { say } from './statusLines.js';
 

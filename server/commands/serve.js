@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { openDatabase } from '../database/index.js';
+import { openDatabase } from '../plumbing/database/index.js';
 import { createEngines } from '../engines/index.js';
-import { createLinkSource } from '../links/index.js';
-import { createLog } from '../log.js';
+import { createLinkSource } from '../engines/links/index.js';
+import { createLog } from '../plumbing/log.js';
 import { startServer } from '../server.js';
 import { changePrinter, describeStatus, say } from './statusLines.js';
 import { closeOnSignal } from './stopSignals.js';

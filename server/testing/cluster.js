@@ -4,9 +4,9 @@ import { once } from 'node:events';
 import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { newToken } from '../accounts/passwords.js';
-import { TEST_LIMITS } from '../standIn/index.js';
-import { remove } from '../storage/files.js';
+import { newToken } from '../features/accounts/passwords.js';
+import { TEST_LIMITS } from './standIn/index.js';
+import { remove } from '../plumbing/storage/files.js';
 import { reservePort } from './ports.js';
 
 const ENTRY = new URL('./scriptedProcess.js', import.meta.url);

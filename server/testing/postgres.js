@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { execa } from 'execa';
 import pg from 'pg';
-import { remove } from '../storage/files.js';
+import { remove } from '../plumbing/storage/files.js';
 import { until } from './client.js';
 import { reservePort } from './ports.js';
 

@@ -1,7 +1,7 @@
 // The real command line, run as a child process.
 import path from 'node:path';
 import { execa } from 'execa';
-import { readOperatorToken } from '../operator/token.js';
+import { readOperatorToken } from '../features/operator/token.js';
 import { until } from './client.js';
 
 const CLI = path.join(import.meta.dirname, '..', 'cli.js');

@@ -1,5 +1,5 @@
 // The scripted recogniser as an engine process, which a test can kill.
-import { createScriptedRecognition } from '../standIn/scriptedRecognition.js';
+import { createScriptedRecognition } from './standIn/scriptedRecognition.js';
 
 export default async function open(options) {
   const { transcribe } = createScriptedRecognition(options);

@@ -1,14 +1,14 @@
 // A real server process on a real database, with scripted engines. cluster.js
 // starts it with the usual settings, and its options as one JSON argument.
 import { closeOnSignal } from '../commands/stopSignals.js';
-import { openDatabase } from '../database/index.js';
+import { openDatabase } from '../plumbing/database/index.js';
 import { createEngineHost } from '../engines/host/index.js';
-import { createLinkSource } from '../links/index.js';
-import { createLog } from '../log.js';
+import { createLinkSource } from '../engines/links/index.js';
+import { createLog } from '../plumbing/log.js';
 import { startServer } from '../server.js';
 import { readSettings } from '../settings.js';
-import { createScriptedEngines } from '../standIn/engines.js';
-import { createScriptedLinks } from '../standIn/scriptedLinks.js';
+import { createScriptedEngines } from './standIn/engines.js';
+import { createScriptedLinks } from './standIn/scriptedLinks.js';
 
 const { segmentMs, ...options } = JSON.parse(process.argv[2]);
 const settings = readSettings();

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before } from 'node:test';
 import { sql } from 'kysely';
-import { connectPostgres } from '../database/index.js';
-import { createLog } from '../log.js';
-import { startStandIn } from '../standIn/index.js';
+import { connectPostgres } from '../plumbing/database/index.js';
+import { createLog } from '../plumbing/log.js';
+import { startStandIn } from './standIn/index.js';
 import { newAccount, until } from './client.js';
 import { startPostgres } from './postgres.js';
 

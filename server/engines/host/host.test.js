@@ -7,7 +7,7 @@ import pino from 'pino';
 import { until } from '../../testing/client.js';
 import { createEngineHost } from './index.js';
 
-const module = new URL('./testEngine.js', import.meta.url);
+const module = new URL('./testing/engine.js', import.meta.url);
 
 function startHost(t, more) {
   const log = pino({ enabled: false });

@@ -5,10 +5,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import { encodeWav, floatToPcm, SPEECH_RATE } from '../../../core/wav.js';
-import { decodeClip, readClips } from '../../fixtures/speech/clips.js';
-import { createLog } from '../../log.js';
+import { decodeClip, readClips } from '../trialClips/clips.js';
+import { createLog } from '../../plumbing/log.js';
 import { readSettings } from '../../settings.js';
-import { joinSamples, sampleAt } from './audio.js';
+import { joinSamples, sampleAt } from '../audio/samples.js';
 import { createRecognitionEngine } from './index.js';
 
 const engine = createRecognitionEngine(

@@ -1,8 +1,8 @@
-import { readSpeech, secondsOf } from './audio.js';
+import { readSpeech, secondsOf } from '../audio/samples.js';
 import { listen, mainLanguage } from './listen.js';
 import { writeNumbers } from './numbers.js';
 import { punctuate } from './punctuation.js';
-import { textOf } from './words.js';
+import { textOf } from '../words.js';
 
 /** A short recording as plain text. `language` is that of the speech, whatever the task. */
 export async function hearRecording(

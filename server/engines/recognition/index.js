@@ -7,10 +7,10 @@
  *     `task` is transcribe or written-chinese.
  *   prepare(task, onProgress) fetches, builds and checks the model for that task.
  */
-import { createModelChoice, createModelStore } from '../../models/index.js';
+import { createModelChoice, createModelStore } from '../models/index.js';
 import { createEngineHost } from '../host/index.js';
 import { recognisers, WHISPER_TURBO } from './catalogue.js';
-import { CAM_PLUS, ENCODER_VOICES } from './speakers/catalogue.js';
+import { CAM_PLUS, ENCODER_VOICES } from '../speakers/catalogue.js';
 
 const WORKER = new URL('./worker.js', import.meta.url);
 const IDLE_MS = 2 * 60 * 1000;

@@ -1,7 +1,7 @@
 import { OVERLAP_SEC, SEGMENT_SEC } from '../../../core/segmentGrid.js';
-import { quietestAt } from './audio.js';
-import { SHORTEST_PAUSE_SEC } from './voiceActivity.js';
-import { bodyOf, middleOf, partsOfWord } from './words.js';
+import { quietestAt } from '../audio/samples.js';
+import { SHORTEST_PAUSE_SEC } from '../audio/voiceActivity.js';
+import { bodyOf, middleOf, partsOfWord } from '../words.js';
 
 // A word this near a segment's end may be cut off, so it is left to the next
 // segment, which has it whole in the overlap.

@@ -1,8 +1,8 @@
-import { joinSamples } from './audio.js';
-import { withoutLoops } from './repeats.js';
-import { toHongKong } from './script/index.js';
-import { planWindows, speechSeconds } from './windows.js';
-import { partsOfWord, wordsOfPieces } from './words.js';
+import { joinSamples } from '../audio/samples.js';
+import { withoutLoops } from '../whisper/repeats.js';
+import { toHongKong } from '../script/index.js';
+import { planWindows, speechSeconds } from '../audio/windows.js';
+import { partsOfWord, wordsOfPieces } from '../words.js';
 
 const STATE_SEC = 0.02;
 // Whisper now and then passes over a sentence. This much speech without a word

@@ -1,5 +1,5 @@
 import nzh from 'nzh/hk';
-import { rewrite } from './words.js';
+import { rewrite } from '../words.js';
 
 const DIGITS = '零一二三四五六七八九';
 const D = `[${DIGITS}〇]`;

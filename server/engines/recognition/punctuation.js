@@ -1,4 +1,4 @@
-import { bodyOf, isUnspaced, middleOf, partsOfWord } from './words.js';
+import { bodyOf, isUnspaced, middleOf, partsOfWord } from '../words.js';
 
 const SENTENCE_PAUSE_SEC = 0.8;
 const PHRASE_PAUSE_SEC = 0.45;

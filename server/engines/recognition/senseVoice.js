@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { SPEECH_RATE } from '../../../core/wav.js';
-import { secondsOf } from './audio.js';
-import { openModel } from './whisper/model.js';
+import { secondsOf } from '../audio/samples.js';
+import { openModel } from '../whisper/model.js';
 
 // SenseVoice gives only the start of each token.
 const LONGEST_TOKEN_SEC = 0.4;

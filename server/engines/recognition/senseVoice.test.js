@@ -10,7 +10,7 @@ import onnxProto from 'onnx-proto';
 import { GraphWriter } from '../onnx/graphWriter.js';
 import { hearRecording } from './hear.js';
 import { openSenseVoice } from './senseVoice.js';
-import { openVoiceActivity } from './voiceActivity.js';
+import { openVoiceActivity } from '../audio/voiceActivity.js';
 
 const { ModelProto, TensorProto } = onnxProto.onnx;
 const FEATURES = 560;

@@ -3,10 +3,10 @@ import { describe, test } from 'node:test';
 import * as fc from 'fast-check';
 import { writeNumbers } from './numbers.js';
 import { punctuate } from './punctuation.js';
-import { withoutLoops } from './repeats.js';
+import { withoutLoops } from '../whisper/repeats.js';
 import { turnOfResult } from './senseVoice.js';
 import { preferVocabulary } from './vocabulary.js';
-import { textOf, wordsOfPieces } from './words.js';
+import { textOf, wordsOfPieces } from '../words.js';
 
 const said = (text, start = 0, end = start + 1) =>
   wordsOfPieces([{ text, start, end }]);

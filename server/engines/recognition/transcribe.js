@@ -1,5 +1,10 @@
 import { OVERLAP_SEC } from '../../../core/segmentGrid.js';
-import { joinSamples, readSpeech, sampleAt, secondsOf } from './audio.js';
+import {
+  joinSamples,
+  readSpeech,
+  sampleAt,
+  secondsOf,
+} from '../audio/samples.js';
 import {
   afterTail,
   fragmentAt,
@@ -14,7 +19,7 @@ import { listen, mainLanguage } from './listen.js';
 import { writeNumbers } from './numbers.js';
 import { punctuate, spaceAfter } from './punctuation.js';
 import { preferVocabulary } from './vocabulary.js';
-import { inSequence, middleOf, textOf } from './words.js';
+import { inSequence, middleOf, textOf } from '../words.js';
 
 const shifted = (words, seconds) =>
   words.map(word => ({

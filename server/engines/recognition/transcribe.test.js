@@ -11,9 +11,9 @@ import {
   segmentStartSec,
 } from '../../../core/segmentGrid.js';
 import { encodeWav, floatToPcm, SPEECH_RATE } from '../../../core/wav.js';
-import { sampleAt, secondsOf } from './audio.js';
+import { sampleAt, secondsOf } from '../audio/samples.js';
 import { transcribeSegment } from './transcribe.js';
-import { speechSpans } from './voiceActivity.js';
+import { speechSpans } from '../audio/voiceActivity.js';
 
 const SYLLABLE_SEC = 0.2;
 const folder = await mkdtemp(join(tmpdir(), 'transcribe-'));

@@ -6,7 +6,7 @@ import {
   partsOfWord,
   rewrite,
   wordsOfPieces,
-} from './words.js';
+} from '../words.js';
 
 const LETTERS_PER_SLIP = 7;
 const LEAST_LETTERS = 4;

@@ -1,10 +1,10 @@
 import { hearRecording } from './hear.js';
 import { checkTranscription } from './selfCheck.js';
 import { openSenseVoice } from './senseVoice.js';
-import { createSpeakerFinder } from './speakers/index.js';
+import { createSpeakerFinder } from '../speakers/index.js';
 import { transcribeSegment } from './transcribe.js';
-import { openVoiceActivity } from './voiceActivity.js';
-import { openWhisper } from './whisper/index.js';
+import { openVoiceActivity } from '../audio/voiceActivity.js';
+import { openWhisper } from './whisperRecogniser.js';
 
 const OPENERS = { sensevoice: openSenseVoice, whisper: openWhisper };
 

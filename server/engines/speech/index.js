@@ -8,7 +8,7 @@
  * `{text, start, end}` for each syllable or English word, in seconds of them.
  */
 import { VOICE_LANGUAGES } from '../../../core/voices.js';
-import { createModelChoice, createModelStore } from '../../models/index.js';
+import { createModelChoice, createModelStore } from '../models/index.js';
 import { createEngineHost } from '../host/index.js';
 import { KOKORO } from './catalogue.js';
 import { encodeClip } from './clip.js';

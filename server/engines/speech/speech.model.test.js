@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { findVoice, VOICES } from '../../../core/voices.js';
 import { floatToPcm } from '../../../core/wav.js';
-import { createLog } from '../../log.js';
+import { createLog } from '../../plumbing/log.js';
 import { readSettings } from '../../settings.js';
 import { CASTING } from './casting.js';
 import { encodeClip } from './clip.js';
@@ -16,7 +16,7 @@ import {
   pitchTrack,
   semitones,
   wholeSpeech,
-} from './listening.js';
+} from './testing/listening.js';
 import { planParts } from './plan.js';
 import { readText } from './reading/index.js';
 

@@ -4,7 +4,7 @@
  * is fetched and checked at the first summary. Where it cannot be had, the summary
  * is quoted from the transcript.
  */
-import { createModelChoice, createModelStore } from '../../models/index.js';
+import { createModelChoice, createModelStore } from '../models/index.js';
 import { createEngineHost } from '../host/index.js';
 import { createLanguageModels } from '../languageModel/index.js';
 import { CONTEXT_TOKENS, writeSummary } from './written.js';

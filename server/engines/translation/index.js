@@ -6,9 +6,9 @@
  *   translate({audioPath, heard, target}, {signal}) → text, for a result of listen
  */
 import { Converter } from 'opencc-js';
-import { createModelChoice, createModelStore } from '../../models/index.js';
+import { createModelChoice, createModelStore } from '../models/index.js';
 import { createLanguageModels } from '../languageModel/index.js';
-import { toHongKong } from '../recognition/script/index.js';
+import { toHongKong } from '../script/index.js';
 import { createEnglishTranslator } from './intoEnglish/index.js';
 import {
   HY_MT,

@@ -1,6 +1,6 @@
 // What each way of translating can do. In a target, `from` lists the spoken
 // languages that reach it, and null means all of them.
-import { ApiError } from '../../errors.js';
+import { ApiError } from '../../plumbing/errors.js';
 
 export const HY_MT = {
   id: 'tencent/Hy-MT2-1.8B-GGUF',

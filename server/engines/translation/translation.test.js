@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import pino from 'pino';
-import { HubUnreachable } from '../../models/index.js';
+import { HubUnreachable } from '../models/index.js';
 import { createTranslationEngine } from './index.js';
 
 const HEARD = { 'written-chinese': '他們現在吃飯。' };

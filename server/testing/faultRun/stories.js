@@ -5,8 +5,8 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { scriptedSegment } from '../../standIn/index.js';
-import { ownedKey } from '../../storage/files.js';
+import { scriptedSegment } from '../standIn/index.js';
+import { ownedKey } from '../../plumbing/storage/files.js';
 import { PASSWORD, segmentForm, wavOf } from '../client.js';
 import { range } from '../standInSuite.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createLog } from '../../../log.js';
-import { createModelStore } from '../../../models/index.js';
+import { createLog } from '../../../plumbing/log.js';
+import { createModelStore } from '../../models/index.js';
 import { readSettings } from '../../../settings.js';
 import { CASTING } from '../casting.js';
 import { KOKORO } from '../catalogue.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { describeReading } from './index.js';
-import { bare } from './testing.js';
+import { bare } from './testing/index.js';
 
 // Model-labelled: typed text with each acceptable spoken form, or one character's reading.
 const cases = readFileSync(new URL('cases.jsonl', import.meta.url), 'utf8')

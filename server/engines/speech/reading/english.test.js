@@ -1,5 +1,5 @@
 // Expected forms are model-labelled.
-import { says } from './testing.js';
+import { says } from './testing/index.js';
 
 const spoken = (kind, table) => says('en', kind, table);
 

@@ -1,5 +1,5 @@
 // Expected forms are model-labelled.
-import { reads, says } from './testing.js';
+import { reads, says } from './testing/index.js';
 
 says(
   'cmn',

@@ -1,5 +1,5 @@
 import { Converter } from 'opencc-js/t2cn';
-import { toHongKong } from '../../recognition/script/index.js';
+import { toHongKong } from '../../script/index.js';
 import { remembered } from './remembered.js';
 
 // Taiwan's table also tells the particle 著 (着) from the 著 of 著名.

@@ -1,5 +1,5 @@
 // Reads the person's request. Without a language model, only its words can be used.
-import { toHongKong } from '../../recognition/script/index.js';
+import { toHongKong } from '../../script/index.js';
 import { DEADLINE, DECISION, FIGURE, MONEY } from './cues.js';
 import { termsOf } from './terms.js';
 

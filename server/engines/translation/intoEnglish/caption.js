@@ -1,4 +1,4 @@
-import { isSaid } from '../../recognition/words.js';
+import { isSaid } from '../../words.js';
 
 // Whisper learnt this from subtitles, and writes it for speech that it cannot make out.
 const SIGN_OFF = /^\W*thank(s| you)\b[\w ]* for (watching|listening)\W*$/i;

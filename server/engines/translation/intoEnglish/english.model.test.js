@@ -4,8 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { encodeWav, floatToPcm } from '../../../../core/wav.js';
-import { joinClips, readClips } from '../../../fixtures/speech/clips.js';
-import { createLog } from '../../../log.js';
+import { joinClips, readClips } from '../../trialClips/clips.js';
+import { createLog } from '../../../plumbing/log.js';
 import { readSettings } from '../../../settings.js';
 import { createEnglishTranslator } from './index.js';
 

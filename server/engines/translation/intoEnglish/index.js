@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { createModelChoice, createModelStore } from '../../../models/index.js';
+import { createModelChoice, createModelStore } from '../../models/index.js';
 import { createEngineHost } from '../../host/index.js';
 import { WHISPER_SMALL } from '../../recognition/catalogue.js';
 import { captionOf } from './caption.js';

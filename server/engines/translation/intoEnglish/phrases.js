@@ -1,5 +1,5 @@
-import { quietestAt, secondsOf } from '../../recognition/audio.js';
-import { planWindows } from '../../recognition/windows.js';
+import { quietestAt, secondsOf } from '../../audio/samples.js';
+import { planWindows } from '../../audio/windows.js';
 
 // Less speech than this is a stray word, of which Whisper would make a sentence.
 const SHORTEST_SEC = 0.8;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sampleAt } from '../../recognition/audio.js';
+import { sampleAt } from '../../audio/samples.js';
 import { captionOf } from './caption.js';
 import { cutPhrases } from './phrases.js';
 

@@ -1,9 +1,9 @@
-import { readSpeech, secondsOf } from '../../recognition/audio.js';
-import { openVoiceActivity } from '../../recognition/voiceActivity.js';
-import { languageToken } from '../../recognition/whisper/languages.js';
-import { openModel } from '../../recognition/whisper/model.js';
-import { search } from '../../recognition/whisper/search.js';
-import { speechSeconds } from '../../recognition/windows.js';
+import { readSpeech, secondsOf } from '../../audio/samples.js';
+import { openVoiceActivity } from '../../audio/voiceActivity.js';
+import { languageToken } from '../../whisper/languages.js';
+import { openModel } from '../../whisper/model.js';
+import { search } from '../../whisper/search.js';
+import { speechSeconds } from '../../audio/windows.js';
 import { discourageEarlyEnd } from './earlyEnd.js';
 import { cutPhrases } from './phrases.js';
 

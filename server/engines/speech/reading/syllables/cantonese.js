@@ -1,5 +1,5 @@
 import { getJyutpingCandidates, getJyutpingList } from 'to-jyutping';
-import { toHongKong } from '../../../recognition/script/index.js';
+import { toHongKong } from '../../../script/index.js';
 import { hasSimplified } from '../script.js';
 import { correctCantonese } from './cantoneseCorrections.js';
 

@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { createClient } from '../../testing/client.js';
+import {
+  QUICK_RETRIES,
+  range,
+  refusal,
+  useStandIn,
+} from '../../testing/standInSuite.js';
+
+const server = useStandIn({
+  on: 'PostgreSQL',
+  limits: { ...QUICK_RETRIES, pendingPurchasesPerUser: 2 },
+});
+const operator = () => createClient(server.url, server.operatorToken);
+
+describe('credits', () => {
+  test('are granted once per key, and listed newest first in pages', async () => {
+    const user = await server.account();
+    for (const i of [...range(101), 0]) {
+      await user.topUp(1, `gift:${i}`);
+    }
+    assert.deepEqual(refusal(await user.topUp(2, 'gift:0')), [
+      422,
+      'key_conflict',
+    ]);
+    const { balance, entries, next } = await user.get('/credits');
+    assert.deepEqual(
+      [balance, entries.length, entries[0].refKey, entries[0].reason],
+      [101, 100, 'gift:100', 'purchase'],
+    );
+    const rest = await user.get(`/credits?before=${next}`);
+    assert.deepEqual(
+      [rest.entries.map(({ refKey }) => refKey), rest.next],
+      [['gift:0'], null],
+    );
+  });
+
+  test("name their job's receipt", async () => {
+    const user = await server.account(1);
+    server.faults.failSegment(0, 4);
+    await user.segment('job', 0);
+    const [, ...spent] = await user.entries();
+    assert.deepEqual(
+      spent.map(({ reason, group, jobId }) => [reason, group, jobId]),
+      [
+        ['transcribe', 'job', 'job'],
+        ['refund', 'job', 'job'],
+      ],
+    );
+  });
+
+  test('refuse a malformed grant', async () => {
+    const user = await server.account();
+    for (const credits of [null, 0, -1, 1.5, '5', 2 ** 31]) {
+      assert.deepEqual(refusal(await user.topUp(credits)), [
+        400,
+        'bad_request',
+      ]);
+    }
+    assert.deepEqual(refusal(await user.topUp(1, 'job:0:refund')), [
+      400,
+      'bad_request',
+    ]);
+  });
+});
+
+describe('a purchase', () => {
+  const buy = (user, purchaseId, packId = 'hour') =>
+    user.post('/purchases', { purchaseId, packId });
+  async function settle({ email }, status) {
+    const { purchases } = await operator().get('/operator/purchases');
+    const { serial } = purchases.findLast(purchase => purchase.email === email);
+    return operator().post(`/operator/purchases/${serial}`, { status });
+  }
+
+  test('is pending until confirmed, pays once, and can be refunded', async () => {
+    const user = await server.account();
+    const [pack] = (await user.get('/packs')).packs;
+    const { purchase } = await buy(user, 'p1', pack.id);
+    assert.deepEqual((await buy(user, 'p1', pack.id)).purchase, purchase);
+    assert.deepEqual([purchase.status, await user.balance()], ['pending', 0]);
+
+    await Promise.all([settle(user, 'paid'), settle(user, 'paid')]);
+    assert.equal(await user.balance(), pack.credits);
+    assert.deepEqual(refusal(await settle(user, 'failed')), [
+      409,
+      'purchase_settled',
+    ]);
+    await settle(user, 'refunded');
+    assert.equal(await user.balance(), 0);
+    assert.deepEqual((await user.get('/purchases')).purchases, [
+      { ...purchase, status: 'refunded' },
+    ]);
+  });
+
+  test('that failed gives nothing, and one that is spent is not refunded', async () => {
+    const user = await server.account();
+    await buy(user, 'p1');
+    await settle(user, 'failed');
+    assert.deepEqual(refusal(await settle(user, 'paid')), [
+      409,
+      'purchase_settled',
+    ]);
+    await buy(user, 'p2');
+    await settle(user, 'paid');
+    await user.segment('job', 0);
+    assert.deepEqual(refusal(await settle(user, 'refunded')), [
+      409,
+      'credits_spent',
+    ]);
+    assert.equal(await user.balance(), 59);
+  });
+
+  test('needs a known pack, its own id and room', async () => {
+    const user = await server.account();
+    assert.deepEqual(refusal(await buy(user, 'p1', 'owner')), [
+      422,
+      'unknown_pack',
+    ]);
+    await buy(user, 'p1');
+    assert.deepEqual(refusal(await buy(user, 'p1', 'five-hours')), [
+      422,
+      'key_conflict',
+    ]);
+    await buy(user, 'p2');
+    assert.deepEqual(refusal(await buy(user, 'p3')), [
+      429,
+      'too_many_purchases',
+    ]);
+  });
+});

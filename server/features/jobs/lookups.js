@@ -1,0 +1,67 @@
+import { ApiError } from '../../plumbing/errors.js';
+import { ownedKey } from '../../plumbing/storage/files.js';
+
+export const jobDeleted = () =>
+  new ApiError(410, 'job_deleted', 'That job was deleted.');
+
+export const findJob = (db, key) =>
+  db.selectFrom('jobs').selectAll().where('key', '=', key).executeTakeFirst();
+
+// Yields the job's row now and after each change; undefined once it is deleted.
+export const watchJob = ({ db, signals }, key, signal) =>
+  signals.watch(key, () => findJob(db, key), { signal });
+
+export const isDeleted = (db, key) =>
+  db
+    .selectFrom('deletedJobs')
+    .select('key')
+    .where('key', '=', key)
+    .executeTakeFirst();
+
+export async function assertNotDeleted(db, key) {
+  if (await isDeleted(db, key)) {
+    throw jobDeleted();
+  }
+}
+
+export async function requireJob(db, key) {
+  const job = await findJob(db, key);
+  if (!job) {
+    await assertNotDeleted(db, key);
+    throw new ApiError(404, 'job_not_found', 'There is no such job.');
+  }
+  return job;
+}
+
+export const selectSegments = (db, jobKey) =>
+  db.selectFrom('segments').where('jobKey', '=', jobKey);
+
+export const findSegment = (db, jobKey, index) =>
+  selectSegments(db, jobKey)
+    .selectAll()
+    .where('index', '=', index)
+    .executeTakeFirst();
+
+export async function requireSegment(db, jobKey, index) {
+  const segment = await findSegment(db, jobKey, index);
+  if (!segment) {
+    await requireJob(db, jobKey);
+    throw new ApiError(
+      404,
+      'segment_not_found',
+      `There is no segment ${index}.`,
+    );
+  }
+  return segment;
+}
+
+// The text of a job's finished segments, as recognised.
+export async function readTranscript(db, userId, jobId) {
+  const { key } = await requireJob(db, ownedKey(userId, jobId));
+  const rows = await selectSegments(db, key)
+    .select(eb => eb.ref('result', '->>').key('text').as('text'))
+    .where('status', '=', 'done')
+    .orderBy('index')
+    .execute();
+  return rows.map(({ text }) => text).join('');
+}
