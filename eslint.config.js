@@ -16,12 +16,13 @@ const NATIVE_LIBRARIES = [
   'react-native-share',
   'react-native-video',
 ];
+const TESTS = ['**/*.test.js', '**/testing/**'];
 const folders = (...names) => names.map(name => `**/${name}/**`);
 
 // Imports run one way: screens → hooks → services → api, device → core.
 const forbid = (files, group, ignores = []) => ({
   files,
-  ignores: ['**/*.test.js', ...ignores],
+  ignores: [...TESTS, ...ignores],
   rules: {
     'no-restricted-imports': [
       'error',
@@ -63,11 +64,7 @@ module.exports = [
     },
   },
   {
-    files: [
-      '{server,bench,scripts,e2e,__mocks__}/**',
-      '**/*.test.js',
-      '**/*.mjs',
-    ],
+    files: ['{server,bench,scripts,e2e,__mocks__}/**', ...TESTS, '**/*.mjs'],
     languageOptions: { globals: globals.node },
     // These tests run on node:test, and nothing here is a React component.
     rules: {
@@ -75,6 +72,7 @@ module.exports = [
       'react-hooks/rules-of-hooks': 'off',
     },
   },
+  { files: ['src/**/testing/**'], languageOptions: { globals: globals.jest } },
   { files: ['{bench,scripts}/**'], rules: { 'no-console': 'off' } },
   {
     files: ['**/*.web.js', 'web/**', '{e2e,bench}/**'],
@@ -82,7 +80,7 @@ module.exports = [
   },
   {
     files: ['{src,core}/**'],
-    ignores: ['**/*.test.js', '**/*.web.js'],
+    ignores: [...TESTS, '**/*.web.js'],
     rules: {
       'no-restricted-globals': ['error', ...NOT_ON_PHONES],
       'no-restricted-properties': [

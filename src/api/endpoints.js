@@ -1,13 +1,21 @@
 const job = id => `/jobs/${id}`;
+const speech = refKey => `/tts/speeches/${refKey}`;
 
 export const endpoints = {
   health: '/health',
+
   signUp: '/auth/signup',
   signIn: '/auth/signin',
   signOut: '/auth/signout',
+  password: '/auth/password',
+  eraseAccount: '/account/erase',
+
   credits: '/credits',
   packs: '/packs',
   purchases: '/purchases',
+  purchase: id => `/purchases/${id}`,
+
+  jobs: '/jobs',
   linkJobs: '/jobs/link',
   segments: '/segments',
   job,
@@ -15,5 +23,24 @@ export const endpoints = {
   jobSegments: id => `${job(id)}/segments`,
   jobRetry: id => `${job(id)}/retry`,
   jobStop: id => `${job(id)}/stop`,
+  jobSpeakers: id => `${job(id)}/speakers`,
   segmentAudio: (id, index) => `${job(id)}/segments/${index}/audio`,
+
+  voices: '/voices',
+  voicePreview: voiceId => `/voices/${voiceId}/preview`,
+  reading: '/tts/reading',
+  readingSample: '/tts/sample',
+  speeches: '/tts/speeches',
+  speech,
+  speechPart: (refKey, index) => `${speech(refKey)}/parts/${index}`,
+  speechClip: (refKey, speed) => `${speech(refKey)}/clip?speed=${speed}`,
+
+  summaries: '/summaries',
+  summary: refKey => `/summaries/${refKey}`,
+
+  languages: '/translate/languages',
+  translate: '/translate',
+  watch: '/watch',
+  watchMedia: ticket => `/watch/media?ticket=${ticket}`,
+  watchTranslate: '/watch/translate',
 };

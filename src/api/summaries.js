@@ -1,5 +1,6 @@
+import { endpoints } from './endpoints';
 import { http } from './http';
 
 /** `{summary}`, or `{progress}` while it is being written. */
 export const postSummary = async (request, signal) =>
-  (await http.post('/summaries', request, { signal })).data;
+  (await http.post(endpoints.summaries, request, { signal })).data;

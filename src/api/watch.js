@@ -1,3 +1,4 @@
+import { endpoints } from './endpoints';
 import { http, prepareRequest } from './http';
 
 // The server may have to ask the platform, or finish a job's segment, first.
@@ -5,18 +6,18 @@ const PATIENT_MS = 120000;
 
 /** `{spoken, targets, missingModel}`, or `{progress}` while the server fetches its models. */
 export const fetchLanguages = async () =>
-  (await http.get('/translate/languages')).data;
+  (await http.get(endpoints.languages)).data;
 
 /** `{url, title, durationSec, ticket}` */
 export const postWatch = async url =>
-  (await http.post('/watch', { url }, { timeout: PATIENT_MS })).data;
+  (await http.post(endpoints.watch, { url }, { timeout: PATIENT_MS })).data;
 
 export const mediaAddress = ticket =>
-  `${prepareRequest().serverUrl}/watch/media?ticket=${ticket}`;
+  prepareRequest().serverUrl + endpoints.watchMedia(ticket);
 
 export const postLinkWindow = async (request, signal) =>
   (
-    await http.post('/watch/translate', request, {
+    await http.post(endpoints.watchTranslate, request, {
       signal,
       timeout: PATIENT_MS,
     })
@@ -24,7 +25,7 @@ export const postLinkWindow = async (request, signal) =>
 
 export const postAudioWindow = async (form, signal) =>
   (
-    await http.post('/translate', form, {
+    await http.post(endpoints.translate, form, {
       signal,
       timeout: PATIENT_MS,
       headers: { 'Content-Type': 'multipart/form-data' },

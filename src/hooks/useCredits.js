@@ -10,7 +10,7 @@ import { usePreference } from './usePreference';
 /** The balance; offline, the last one seen. Null when there is none to show. */
 export function useBalance(options) {
   const signedIn = useSignedIn();
-  const [balance] = usePreference('balance', null);
+  const [balance] = usePreference('balance');
   useQuery({
     queryKey: ['credits', 'balance'],
     queryFn: readBalance,

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { describeError } from '../i18n';
-import { audioAt } from '../services/jobs/segmentAudio';
-import { readWords } from '../services/jobs/transcript';
+import { audioAt } from '../services/transcript/segmentAudio';
+import { readWords } from '../services/transcript/reading';
 import { toast } from '../stores/dialogs';
 import { useMediaUri } from './useMediaUri';
 

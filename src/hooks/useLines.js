@@ -1,4 +1,4 @@
-import { readLinesSince } from '../services/jobs/transcript';
+import { readLinesSince } from '../services/transcript/reading';
 import { queryClient } from '../services/queryClient';
 import { useLocalQuery } from './useLocalQuery';
 

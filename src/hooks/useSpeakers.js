@@ -1,4 +1,4 @@
-import { readSpeakers } from '../services/jobs/transcript';
+import { readSpeakers } from '../services/transcript/reading';
 import { useLocalQuery } from './useLocalQuery';
 
 const NONE = [];

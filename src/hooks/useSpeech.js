@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { speechPrice } from '../../core/prices';
-import { DEFAULT_VOICE_ID, findVoice } from '../../core/voices';
+import { findVoice } from '../../core/voices';
 import { findClip, readClip } from '../services/voice/clipStore';
 import { SPEED, VOICE } from '../services/voice/draft';
 import { createPlayback } from '../services/voice/playback';
@@ -11,7 +11,6 @@ import { useLocalQuery } from './useLocalQuery';
 import { usePreference } from './usePreference';
 
 const TYPING_REST_MS = 350;
-const NO_CHOICES = [];
 
 /** A player that lasts as long as its screen. */
 export function usePlayback() {
@@ -25,12 +24,11 @@ export const usePlaybackState = (playback, select) =>
 
 /** The last voice and speed, and the person's own readings in that voice's language. */
 export function useVoiceSettings() {
-  const [voiceId, setVoiceId] = usePreference(VOICE, DEFAULT_VOICE_ID);
-  const [speed, setSpeed] = usePreference(SPEED, 1);
+  const [voiceId, setVoiceId] = usePreference(VOICE);
+  const [speed, setSpeed] = usePreference(SPEED);
   const voice = findVoice(voiceId);
   const [choices, setChoices] = usePreference(
     `readingChoices:${voice.language}`,
-    NO_CHOICES,
   );
   const choose = choice => setChoices(withChoice(choices, choice));
   return { voice, setVoiceId, speed, setSpeed, choices, choose };

@@ -1,5 +1,25 @@
 import { create } from 'zustand';
+import { SUMMARY_FORMATS } from '../../core/summaries';
+import { DEFAULT_VOICE_ID } from '../../core/voices';
 import { readSetting, writeSetting } from '../services/device/settings';
+
+// Every stored preference, with its default. `name:suffix` keeps one for each suffix.
+const DEFAULTS = {
+  balance: null,
+  spokenLanguage: 'auto',
+  jyutping: false,
+  writtenChinese: false,
+  playbackRate: 1,
+  exportChoices: {},
+  summaryFormat: SUMMARY_FORMATS[0],
+  watchTarget: null,
+  voiceDraft: '',
+  voiceId: DEFAULT_VOICE_ID,
+  voiceSpeed: 1,
+  dialogueVoices: {},
+  showsReading: false,
+  readingChoices: [],
+};
 
 /** One account's small settings and drafts. */
 export const usePreferences = create(() => ({ key: null, values: {} }));
@@ -9,8 +29,10 @@ export async function loadPreferences(workspaceId) {
   usePreferences.setState({ key, values: (await readSetting(key)) ?? {} });
 }
 
-export const getPreference = (name, fallback) =>
-  usePreferences.getState().values[name] ?? fallback;
+export const valueOf = ({ values }, name) =>
+  values[name] ?? DEFAULTS[name.split(':')[0]];
+
+export const getPreference = name => valueOf(usePreferences.getState(), name);
 
 export function setPreference(name, value) {
   const { key, values } = usePreferences.getState();

@@ -93,7 +93,7 @@ export function AccountScreen({ navigation }) {
 
 function LanguagesCard() {
   const { t, i18n } = useTranslation('account');
-  const [spoken, setSpoken] = usePreference('spokenLanguage', 'auto');
+  const [spoken, setSpoken] = usePreference('spokenLanguage');
   return (
     <Card title={t('languages')}>
       <Label kind="tag" color="muted">

@@ -25,16 +25,16 @@ import {
   Page,
   Row,
 } from '../../components/common';
-import { ClipSheet } from '../../components/studio/ClipSheet';
-import { ExportSheet } from '../../components/studio/ExportSheet';
-import { LayerPanel } from '../../components/studio/LayerPanel';
-import { LineList } from '../../components/studio/LineList';
-import { LineSheet } from '../../components/studio/LineSheet';
-import { Preview } from '../../components/studio/Preview';
-import { StylePanel } from '../../components/studio/StylePanel';
-import { Timeline } from '../../components/studio/Timeline';
+import { ClipSheet } from './ClipSheet';
+import { ExportSheet } from './ExportSheet';
+import { LayerPanel } from './LayerPanel';
+import { LineList } from './LineList';
+import { LineSheet } from './LineSheet';
+import { Preview } from './Preview';
+import { StylePanel } from './StylePanel';
+import { Timeline } from './Timeline';
 import { Tools } from './Tools';
-import { Transport } from '../../components/studio/Transport';
+import { Transport } from './Transport';
 
 const PREVIEW_SHARE = 0.32;
 // Below this height a tablet's layout keeps the timeline in the scrolling column.

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyCard, ErrorNotice, Page, Working } from '../../components/common';
-import { VideoChoice } from '../../components/studio/VideoChoice';
+import { VideoChoice } from './VideoChoice';
 import {
   useOpenProject,
   useProjectLink,

@@ -10,7 +10,7 @@ import {
   Notice,
   Page,
 } from '../../components/common';
-import { VideoChoice } from '../../components/studio/VideoChoice';
+import { VideoChoice } from './VideoChoice';
 import { useProjects } from '../../hooks/useProjects';
 import { themedStyles } from '../../theme';
 import { ProjectCard } from './ProjectCard';

@@ -28,9 +28,9 @@ import {
   Notice,
   Touchable,
 } from '../../components/common';
-import { HighlightSheet } from '../../components/studio/HighlightSheet';
-import { MusicSheet } from '../../components/studio/MusicSheet';
-import { VoiceOverSheet } from '../../components/studio/VoiceOverSheet';
+import { HighlightSheet } from './HighlightSheet';
+import { MusicSheet } from './MusicSheet';
+import { VoiceOverSheet } from './VoiceOverSheet';
 import { JobProgress } from '../Transcript/JobProgress';
 
 const BADGE = 40;

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { MAX_SUMMARY_REQUEST_CHARACTERS } from '../../../core/limits';
 import { SUMMARY_PRICE } from '../../../core/prices';
 import { countCharacters } from '../../../core/speechText';
-import { SUMMARY_FORMATS } from '../../../core/summaries';
 import {
   Button,
   Card,
@@ -28,10 +27,7 @@ import { SummaryCard } from './SummaryCard';
 
 function SummaryForm({ job, isWriting, start }) {
   const { t } = useTranslation('summary');
-  const [format, setFormat] = usePreference(
-    'summaryFormat',
-    SUMMARY_FORMATS[0],
-  );
+  const [format, setFormat] = usePreference('summaryFormat');
   const [request, setRequest] = useState('');
   const length = {
     used: countCharacters(request),

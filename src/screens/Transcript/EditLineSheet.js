@@ -6,7 +6,7 @@ import { MAX_SPEAKERS } from '../../../core/speakers';
 import { Button, Chip, Label, PromptSheet, Row } from '../../components/common';
 import { copyText } from '../../services/device/clipboard';
 import { speakerName } from '../../services/jobs';
-import { editLine, NEW_SPEAKER } from '../../services/jobs/edits';
+import { editLine, NEW_SPEAKER } from '../../services/transcript/edits';
 import { inBackground } from '../../services/resume';
 import { toast } from '../../stores/dialogs';
 import { formatClock } from '../../utils/format';

@@ -10,7 +10,7 @@ import { formatClock } from '../../utils/format';
 export function JobHeading({ job, hasText }) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
-  const [jyutping, setJyutping] = usePreference('jyutping', false);
+  const [jyutping, setJyutping] = usePreference('jyutping');
   return (
     <View style={styles.heading}>
       {/* A link stands in for the title until the server has found the video. */}

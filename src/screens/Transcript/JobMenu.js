@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, OptionSheet, PromptSheet } from '../../components/common';
 import { deleteJob, renameJob } from '../../services/jobs';
-import { copyTranscript } from '../../services/jobs/transcriptExport';
+import { copyTranscript } from '../../services/transcript/exporting';
 import { inBackground } from '../../services/resume';
 import { confirm, toast } from '../../stores/dialogs';
 

@@ -13,7 +13,7 @@ import { usePreference } from '../../hooks/usePreference';
 import { useSpeakers } from '../../hooks/useSpeakers';
 import { MediaView } from '../../services/device/MediaView';
 import { speakerName } from '../../services/jobs';
-import { renameSpeaker } from '../../services/jobs/edits';
+import { renameSpeaker } from '../../services/transcript/edits';
 import { addTerms } from '../../services/vocabulary';
 import { themedStyles } from '../../theme';
 import { EditLineSheet } from './EditLineSheet';
@@ -45,7 +45,7 @@ export function LineList({ job, lines, pattern, header }) {
   const styles = useStyles();
   const speakers = useSpeakers(job.id);
   const gaps = useGaps(job.id);
-  const readAs = useJyutping(usePreference('jyutping', false)[0]);
+  const readAs = useJyutping(usePreference('jyutping')[0]);
   const { toggle, spoken, player, playerKey } = useLinePlayback(job.id);
   const [editing, setEditing] = useState(null);
   const [renaming, setRenaming] = useState(null);

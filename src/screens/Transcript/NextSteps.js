@@ -14,7 +14,7 @@ import { readTranscript } from '../../services/jobs';
 import {
   EXPORT_FORMATS,
   exportTranscript,
-} from '../../services/jobs/transcriptExport';
+} from '../../services/transcript/exporting';
 import { inBackground } from '../../services/resume';
 import { themedStyles } from '../../theme';
 

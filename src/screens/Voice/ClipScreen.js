@@ -10,12 +10,12 @@ import {
   Label,
   Page,
 } from '../../components/common';
-import { ClipCard } from '../../components/voice/ClipCard';
-import { SpeedControl } from '../../components/voice/SpeedControl';
-import { SpokenText } from '../../components/voice/SpokenText';
-import { TextPanel } from '../../components/voice/TextPanel';
-import { Transport } from '../../components/voice/Transport';
-import { useVoiceWords } from '../../components/voice/VoicePicker';
+import { ClipCard } from './ClipCard';
+import { SpeedControl } from './SpeedControl';
+import { SpokenText } from './SpokenText';
+import { TextPanel } from './TextPanel';
+import { Transport } from './Transport';
+import { useVoiceWords } from './VoicePicker';
 import { useAction } from '../../hooks/useAction';
 import { useClip, usePlayback, usePlaybackState } from '../../hooks/useSpeech';
 import { deleteClip } from '../../services/voice/clipStore';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { countCharacters, splitForSpeech } from '../../../core/speechText';
 import { IconButton, Label, Notice } from '../../components/common';
-import { Speaking } from '../../components/voice/Speaking';
-import { TextPanel } from '../../components/voice/TextPanel';
+import { Speaking } from './Speaking';
+import { TextPanel } from './TextPanel';
 import { useBalance } from '../../hooks/useCredits';
 import { themedStyles } from '../../theme';
 

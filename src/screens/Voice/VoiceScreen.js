@@ -9,8 +9,8 @@ import {
   countCharacters,
 } from '../../../core/speechText';
 import { Button, IconButton, Label, Notice } from '../../components/common';
-import { Speaking } from '../../components/voice/Speaking';
-import { TextPanel } from '../../components/voice/TextPanel';
+import { Speaking } from './Speaking';
+import { TextPanel } from './TextPanel';
 import { usePreference } from '../../hooks/usePreference';
 import { pasteText } from '../../services/device/clipboard';
 import { inBackground } from '../../services/resume';
@@ -22,7 +22,7 @@ export function VoiceScreen({ navigation }) {
   const { t } = useTranslation('voice');
   const styles = useStyles();
   const { color } = useTheme();
-  const [draft, setDraft] = usePreference(DRAFT, '');
+  const [draft, setDraft] = usePreference(DRAFT);
   const text = cleanSpeechText(draft);
   const length = countCharacters(text);
   const excess = length - MAX_SPEECH_CHARACTERS;

@@ -69,7 +69,7 @@ function LanguageCard({ offer, target, onChoose }) {
 
 function Watching({ offer, choice }) {
   const { t, i18n } = useTranslation('watch');
-  const [preferred, setPreferred] = usePreference('watchTarget', null);
+  const [preferred, setPreferred] = usePreference('watchTarget');
   const target =
     offer.targets.find(({ id }) => id === preferred) ??
     defaultTarget(offer, i18n.language);

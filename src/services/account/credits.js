@@ -10,7 +10,7 @@ export async function readBalance({ signal }) {
   if (signal.aborted) {
     throw new Failure('cancelled');
   }
-  const known = getPreference('balance', balance);
+  const known = getPreference('balance') ?? balance;
   await setPreference('balance', balance);
   if (balance > known) {
     resumeWork();

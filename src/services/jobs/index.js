@@ -10,4 +10,8 @@ export {
   stopJob,
 } from './jobActions';
 export { jobFolder, readJob, readJobProgress, readSegments } from './jobStore';
-export { readTranscript, speakerName, transcriptText } from './transcript';
+export {
+  readTranscript,
+  speakerName,
+  transcriptText,
+} from '../transcript/reading';

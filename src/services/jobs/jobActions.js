@@ -15,7 +15,7 @@ import {
 } from './jobStore';
 import { haltJob, sendDeletions, syncJob } from './sync';
 
-const spokenLanguage = () => getPreference('spokenLanguage', 'auto');
+const spokenLanguage = () => getPreference('spokenLanguage');
 
 /** The newest job for the same video, if there is one. */
 export const findLinkJob = ({ url }) =>

@@ -1,6 +1,6 @@
 import { refreshCredits } from '../queryClient';
 import { storedError, updateJob } from './jobStore';
-import { storeLines } from './lineStore';
+import { storeLines } from '../transcript/lineStore';
 
 const SETTLED = ['done', 'failed'];
 const timeOf = date => (date ? Date.parse(date) : null);

@@ -1,10 +1,10 @@
 import { timeWords } from '../../../core/captions/words';
 import { readLibrary } from '../library';
 import { openWorkspace, setWorkspace, workspace } from '../workspace';
-import { editLine, renameSpeaker } from './edits';
+import { editLine, renameSpeaker } from '../transcript/edits';
 import { insertJob, readJob } from './jobStore';
 import { storeChanges } from './serverChanges';
-import { readTranscript, transcriptText } from './transcript';
+import { readTranscript, transcriptText } from '../transcript/reading';
 
 const [A, B] = [
   [1, 0],

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { floatToPcm } from '../../../core/wav';
 import { useDialogs } from '../../stores/dialogs';
 import { useRecorder } from '../../stores/recorder';
-import { capturedAudio } from '../../../__tests__/capturedAudio';
+import { capturedAudio } from '../../testing/capturedAudio';
 import { phone } from 'react-native-audio-api';
 import { readGaps } from '../capture/gaps';
 import { listFolder } from '../device/files';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { FileSystem } from 'react-native-file-access';
-import { capturedAudio } from '../../../__tests__/capturedAudio';
+import { capturedAudio } from '../../testing/capturedAudio';
 import { BYTES_PER_SEC } from '../capture/segmentCutter';
 import { newId } from '../device/ids';
 import { readJob } from '../jobs';

@@ -5,7 +5,7 @@ import fs from 'node:fs';
 import { Dirs } from 'react-native-file-access';
 import { MAX_UPLOAD_BYTES } from '../../../core/limits';
 import { parseWav, pcmToFloat, wavHeader } from '../../../core/wav';
-import { capturedAudio } from '../../../__tests__/capturedAudio';
+import { capturedAudio } from '../../testing/capturedAudio';
 import { readGaps } from '../capture/gaps';
 import { readAudioRange, splitFileName } from '../capture/media';
 import { BYTES_PER_SEC } from '../capture/segmentCutter';
