@@ -8,7 +8,7 @@ export const WEB_DIR =
   process.env.WEB_DIR ?? path.join(import.meta.dirname, '../../web/dist');
 
 // Only a fault waits this long. Speed is for the benchmarks to judge.
-const PATIENCE_MS = 180_000;
+const PATIENCE_MS = Number(process.env.E2E_PATIENCE_MS ?? 180_000);
 
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 1366 };
