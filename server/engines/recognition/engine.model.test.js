@@ -49,13 +49,13 @@ const transcribe = (audioPath, request) =>
 
 test('music and silence give no text, and the speech after them has its own time', async () => {
   const first = await saved('music', music(20), silence(10));
-  const { text, carry } = await transcribe(first, { last: false });
+  const { text } = await transcribe(first, { last: false });
   assert.equal(text, '');
   const second = await transcribe(
     await saved('speech', silence(0.5), await clip('zh-HK_23656699')),
     {
       startSec: 29.5,
-      previous: { audioPath: first, startSec: 0, carry },
+      previous: { audioPath: first, startSec: 0 },
     },
   );
   assert.match(second.text, /^你太多心[啦喇][。！]$/);
@@ -79,12 +79,12 @@ test('a doubled syllable across a join is written twice, not more or less', asyn
   const { words } = await transcribe(await saved('alone', slowly));
   const all = joinSamples([silence(29.5 - words[0].start), slowly]);
   const first = await saved('before', all.subarray(0, sampleAt(30)));
-  const { text, carry } = await transcribe(first, { last: false });
+  const { text } = await transcribe(first, { last: false });
   const rest = await transcribe(
     await saved('after', all.subarray(sampleAt(29.5))),
     {
       startSec: 29.5,
-      previous: { audioPath: first, startSec: 0, carry },
+      previous: { audioPath: first, startSec: 0 },
     },
   );
   assert.match(text + rest.text, /^慢慢變黑又得/);

@@ -68,16 +68,17 @@ export async function listen(
   { samples, spans, from, to },
   options,
 ) {
-  async function hearBetween(start, end, speech) {
+  async function hearBetween(start, end, speech, onWords) {
     const heard = [];
     for (const window of planWindows(samples, speech, start, end)) {
       options.signal?.throwIfAborted();
       heard.push(await hearWindow(recogniser, window, options));
+      onWords?.(heard.flatMap(part => part.words));
     }
     return heard;
   }
 
-  const heard = await hearBetween(from, to, spans);
+  const heard = await hearBetween(from, to, spans, options.onWords);
   const words = heard.flatMap(part => part.words);
   const gaps = words.length ? skippedStretches(words, spans, from, to) : [];
   for (const { start, end } of gaps) {

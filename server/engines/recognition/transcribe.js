@@ -5,117 +5,153 @@ import {
   sampleAt,
   secondsOf,
 } from '../audio/samples.js';
+import { SHORTEST_PAUSE_SEC } from '../audio/voiceActivity.js';
+import { inSequence, textOf } from '../words.js';
 import {
-  afterTail,
-  fragmentAt,
-  handoverAt,
+  ENDING_SEC,
   isFollowed,
-  LEAD_IN_SEC,
-  listenFrom,
-  openEnded,
-  tailOf,
+  joinBeforeEnd,
+  joinInOverlap,
 } from './join.js';
 import { listen, mainLanguage } from './listen.js';
 import { writeNumbers } from './numbers.js';
 import { punctuate, spaceAfter } from './punctuation.js';
 import { preferVocabulary } from './vocabulary.js';
-import { inSequence, middleOf, textOf } from '../words.js';
 
-const shifted = (words, seconds) =>
-  words.map(word => ({
-    ...word,
-    start: word.start + seconds,
-    end: word.end + seconds,
-  }));
+/**
+ * @typedef {object} Request One grid segment.
+ * @property {string} audioPath A mono 16 kHz 16-bit WAV.
+ * @property {number} startSec The job's time at its first sample.
+ * @property {boolean} last Nothing follows, so all of its end is heard.
+ * @property {'auto' | 'yue' | 'mixed'} language
+ * @property {string[]} vocabulary Names and terms to prefer.
+ * @property {?{audioPath: string, startSec: number}} previous The segment before, if it is stored.
+ * @property {boolean} [nextBeganAlone] The segment after was heard with no `previous`.
+ * @property {Object<string, number>} [heardLanguages] Characters of each language in the job so far.
+ * @property {string} [voiceModel] The model behind the job's earlier voiceprints.
+ *
+ * @typedef {object} Word One Chinese character or kana, or a run of other letters and digits.
+ * @property {string} w With the space before it and the punctuation after it.
+ * @property {number} start Seconds from the job's start, as is `end`.
+ * @property {number} end
+ * @property {number} voice Its place in the result's `voiceprints`.
+ * @property {true} [doubt] The recogniser was unsure of it.
+ *
+ * @typedef {object} Result
+ * @property {string} text The words, joined.
+ * @property {Word[]} words
+ * @property {number[][]} voiceprints
+ * @property {{start: number, end: number}[]} phrases For regrouping the job's speakers.
+ * @property {string} voiceModel
+ * @property {?string} language
+ */
 
-const rounded = seconds => Math.round(seconds * 100) / 100;
+const OVERLAP = sampleAt(OVERLAP_SEC);
 
-async function readLeadIn(previous, startSec) {
-  if (!previous) {
-    return new Float32Array(0);
-  }
-  const samples = await readSpeech(previous.audioPath);
-  const end = sampleAt(startSec - previous.startSec);
-  return end > samples.length
-    ? new Float32Array(0)
-    : samples.subarray(Math.max(0, end - sampleAt(LEAD_IN_SEC)), end);
+/** The end of the segment before, up to where this one starts. */
+async function readLeadIn({ previous, startSec }) {
+  const samples = previous ? await readSpeech(previous.audioPath) : [];
+  const end = sampleAt(startSec - previous?.startSec);
+  return end <= samples.length
+    ? samples.subarray(Math.max(0, end - sampleAt(ENDING_SEC)), end)
+    : new Float32Array(0);
 }
 
-// Where the segment before will stop, or did, judged without its carry.
-function takeoverAt(spans, startSec, leadIn) {
-  return startSec > 0
-    ? handoverAt(leadIn.length ? spans : [], secondsOf(leadIn) + OVERLAP_SEC)
-    : 0;
+/** The segment's `samples` after a lead-in, and the part of them, `from` and `to`, that is its own. */
+async function readSegment(request, findSpeech) {
+  const own = await readSpeech(request.audioPath);
+  const leadIn = await readLeadIn(request);
+  const samples = joinSamples([leadIn, own]);
+  const joinOf = (ending, isShared) =>
+    isShared
+      ? joinBeforeEnd(ending, findSpeech)
+      : joinInOverlap(ending.subarray(-OVERLAP));
+
+  const before = samples.subarray(0, leadIn.length + OVERLAP);
+  const goesOn = isFollowed(request.last, secondsOf(own));
+  return {
+    samples,
+    goesOn,
+    origin: request.startSec - secondsOf(leadIn),
+    from:
+      request.startSec > 0
+        ? secondsOf(before) - (await joinOf(before, leadIn.length))
+        : 0,
+    to:
+      secondsOf(samples) -
+      (goesOn ? await joinOf(samples, !request.nextBeganAlone) : 0),
+  };
 }
 
-/** One grid segment's words and voices. docs/recognition.md gives the request and the result. */
+/** Speech that reaches the end of a segment goes on in the next. */
+const openEnded = (spans, endSec) =>
+  spans.map(span =>
+    span.end < endSec - SHORTEST_PAUSE_SEC ? span : { ...span, end: Infinity },
+  );
+
+/**
+ * @param {Request} request
+ * @returns {Promise<Result>} Until then, `update({text})` gives the words so far.
+ */
 export async function transcribeSegment(
   { recogniser, findSpeech, speakers },
   request,
-  signal,
+  { signal, update } = {},
 ) {
-  const { startSec, previous, language = 'auto', vocabulary = [] } = request;
-  const own = await readSpeech(request.audioPath);
-  const leadIn = await readLeadIn(previous, startSec);
-  const samples = joinSamples([leadIn, own]);
-  const spans = await findSpeech(samples);
-
+  const { startSec, language = 'auto', vocabulary = [] } = request;
   // Until the result is made, times count from the first of `samples`.
-  const origin = startSec - secondsOf(leadIn);
-  const endSec = secondsOf(samples);
-  const carry = previous?.carry;
-  const told = {
-    tail: shifted(carry?.tail ?? [], -origin),
-    resumeAt: carry
-      ? carry.resumeAt - origin
-      : takeoverAt(spans, startSec, leadIn),
-  };
-  const goesOn = isFollowed(request.last, secondsOf(own));
-  const audio = {
-    samples,
-    spans: goesOn ? openEnded(spans, endSec) : spans,
-    from: listenFrom(samples, spans, told.resumeAt),
-    to: (goesOn && fragmentAt(spans, endSec)) || endSec,
-  };
-  const heard = await listen(recogniser, audio, {
-    language,
-    task: 'transcribe',
-    signal,
-  });
-
-  const handover = goesOn ? handoverAt(spans, endSec) : Infinity;
-  const fresh = afterTail(punctuate(heard.words, audio.spans), told);
-  const kept = inSequence(
-    fresh.filter(word => middleOf(word) < handover),
-    told.tail.at(-1)?.end ?? 0,
+  const { samples, goesOn, origin, from, to } = await readSegment(
+    request,
+    findSpeech,
   );
-  const words = writeNumbers(preferVocabulary(kept, vocabulary));
-  if (words.length) {
-    const earlier = told.tail.at(-1) ?? (startSec > 0 ? { w: '' } : undefined);
-    words[0].w = spaceAfter(earlier, words[0]) + words[0].w.trimStart();
+  const found = await findSpeech(samples);
+  const spans = goesOn ? openEnded(found, secondsOf(samples)) : found;
+
+  function written(heard) {
+    const words = writeNumbers(
+      preferVocabulary(inSequence(punctuate(heard, spans), from), vocabulary),
+    );
+    if (words.length && startSec > 0) {
+      words[0].w = spaceAfter({ w: '' }, words[0]) + words[0].w.trimStart();
+    }
+    return words;
   }
 
-  const { voices, voiceprints, voiceModel, memory } = await speakers.label({
+  const heard = await listen(
+    recogniser,
+    { samples, spans, from, to },
+    {
+      language,
+      task: 'transcribe',
+      signal,
+      onWords: update && (soFar => update({ text: textOf(written(soFar)) })),
+    },
+  );
+  const words = written(heard.words);
+  const { voices, voiceprints, phrases, voiceModel } = await speakers.label({
     samples,
-    spans,
+    spans: found,
     words,
     states: heard.states,
     voiceModel: request.voiceModel,
-    memory: carry?.memory,
+  });
+
+  const jobTime = seconds => Math.round((origin + seconds) * 100) / 100;
+  const inJob = ({ start, end }) => ({
+    start: jobTime(start),
+    end: jobTime(end),
   });
   return {
     text: textOf(words),
-    words: shifted(words, origin).map(({ w, start, end }, i) => ({
-      w,
-      start: rounded(start),
-      end: rounded(end),
+    words: words.map((word, i) => ({
+      w: word.w,
+      ...inJob(word),
       voice: voices[i],
+      ...(word.doubt && { doubt: true }),
     })),
     voiceprints,
+    phrases: (phrases ?? []).map(phrase => ({ ...phrase, ...inJob(phrase) })),
     voiceModel,
     language: mainLanguage(words),
-    carry: goesOn
-      ? { ...tailOf(shifted(kept, origin), origin + endSec), memory }
-      : null,
   };
 }

@@ -19,8 +19,7 @@ export default async function open(options) {
     checkSpeakers() {},
     checkTranscription: () => checkTranscription(parts),
     prepare: task => parts.recogniser.prepare(task),
-    transcribe: (request, { signal }) =>
-      transcribeSegment(parts, request, signal),
+    transcribe: (request, call) => transcribeSegment(parts, request, call),
     hear: (request, { signal }) => hearRecording(parts, request, signal),
   };
 }
