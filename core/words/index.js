@@ -1,0 +1,25 @@
+import { createWordFinder } from '../wordFinder.js';
+import { LIST } from './list.js';
+
+let counts = null;
+let finder = null;
+
+/** Calls `visit(word, count, kind)`; a kind is V, A, N (verb, adjective, noun) or ''. */
+export function forEachWord(visit) {
+  for (const [power, kind, words] of LIST) {
+    words.split(' ').forEach(word => visit(word, 2 ** power, kind));
+  }
+}
+
+/** Common spoken and written words, each with how often it is met. */
+export function wordCounts() {
+  if (!counts) {
+    counts = new Map();
+    forEachWord((word, count) => counts.set(word, count));
+  }
+  return counts;
+}
+
+/** The text's likeliest words. Any other character stands alone. */
+export const findWords = text =>
+  (finder ??= createWordFinder(wordCounts()))(text);
