@@ -4,12 +4,14 @@ import sse from '@fastify/sse';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
+import { hasTooManyMarks, MAX_MARKS_IN_A_ROW } from '../core/normalised.js';
 import manifest from '../package.json' with { type: 'json' };
 import { authenticate, unauthorized } from './features/accounts/accounts.js';
 import { bearerToken } from './features/accounts/routes.js';
 import { ensureOperatorToken } from './features/operator/token.js';
 import { sha256 } from './plumbing/storage/files.js';
 import {
+  badRequest,
   describeInvalid,
   errorReplier,
   replyNotFound,
@@ -58,10 +60,22 @@ function acceptEmptyJson(app) {
   );
 }
 
+async function refuseFloodsOfMarks({ body }) {
+  const fields = typeof body === 'object' ? Object.entries(body ?? {}) : [];
+  for (const [name, value] of fields) {
+    if (typeof value === 'string' && hasTooManyMarks(value)) {
+      throw badRequest(
+        `${name} has more than ${MAX_MARKS_IN_A_ROW} combining marks in a row.`,
+      );
+    }
+  }
+}
+
 async function api(app, context) {
   app.decorateRequest('userId', null);
   const operatorToken = await ensureOperatorToken(context.settings);
   app.addHook('onRequest', guard(context.db, operatorToken));
+  app.addHook('preHandler', refuseFloodsOfMarks);
   app.get('/openapi.json', { schema: { ...NO_TOKEN, hide: true } }, async () =>
     app.swagger(),
   );

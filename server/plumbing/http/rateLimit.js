@@ -25,3 +25,11 @@ export function allowance(app, { max, what, keyGenerator }) {
     giveBack: request => count(request, { refund: true }),
   };
 }
+
+// An `onRequest` hook that rations a route for each account, or else address.
+export const perMinute = (app, max, what) =>
+  allowance(app, {
+    max,
+    what,
+    keyGenerator: request => request.userId ?? request.ip,
+  }).take;
