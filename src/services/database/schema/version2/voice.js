@@ -1,1 +1,15 @@
-export const steps = [];
+export const steps = [
+  // Null until the person names the clip.
+  'ALTER TABLE clips ADD COLUMN title TEXT',
+  // JSON: a dialogue's [{name, voiceId}].
+  `ALTER TABLE clips ADD COLUMN roles TEXT NOT NULL DEFAULT '[]'`,
+  // What is still to be paid, which is nothing once the server has taken the request.
+  'ALTER TABLE clips ADD COLUMN credits INTEGER NOT NULL DEFAULT 0',
+  `UPDATE clips SET credits = (length(text) + 499) / 500 WHERE filePath IS NULL`,
+  // Where listening stopped. It is written every few seconds, so lists of clips do not read it.
+  `CREATE TABLE clipPlaces (
+    clipId TEXT PRIMARY KEY REFERENCES clips ON DELETE CASCADE,
+    position REAL NOT NULL,
+    heardAt INTEGER NOT NULL
+  )`,
+];
