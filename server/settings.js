@@ -48,6 +48,8 @@ export function readSettings(env = process.env) {
       Math.min(availableParallelism(), MAX_DEFAULT_THREADS),
     ),
     recogniser: choice('RECOGNISER', ['sensevoice', 'whisper']),
+    speakerModel: choice('SPEAKER_MODEL', ['camplusplus', 'whisper']),
+    languageModel: text('LANGUAGE_MODEL'),
     summariser: choice('SUMMARISER', ['quoted']),
     translator: choice('TRANSLATOR', ['whisper']),
     hubUrl: text('HF_ENDPOINT') ?? 'https://huggingface.co',

@@ -1,6 +1,7 @@
 /**
  * Runs an engine in a child process, so that a native crash or a long
- * computation never touches the server.
+ * computation never touches the server. An engine that has a model gets its
+ * host from models/index.js.
  *
  * The engine module's default export loads the model and returns its methods:
  *
@@ -16,8 +17,9 @@
  *   and Buffers pass as they are. A thrown error keeps its `code` and `status`.
  * - `update(value)` reaches `onUpdate` at once: use it for progress and for
  *   streamed results. It is sent when the method next yields to the event loop.
- * - One call runs at a time. The highest `priority` (default 0) goes first, then
- *   the oldest, but every fourth turn goes to the oldest call of any priority.
+ * - A process runs one call at a time, and up to `processes` (default 1) start as
+ *   calls need them. The highest `priority` (default 0) goes first, then the
+ *   oldest, but every fourth turn goes to the oldest call of any priority.
  *   Split long work into several calls so that others get their turn.
  * - An abort rejects at once and aborts the method's `signal`, which also needs
  *   the event loop. A method still running `abortGraceMs` later is killed.
@@ -25,48 +27,60 @@
  *   with code `engine_crashed` and the next call starts another. With `idleMs`
  *   it ends when unused for that long. It never outlives the server.
  * - `env` adds to its environment, and `background: true` lowers its CPU priority.
- * - `host.pid()` is the process's id while there is one. `stop()` is final.
+ * - `options` may be a function, which is asked whenever a process starts.
+ * - `load()` starts a process ahead of the first call. `rest()` ends each one
+ *   once its call is done, and `stop()` is final. `pids()` lists them.
  */
 import { startEngineProcess } from './engineProcess.js';
 import { createTurns } from './turns.js';
 
-export function createEngineHost({ idleMs, abortGraceMs = 60_000, ...engine }) {
+export function createEngineHost({
+  processes = 1,
+  idleMs,
+  abortGraceMs = 60_000,
+  options,
+  ...engine
+}) {
   const turns = createTurns();
-  let child = null;
-  let busy = false;
-  let idleTimer;
+  const lanes = Array.from({ length: processes }, () => ({ busy: false }));
   let stopped = null;
 
-  async function run({ method, input, signal, onUpdate }) {
-    if (!child?.isAlive()) {
-      child = startEngineProcess(engine);
+  async function run(lane, { method, input, signal, onUpdate }) {
+    if (!lane.child?.isAlive()) {
+      lane.child = startEngineProcess({
+        ...engine,
+        options: typeof options === 'function' ? options() : options,
+      });
     }
-    const current = child;
-    await current.opened;
+    const { child } = lane;
+    await child.opened;
     signal?.throwIfAborted();
     let graceTimer;
     const onAbort = () => {
-      current.abort();
-      graceTimer = setTimeout(current.kill, abortGraceMs);
+      child.abort();
+      graceTimer = setTimeout(child.kill, abortGraceMs);
     };
     signal?.addEventListener('abort', onAbort);
     try {
-      return await current.call(method, input, onUpdate);
+      return method && (await child.call(method, input, onUpdate));
     } finally {
       signal?.removeEventListener('abort', onAbort);
       clearTimeout(graceTimer);
     }
   }
 
-  async function drain() {
-    busy = true;
-    clearTimeout(idleTimer);
+  async function drain(lane) {
+    lane.busy = true;
+    clearTimeout(lane.idleTimer);
     for (let turn = turns.next(); turn; turn = turns.next()) {
-      await run(turn).then(turn.resolve, turn.reject);
+      await run(lane, turn).then(turn.resolve, turn.reject);
+      if (lane.child === lane.resting) {
+        await lane.child.kill();
+      }
     }
-    busy = false;
+    lane.busy = false;
     if (idleMs && !stopped) {
-      idleTimer = setTimeout(child.kill, idleMs).unref();
+      lane.idleTimer = setTimeout(lane.child.kill, idleMs).unref();
     }
   }
 
@@ -84,10 +98,20 @@ export function createEngineHost({ idleMs, abortGraceMs = 60_000, ...engine }) {
     };
     signal?.addEventListener('abort', onAbort);
     turns.add(turn);
-    if (!busy) {
-      drain();
+    const free = lanes.find(lane => !lane.busy);
+    if (free) {
+      drain(free);
     }
     return promise.finally(() => signal?.removeEventListener('abort', onAbort));
+  }
+
+  function rest() {
+    for (const lane of lanes) {
+      lane.resting = lane.child;
+      if (!lane.busy) {
+        lane.child?.kill();
+      }
+    }
   }
 
   async function stop() {
@@ -95,12 +119,22 @@ export function createEngineHost({ idleMs, abortGraceMs = 60_000, ...engine }) {
       new Error(`The ${engine.name} engine was stopped.`),
       { code: 'engine_stopped' },
     );
-    clearTimeout(idleTimer);
     for (let turn = turns.next(); turn; turn = turns.next()) {
       turn.reject(stopped);
     }
-    await child?.kill(stopped);
+    lanes.forEach(lane => clearTimeout(lane.idleTimer));
+    await Promise.all(lanes.map(lane => lane.child?.kill(stopped)));
   }
 
-  return { call, stop, pid: () => (child?.isAlive() ? child.pid : null) };
+  const pids = () =>
+    lanes.filter(({ child }) => child?.isAlive()).map(({ child }) => child.pid);
+
+  return {
+    call,
+    load: () => call(),
+    rest,
+    stop,
+    pids,
+    pid: () => pids()[0] ?? null,
+  };
 }

@@ -10,16 +10,23 @@ function unlessAborted(promise, signal) {
   });
 }
 
+/**
+ * Takes the first candidate that is present or downloads, and that `open` accepts. While the hub
+ * is unreachable it makes do with a later one that is already here, and keeps asking for the better.
+ */
 export function createModelChoice({
   store,
   log,
   candidates,
   open,
+  onReplaced,
   chooseAgainMs = CHOOSE_AGAIN_MS,
 }) {
   const stopping = new AbortController();
   const listeners = new Set();
+  const verdicts = new Map();
   let state = { ready: false, model: null, skipped: [] };
+  let running = null;
   let choosing = null;
   let timer;
 
@@ -28,40 +35,92 @@ export function createModelChoice({
     listeners.forEach(listener => listener(progress));
   }
 
-  async function tryCandidate(model) {
+  // A way of working that has no files is never settled for: it would win every outage.
+  async function onHandAfter(model) {
+    const later = candidates.slice(candidates.indexOf(model) + 1);
+    const present = await Promise.all(later.map(store.has));
+    return later.filter(
+      (other, i) => present[i] && other.files.length && !verdicts.has(other),
+    );
+  }
+
+  async function tryCandidate(model, once) {
     const { signal } = stopping;
-    const folder = await store.ensure(model, { onProgress: report, signal });
+    const options = { onProgress: report, signal, once };
+    const folder = await store.ensure(model, options);
     state = { ...state, progress: undefined };
     try {
       return { model, folder, opened: await open(model, folder, report) };
     } catch (error) {
       signal.throwIfAborted();
-      throw error instanceof HubUnreachable
+      throw error instanceof HubUnreachable || error instanceof ModelUnavailable
         ? error
-        : new ModelUnavailable(`failed its self-check: ${error.message}`);
+        : new ModelUnavailable(`failed its trial: ${error.message}`);
     }
   }
 
   async function firstUsable() {
     const skipped = [];
+    let outage = null;
     for (const model of candidates) {
-      state = { ready: false, model: null, skipped: [...skipped] };
-      try {
-        const chosen = await tryCandidate(model);
-        state = { ready: true, model: model.id, skipped };
-        return chosen;
-      } catch (error) {
-        if (!(error instanceof ModelUnavailable)) {
-          throw error;
+      if (verdicts.has(model)) {
+        skipped.push({ id: model.id, why: verdicts.get(model) });
+      } else if (!outage || outage.onHand.includes(model)) {
+        state = running ? state : { ...state, skipped: [...skipped] };
+        const onHand = await onHandAfter(model);
+        try {
+          const chosen =
+            model === running?.model
+              ? running
+              : await tryCandidate(model, onHand.length > 0);
+          return { chosen, skipped, outage };
+        } catch (error) {
+          if (error instanceof HubUnreachable) {
+            outage ??= { error, onHand };
+          } else if (error instanceof ModelUnavailable) {
+            log.info(`Not using ${model.id}: ${error.message}`);
+            verdicts.set(model, error.message);
+          } else {
+            throw error;
+          }
+          skipped.push({ id: model.id, why: error.message });
         }
-        log.info(`Not using ${model.id}: ${error.message}`);
-        skipped.push({ id: model.id, why: error.message });
       }
     }
-    state = { ready: false, model: null, skipped };
+    if (outage) {
+      throw outage.error;
+    }
+    state = { ...state, skipped };
     throw new ModelUnavailable(
       skipped.map(({ id, why }) => `${id}: ${why}`).join('; '),
     );
+  }
+
+  function later(work) {
+    if (!stopping.signal.aborted) {
+      timer = setTimeout(work, chooseAgainMs).unref();
+    }
+  }
+
+  function take({ chosen, skipped, outage }) {
+    const replaced = running;
+    running = chosen;
+    state = { ready: true, model: chosen.model.id, skipped };
+    if (replaced && replaced !== chosen) {
+      onReplaced?.(replaced);
+    }
+    if (outage) {
+      later(moveUp);
+    }
+    return chosen;
+  }
+
+  function moveUp() {
+    firstUsable().then(take, error => {
+      state = { ...state, progress: undefined };
+      log.debug(`No better model yet: ${error.message}`);
+      later(moveUp);
+    });
   }
 
   function onFailure(error) {
@@ -71,15 +130,21 @@ export function createModelChoice({
       choosing = null;
     }
     if (error instanceof HubUnreachable) {
-      timer = setTimeout(start, chooseAgainMs).unref();
+      later(start);
     }
     throw error;
   }
 
   async function choose(onProgress, signal) {
     stopping.signal.throwIfAborted();
-    clearTimeout(timer);
-    choosing ??= firstUsable().catch(onFailure);
+    if (running) {
+      return running;
+    }
+    if (!choosing) {
+      clearTimeout(timer);
+      state = { ready: false, model: null, skipped: [] };
+      choosing = firstUsable().then(take, onFailure);
+    }
     if (onProgress) {
       listeners.add(onProgress);
     }
@@ -105,12 +170,7 @@ export function createModelChoice({
       if (!why) {
         state = choosing
           ? state
-          : {
-              ready: false,
-              model: model.id,
-              skipped,
-              onFirstUse: true,
-            };
+          : { ready: false, model: model.id, skipped, onFirstUse: true };
         return;
       }
       skipped.push({ id: model.id, why });
@@ -122,5 +182,12 @@ export function createModelChoice({
     stopping.abort();
   }
 
-  return { choose, start, preview, stop, status: () => state };
+  return {
+    choose,
+    start,
+    preview,
+    stop,
+    running: () => running,
+    status: () => state,
+  };
 }

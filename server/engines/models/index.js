@@ -1,38 +1,40 @@
 /**
- * Downloads models and chooses among them. Each engine keeps its own catalogue:
+ * The one way to fetch, choose, try and run a model.
  *
- *   {id: 'owner/repo', revision, licence, files: [{path, bytes, sha256}]}
+ *   const hosted = createHostedModel({name, settings, log, candidates, pin, module, trial});
  *
- * An entry may carry fields of the engine's own. One with `files: []` needs no
- * download, and its `id` is any name. Files live at MODELS_DIR/<id>/<path>.
+ * `candidates`, best first, are `{id: 'owner/repo', kind, revision, licence, files: [{path, bytes,
+ * sha256}]}`, with any plain fields of the engine's own. Files live at MODELS_DIR/<id>/<path>. One
+ * with `files: []` needs no download and has no trial. The first that is present or downloads,
+ * loads and passes is taken.
  *
- * `createModelStore(settings, log)`
- *   ensure(model, {onProgress, signal}) → the model's folder, every file checked.
- *     Progress is `{model, doneBytes, totalBytes}`. A download resumes where it
- *     stopped, processes may share the folder, and a file is hashed only once.
- *     Throws ModelUnavailable for a refusal (remembered for a day) and
- *     HubUnreachable when retries bring nothing.
- *   knownRefusal(model) → why it cannot be had, if that is known without asking.
+ *   pin       a setting's value: only candidates of that `kind` are tried
+ *   module    the child process's module (host/index.js), opened with `{model, folder, threads}`.
+ *             A candidate may name its own, or `null` for no process
+ *   trial(call, model)  throws to reject the model, or returns figures `{label: value}` for
+ *             `check` to print. A pass is remembered for this release and kind of machine
+ *   options(model)      more for the module, asked whenever a process starts
+ *   prepare(model, onProgress)  fetches or starts anything else that the model needs
+ *   onReplaced()        a better model has taken over, after the hub was out of reach
+ *   threads, processes, idleMs, background, env: as for the host
  *
- * `createModelChoice({store, log, candidates, open})` takes the first candidate,
- * best first, that is present or downloads and for which `open(model, folder)`
- * resolves. `open` loads the model and runs its self-check; it throws to reject
- * it. If it fetches more, its third argument takes the progress. To pin a model,
- * pass only that one.
- *   choose(onProgress?, signal?) → {model, folder, opened}, where `opened` is the result
- *     of `open`. The work is done once, however many ask. An unreachable hub
- *     rejects, skips nothing, and is tried again every 30 s. `signal` ends only
- *     the caller's wait.
- *   start() → choose() for the background: it logs a failure and never rejects.
- *   preview() lets status() name the model that first use will try, with
- *     `onFirstUse: true`, and fetches nothing.
- *   status() → {ready, model, skipped: [{id, why}], problem?, progress?}
- *   stop() ends a download and the retries, for good.
+ * It has:
+ *   call(method, input, {signal, priority, onUpdate})  chooses, if that is not yet done, and calls
+ *   choose(onProgress?, signal?) → {model, folder, call}, to keep several calls on one model.
+ *     Progress is `{model, doneBytes, totalBytes}`, and `signal` ends only the caller's wait.
+ *     Throws ModelUnavailable if none will do, or HubUnreachable, which is retried unasked
+ *   chosen() → the same at once, or null
+ *   start() chooses in the background and never rejects; with `idleMs` it leaves no process
+ *   preview() fetches nothing, and lets status() name what first use will try (`onFirstUse`)
+ *   status() → {ready, model, skipped: [{id, why}], problem?, progress?, trial?}
+ *   rest(), pids(), stop()
  *
- * `withFileLock(path, work)` guards anything else that is built once in a shared
- * folder.
+ * `createModelStore(settings, log).ensure(model, {onProgress, signal})` → the folder of files that
+ * need no choosing, each checked. `withFileLock(path, work)` guards anything else that is built
+ * once in a shared folder.
  */
 export { createModelChoice } from './choice.js';
 export { withFileLock } from './disk.js';
 export { HubUnreachable, ModelUnavailable } from './errors.js';
+export { createHostedModel } from './hosted.js';
 export { createModelStore } from './store.js';

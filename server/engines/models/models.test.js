@@ -208,7 +208,7 @@ for (const [name, fault] of [
   });
 }
 
-test('a failed self-check moves down the list, and the last one is a problem', async t => {
+test('a failed trial moves down the list, and the last one is a problem', async t => {
   const { newChoice } = await setUp(t);
   const choice = newChoice({
     open: model => Promise.reject(new Error(`${model.id} misheard`)),

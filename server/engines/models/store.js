@@ -61,7 +61,7 @@ export function createModelStore(
       : null;
   }
 
-  async function download(model, file, path, { onBytes, signal }) {
+  async function download(model, file, path, { onBytes, signal, once }) {
     const refusal = await refusalOf(file, path);
     const partPath = `${path}.part`;
     await mkdir(dirname(path), { recursive: true });
@@ -70,7 +70,7 @@ export function createModelStore(
         url: `${hubUrl}/${model.id}/resolve/${model.revision}/${file.path}`,
         file,
         partPath,
-        retryDelaysMs: refusal ? [] : retryDelaysMs,
+        retryDelaysMs: refusal || once ? [] : retryDelaysMs,
         onBytes,
         signal,
       });
@@ -93,7 +93,8 @@ export function createModelStore(
     await rm(`${path}.refused`, { force: true });
   }
 
-  async function ensureFile(model, file, { onBytes, signal }) {
+  async function ensureFile(model, file, options) {
+    const { onBytes, signal } = options;
     const path = join(folderOf(model), file.path);
     if (await isIntact(path, file, signal)) {
       return;
@@ -104,7 +105,7 @@ export function createModelStore(
     }
     const fetchUnlessArrived = async () => {
       if (!(await isIntact(path, file, signal))) {
-        await download(model, file, path, { onBytes, signal });
+        await download(model, file, path, options);
       }
     };
     const onWait = async () => onBytes(await sizeOf(`${path}.part`));
@@ -120,7 +121,7 @@ export function createModelStore(
     });
   }
 
-  async function ensure(model, { onProgress, signal } = {}) {
+  async function ensure(model, { onProgress, ...options } = {}) {
     const totalBytes = bytesOf(model.files);
     for (const [index, file] of model.files.entries()) {
       const earlier = bytesOf(model.files.slice(0, index));
@@ -130,7 +131,7 @@ export function createModelStore(
           doneBytes: earlier + bytes,
           totalBytes,
         });
-      await ensureFile(model, file, { onBytes, signal });
+      await ensureFile(model, file, { onBytes, ...options });
     }
     return folderOf(model);
   }
@@ -146,5 +147,12 @@ export function createModelStore(
     }
   }
 
-  return { ensure, knownRefusal };
+  async function has(model) {
+    const sizes = await Promise.all(
+      model.files.map(file => sizeOf(join(folderOf(model), file.path))),
+    );
+    return model.files.every((file, i) => file.bytes === sizes[i]);
+  }
+
+  return { ensure, has, knownRefusal };
 }

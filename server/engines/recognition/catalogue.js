@@ -5,7 +5,7 @@ const file = (path, bytes, sha256) => ({ path, bytes, sha256 });
 export const SENSE_VOICE = {
   id: 'csukuangfj/sherpa-onnx-sense-voice-zh-en-ja-ko-yue-2024-07-17',
   kind: 'sensevoice',
-  revision: 'main',
+  revision: '6a65851692da9706cbddfac66ea9b96ebb1dee21',
   licence: 'FunASR Model Open Source License',
   files: [
     file(
@@ -127,7 +127,3 @@ export const WHISPER_TINY = {
     ),
   ],
 };
-
-/** Best first. `pinned` is the RECOGNISER setting. */
-export const recognisers = pinned =>
-  [SENSE_VOICE, WHISPER_TURBO].filter(({ kind }) => !pinned || kind === pinned);

@@ -1,18 +1,18 @@
 /**
  * Speech recognition, in child processes. docs/recognition.md has the details.
  *
- *   transcribe({audioPath, startSec, last, language, vocabulary, previous, voiceModel}, {signal, priority})
- *     → {text, words: [{w, start, end, voice}], voiceprints, voiceModel, language, carry}
+ *   transcribe(request, {signal, priority, onUpdate}) → a segment's result (transcribe.js)
  *   hear({audioPath, task}, {signal, priority}) → {text, language}
  *     `task` is transcribe or written-chinese.
  *   prepare(task, onProgress) fetches, builds and checks the model for that task.
+ *   regroup({segments, count}, {signal}) → {count, turns}, with no model (speakers/regroup.js)
+ *   status().slots is the number of segments that it takes at once.
  */
-import { createModelChoice, createModelStore } from '../models/index.js';
 import { createEngineHost } from '../host/index.js';
-import { recognisers, WHISPER_TURBO } from './catalogue.js';
+import { createHostedModel } from '../models/index.js';
 import { CAM_PLUS, ENCODER_VOICES } from '../speakers/catalogue.js';
+import { SENSE_VOICE, WHISPER_TURBO } from './catalogue.js';
 
-const WORKER = new URL('./worker.js', import.meta.url);
 const IDLE_MS = 2 * 60 * 1000;
 // One glibc heap, from which even the encoder's largest buffers are reused
 // without new page faults, and a small young generation for V8.
@@ -22,79 +22,66 @@ const FRUGAL_MEMORY = {
   MALLOC_TRIM_THRESHOLD_: String(128 * 2 ** 20),
   NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=8`,
 };
-const ONE_VOICE = { id: 'none', files: [] };
+
+function speakerOptions({ model, folder }) {
+  return model === CAM_PLUS
+    ? { campPlusFolder: folder }
+    : { voiceEncoder: { model: WHISPER_TURBO, folder } };
+}
 
 export function createRecognitionEngine(
   settings,
   log,
-  { candidates = recognisers(settings.recogniser) } = {},
+  { candidates = [SENSE_VOICE, WHISPER_TURBO] } = {},
 ) {
-  const store = createModelStore(settings, log);
-  const hosts = new Set();
-
-  async function startChecked(check, options, idleMs) {
-    const host = createEngineHost({
-      name: 'recognition',
-      module: WORKER,
-      options: { ...options, threads: settings.threads },
-      env: FRUGAL_MEMORY,
-      idleMs,
-      log,
-    });
-    hosts.add(host);
-    await host.call(check).catch(async error => {
-      await host.stop();
-      throw error;
-    });
-    return host;
-  }
-
-  const voices = createModelChoice({
-    store,
+  const recognising = {
+    name: 'recognition',
+    settings,
     log,
-    candidates: [CAM_PLUS, WHISPER_TURBO, ONE_VOICE],
-    async open(model, folder) {
-      if (model === CAM_PLUS) {
-        // A bad model ends its process, so it is tried in one of its own.
-        const options = { campPlusFolder: folder };
-        await (await startChecked('checkSpeakers', options)).stop();
-        return options;
-      }
-      return model === ONE_VOICE ? {} : { voiceEncoder: { model, folder } };
-    },
+    module: new URL('./worker.js', import.meta.url),
+    env: FRUGAL_MEMORY,
+    trial: call => call('checkTranscription'),
+  };
+
+  // A bad model ends its process, so it is tried in one of its own, and then runs in the recogniser's.
+  const voices = createHostedModel({
+    name: 'speakers',
+    settings,
+    log,
+    candidates: [CAM_PLUS, { ...WHISPER_TURBO, module: null }],
+    pin: settings.speakerModel,
+    module: new URL('../speakers/trialWorker.js', import.meta.url),
+    idleMs: 1,
+    onReplaced: () => main.rest(),
   });
 
-  const main = createModelChoice({
-    // Fetched here, so that a lost connection is retried and rejects no recogniser.
-    store: {
-      async ensure(model, options) {
-        const folder = await store.ensure(model, options);
-        await voices.choose(options.onProgress);
-        return folder;
-      },
-    },
-    log,
+  const main = createHostedModel({
+    ...recognising,
     candidates,
-    async open(model, folder) {
-      const { opened } = await voices.choose();
-      return startChecked('checkTranscription', { model, folder, ...opened });
-    },
+    pin: settings.recogniser,
+    prepare: (_, onProgress) => voices.choose(onProgress),
+    options: () => speakerOptions(voices.chosen()),
   });
 
-  const polyglot = createModelChoice({
-    store,
-    log,
+  const polyglot = createHostedModel({
+    ...recognising,
     candidates: [WHISPER_TURBO],
-    open: (model, folder) =>
-      startChecked('checkTranscription', { model, folder }, IDLE_MS),
+    idleMs: IDLE_MS,
+  });
+
+  const grouper = createEngineHost({
+    name: 'speaker grouping',
+    module: new URL('../speakers/regroupWorker.js', import.meta.url),
+    idleMs: IDLE_MS,
+    log,
   });
 
   // SenseVoice knows five languages, so hearing any other takes Whisper.
-  async function whisperHost(onProgress) {
-    await main.choose(onProgress);
-    const running = candidates.find(({ id }) => id === main.status().model);
-    const choice = running?.kind === 'sensevoice' ? polyglot : main;
-    return (await choice.choose(onProgress)).opened;
+  async function whisper(onProgress) {
+    const chosen = await main.choose(onProgress);
+    return chosen.model.kind === 'whisper'
+      ? chosen
+      : polyglot.choose(onProgress);
   }
 
   function status() {
@@ -104,27 +91,26 @@ export function createRecognitionEngine(
       ...state,
       skipped: [...state.skipped, ...skipped],
       speakerModel: model === WHISPER_TURBO.id ? ENCODER_VOICES.id : model,
+      slots: 1,
     };
   }
 
+  const parts = [main, voices, polyglot, grouper];
   return {
     start: main.start,
     status,
     fetchModels: main.choose,
-    async transcribe(request, options) {
-      const { opened: host } = await main.choose();
-      return host.call('transcribe', request, options);
-    },
+    transcribe: (request, options) => main.call('transcribe', request, options),
     async hear(request, options) {
-      return (await whisperHost()).call('hear', request, options);
+      return (await whisper()).call('hear', request, options);
     },
     async prepare(task, onProgress) {
-      await (await whisperHost(onProgress)).call('prepare', task);
+      await (await whisper(onProgress)).call('prepare', task);
     },
-    pids: () => [...hosts].map(host => host.pid()).filter(Boolean),
+    regroup: (request, options) => grouper.call('regroup', request, options),
+    pids: () => parts.flatMap(part => part.pids()),
     async stop() {
-      [main, voices, polyglot].forEach(choice => choice.stop());
-      await Promise.all([...hosts].map(host => host.stop()));
+      await Promise.all(parts.map(part => part.stop()));
     },
   };
 }

@@ -1,6 +1,7 @@
 export const CAM_PLUS = {
   id: 'csukuangfj/speaker-embedding-models',
-  revision: 'main',
+  kind: 'camplusplus',
+  revision: '0743f301363dec56491a490f6d6cbc9d67f9a3bf',
   licence: 'Apache-2.0',
   files: [
     {

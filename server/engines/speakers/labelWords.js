@@ -1,4 +1,5 @@
 import { MAX_SPEAKERS } from '../../../core/speakers.js';
+import { pack } from './packing.js';
 import { phrasesOf } from './phrases.js';
 import { findTurns } from './turns.js';
 
@@ -44,6 +45,11 @@ export function labelWords(model, segment) {
     voices: speakerOfWord.map(speaker => heard.indexOf(speaker)),
     voiceprints: heard.map(({ point }) => rounded(model.voiceprintOf(point))),
     voiceModel: model.id,
+    phrases: phrases.map(({ start, end, point }) => ({
+      start,
+      end,
+      voiceprint: pack(point),
+    })),
     memory: remembered(speakers, model),
   };
 }

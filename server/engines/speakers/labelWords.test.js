@@ -112,6 +112,7 @@ test('a segment without words has no voices and forgets nobody', () => {
     voices: '',
     voiceprints: [],
     voiceModel: encoder.id,
+    phrases: [],
     memory,
   });
 });

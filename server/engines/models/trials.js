@@ -1,0 +1,41 @@
+import { createHash } from 'node:crypto';
+import { mkdir } from 'node:fs/promises';
+import { cpus } from 'node:os';
+import { dirname, join } from 'node:path';
+import project from '../../../package.json' with { type: 'json' };
+import { isReadOnly, readNote, writeNote } from './disk.js';
+
+// A result holds for these weights, this release's code and libraries, and this kind of processor.
+const keyOf = (model, threads) =>
+  createHash('sha256')
+    .update(
+      JSON.stringify([
+        model.files,
+        project.version,
+        project.dependencies,
+        project.optionalDependencies,
+        cpus()[0]?.model,
+        threads,
+      ]),
+    )
+    .digest('hex')
+    .slice(0, 16);
+
+/** The figures of `trial()`, which runs only if the model has not passed it here before. */
+export async function cachedTrial({ name, model, folder, threads }, trial) {
+  const path = join(folder, 'trials', `${name}.${keyOf(model, threads)}.json`);
+  const passed = await readNote(path);
+  if (passed) {
+    return passed.figures;
+  }
+  const figures = await trial();
+  try {
+    await mkdir(dirname(path), { recursive: true });
+    await writeNote(path, { figures });
+  } catch (error) {
+    if (!isReadOnly(error)) {
+      throw error;
+    }
+  }
+  return figures;
+}

@@ -1,0 +1,3 @@
+import { regroup } from './regroup.js';
+
+export default () => ({ regroup });
