@@ -28,6 +28,8 @@ export function readSettings(env = process.env) {
     );
   const choice = (name, options) =>
     checked(name, value => options.includes(value), options.join(' or '));
+  const pin = (name, kinds) =>
+    text(name) === 'auto' ? undefined : choice(name, ['auto', ...kinds]);
 
   return {
     host: text('HOST') ?? '127.0.0.1',
@@ -47,11 +49,11 @@ export function readSettings(env = process.env) {
       256,
       Math.min(availableParallelism(), MAX_DEFAULT_THREADS),
     ),
-    recogniser: choice('RECOGNISER', ['sensevoice', 'whisper']),
-    speakerModel: choice('SPEAKER_MODEL', ['camplusplus', 'whisper']),
-    languageModel: text('LANGUAGE_MODEL'),
-    summariser: choice('SUMMARISER', ['quoted']),
-    translator: choice('TRANSLATOR', ['whisper']),
+    recogniser: pin('RECOGNISER', ['sensevoice', 'whisper']),
+    speakerModel: pin('SPEAKER_MODEL', ['camplusplus', 'whisper']),
+    languageModel: pin('LANGUAGE_MODEL', ['qwen3.5-4b', 'smollm3-3b', 'none']),
+    summariser: pin('SUMMARISER', ['quoted']),
+    translator: pin('TRANSLATOR', ['whisper']),
     hubUrl: text('HF_ENDPOINT') ?? 'https://huggingface.co',
     hubOffline: choice('HF_HUB_OFFLINE', ['0', '1']) === '1',
     ffmpeg: text('FFMPEG') ?? 'ffmpeg',

@@ -37,9 +37,9 @@ export function createModelChoice({
 
   // A way of working that has no files is never settled for: it would win every outage.
   async function onHandAfter(model) {
-    const later = candidates.slice(candidates.indexOf(model) + 1);
-    const present = await Promise.all(later.map(store.has));
-    return later.filter(
+    const lesser = candidates.slice(candidates.indexOf(model) + 1);
+    const present = await Promise.all(lesser.map(store.has));
+    return lesser.filter(
       (other, i) => present[i] && other.files.length && !verdicts.has(other),
     );
   }

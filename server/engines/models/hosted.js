@@ -29,7 +29,7 @@ export function createHostedModel({
   let stopped = false;
 
   async function open(model, folder, onProgress) {
-    await prepare?.(model, onProgress);
+    await prepare?.(model, onProgress, folder);
     const { module = hosting.module } = model;
     if (!module || stopped) {
       return {};
@@ -77,6 +77,7 @@ export function createHostedModel({
     model,
     folder,
     call: opened.host?.call,
+    trial: opened.figures,
   });
   const choose = async (onProgress, signal) =>
     handleOf(await choice.choose(onProgress, signal));

@@ -14,13 +14,14 @@
  *   trial(call, model)  throws to reject the model, or returns figures `{label: value}` for
  *             `check` to print. A pass is remembered for this release and kind of machine
  *   options(model)      more for the module, asked whenever a process starts
- *   prepare(model, onProgress)  fetches or starts anything else that the model needs
+ *   prepare(model, onProgress, folder)  fetches or builds anything else that the model needs. Once
+ *             the file that a candidate names as `built` is in its folder, its `files` may go
  *   onReplaced()        a better model has taken over, after the hub was out of reach
  *   threads, processes, idleMs, background, env: as for the host
  *
  * It has:
  *   call(method, input, {signal, priority, onUpdate})  chooses, if that is not yet done, and calls
- *   choose(onProgress?, signal?) → {model, folder, call}, to keep several calls on one model.
+ *   choose(onProgress?, signal?) → {model, folder, call, trial}, to keep several calls on one model.
  *     Progress is `{model, doneBytes, totalBytes}`, and `signal` ends only the caller's wait.
  *     Throws ModelUnavailable if none will do, or HubUnreachable, which is retried unasked
  *   chosen() → the same at once, or null

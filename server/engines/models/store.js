@@ -121,10 +121,25 @@ export function createModelStore(
     });
   }
 
+  async function filesNeededBy(model) {
+    const isBuilt =
+      model.built && (await statOrNull(join(folderOf(model), model.built)));
+    return isBuilt ? [] : model.files;
+  }
+
+  async function missingFrom(model) {
+    const files = await filesNeededBy(model);
+    const sizes = await Promise.all(
+      files.map(file => sizeOf(join(folderOf(model), file.path))),
+    );
+    return files.filter((file, i) => file.bytes !== sizes[i]);
+  }
+
   async function ensure(model, { onProgress, ...options } = {}) {
-    const totalBytes = bytesOf(model.files);
-    for (const [index, file] of model.files.entries()) {
-      const earlier = bytesOf(model.files.slice(0, index));
+    const files = await filesNeededBy(model);
+    const totalBytes = bytesOf(files);
+    for (const [index, file] of files.entries()) {
+      const earlier = bytesOf(files.slice(0, index));
       const onBytes = bytes =>
         onProgress?.({
           model: model.id,
@@ -137,22 +152,15 @@ export function createModelStore(
   }
 
   async function knownRefusal(model) {
-    for (const file of model.files) {
-      const path = join(folderOf(model), file.path);
-      const refusal =
-        (await sizeOf(path)) !== file.bytes && (await refusalOf(file, path));
+    for (const file of await missingFrom(model)) {
+      const refusal = await refusalOf(file, join(folderOf(model), file.path));
       if (refusal?.isFresh) {
         return refusal.why;
       }
     }
   }
 
-  async function has(model) {
-    const sizes = await Promise.all(
-      model.files.map(file => sizeOf(join(folderOf(model), file.path))),
-    );
-    return model.files.every((file, i) => file.bytes === sizes[i]);
-  }
+  const has = async model => (await missingFrom(model)).length === 0;
 
   return { ensure, has, knownRefusal };
 }

@@ -46,8 +46,25 @@ export function openSafetensors(path) {
     return { shape: entry.shape, data: fill(data, 8 + headerBytes + from) };
   }
 
+  /** `count` rows of a BF16 tensor from row `first`, as a Float32Array. */
+  function readRows(name, first, count) {
+    const { dtype, shape, data_offsets: offsets } = header[name];
+    if (dtype !== 'BF16') {
+      throw new Error(`${name} in ${path} is ${dtype}, not BF16.`);
+    }
+    const width = shape.at(-1);
+    const start = 8 + headerBytes + offsets[0] + 2 * first * width;
+    const bits = new Uint32Array(fill(new Uint16Array(count * width), start));
+    for (let i = 0; i < bits.length; i++) {
+      bits[i] *= 0x10000;
+    }
+    return new Float32Array(bits.buffer);
+  }
+
   return {
     has: name => name in header,
+    shapeOf: name => header[name].shape,
+    readRows,
     stored,
     read(name) {
       const { shape, data } = stored(name);
