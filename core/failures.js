@@ -18,3 +18,8 @@ export const isWaiting = error =>
 /** A fault that may be gone in a few seconds. */
 export const isPassing = error =>
   error.code === 'unreachable' || error.status >= 500 || error.status === 429;
+
+/** The server may or may not have done it: no answer came, or only a proxy's. */
+export const isUnanswered = error =>
+  error.code === 'unreachable' ||
+  (error.code === 'server_fault' && error.status >= 502);

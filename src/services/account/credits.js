@@ -1,7 +1,6 @@
 import { Failure, isWaiting, isPassing } from '../../../core/failures';
 import { fetchCredits } from '../../api/account';
-import { getPreference, setPreference } from '../../stores/preferences';
-import { resumeWork } from '../resume';
+import { setPreference } from '../../stores/preferences';
 import { workspace } from '../workspace';
 
 export async function readBalance({ signal }) {
@@ -10,11 +9,7 @@ export async function readBalance({ signal }) {
   if (signal.aborted) {
     throw new Failure('cancelled');
   }
-  const known = getPreference('balance') ?? balance;
   await setPreference('balance', balance);
-  if (balance > known) {
-    resumeWork();
-  }
   return balance;
 }
 

@@ -3,13 +3,7 @@ import { workspace } from '../workspace';
 
 export const jobFolder = jobId => `jobs/${jobId}`;
 
-export const storedError = error =>
-  error &&
-  JSON.stringify({
-    code: error.code,
-    message: error.message,
-    status: error.status,
-  });
+export { storedError } from '../runner';
 
 const withError = row => row && { ...row, error: JSON.parse(row.error) };
 
