@@ -8,8 +8,8 @@ const PROGRESS_MS = 100;
  * `onProgress(seconds)` tells how much has been played since `restart`, and gives
  * exactly the seconds added once all of it has.
  */
-export function openSpeechOutput(onProgress) {
-  const context = new AudioContext({ sampleRate: VOICE_SAMPLE_RATE });
+export function openSpeechOutput(onProgress, sampleRate = VOICE_SAMPLE_RATE) {
+  const context = new AudioContext({ sampleRate });
   // Until it has run once, suspending does nothing, and starting a source would start it.
   const running = context.resume();
   const onceRunning = act => () => running.then(act);
@@ -31,7 +31,7 @@ export function openSpeechOutput(onProgress) {
     const opened = { node, samples: 0, lastId: null };
     const report = seconds =>
       opened === queue &&
-      onProgress(Math.min(seconds, opened.samples / VOICE_SAMPLE_RATE));
+      onProgress(Math.min(seconds, opened.samples / sampleRate));
     node.playbackRate.value = rate;
     node.onPositionChangedInterval = PROGRESS_MS;
     node.onPositionChanged = ({ value }) => report(value);
@@ -47,7 +47,7 @@ export function openSpeechOutput(onProgress) {
   return {
     add(samples) {
       queue = queue ?? openQueue();
-      const buffer = context.createBuffer(1, samples.length, VOICE_SAMPLE_RATE);
+      const buffer = context.createBuffer(1, samples.length, sampleRate);
       buffer.copyToChannel(samples, 0);
       queue.samples += samples.length;
       queue.lastId = queue.node.enqueueBuffer(buffer);

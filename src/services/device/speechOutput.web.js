@@ -1,14 +1,14 @@
 import { VOICE_SAMPLE_RATE } from '../../../core/voices';
 import workletUrl from './speechWorklet.web.js?worker&url';
 
-export function openSpeechOutput(onProgress) {
-  const context = new AudioContext({ sampleRate: VOICE_SAMPLE_RATE });
+export function openSpeechOutput(onProgress, sampleRate = VOICE_SAMPLE_RATE) {
+  const context = new AudioContext({ sampleRate });
   // Tells a report that was on its way during a restart from a current one.
   let run = 0;
   const opening = context.audioWorklet.addModule(workletUrl).then(() => {
     const node = new AudioWorkletNode(context, 'speech', { numberOfInputs: 0 });
     node.port.onmessage = ({ data }) =>
-      data.run === run && onProgress(data.played / VOICE_SAMPLE_RATE);
+      data.run === run && onProgress(data.played / sampleRate);
     node.connect(context.destination);
     return node;
   });
