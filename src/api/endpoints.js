@@ -11,6 +11,8 @@ export const endpoints = {
   eraseAccount: '/account/erase',
 
   credits: '/credits',
+  receipts: '/credits/receipts',
+  requests: '/requests',
   packs: '/packs',
   purchases: '/purchases',
   purchase: id => `/purchases/${id}`,
