@@ -9,6 +9,7 @@ import * as transcript from './transcript';
 import * as upload from './upload';
 import * as voice from './voice';
 import * as watch from './watch';
+import * as work from './work';
 
 export const areas = {
   common,
@@ -22,4 +23,5 @@ export const areas = {
   summary,
   studio,
   watch,
+  work,
 };

@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 
-const TOAST_MS = 5000;
+export const TOAST_MS = 5000;
 
 export const useDialogs = create(() => ({
   question: null,
-  note: null,
+  notes: [],
   layers: [],
 }));
 
@@ -20,25 +20,42 @@ export function confirm(details) {
   });
 }
 
-/** Shows a passing message; resolves to whether its action was pressed. */
+const addTo = (list, item) =>
+  useDialogs.setState(state => ({ [list]: [...state[list], item] }));
+
+const takeFrom = (list, item) =>
+  useDialogs.setState(state => ({
+    [list]: state[list].filter(other => other !== item),
+  }));
+
+let noteCount = 0;
+
+/**
+ * Shows a passing message; resolves to whether its action was pressed. One with
+ * an action keeps its full time, and a plain one gives way to the next.
+ */
 export function toast(message, { actionLabel } = {}) {
-  useDialogs.getState().note?.close(false);
+  closeToasts(note => !note.actionLabel);
   return new Promise(resolve => {
+    const note = { id: ++noteCount, message, actionLabel, close };
     const timer = setTimeout(() => close(false), TOAST_MS);
     function close(pressed) {
       clearTimeout(timer);
-      useDialogs.setState({ note: null });
+      takeFrom('notes', note);
       resolve(pressed);
     }
-    useDialogs.setState({ note: { message, actionLabel, close } });
+    addTo('notes', note);
   });
 }
 
+export const closeToasts = (which = () => true) =>
+  useDialogs
+    .getState()
+    .notes.filter(which)
+    .forEach(note => note.close(false));
+
 /** Dialogs are drawn in the layer that was added last. Returns its removal. */
 export function addDialogLayer(id) {
-  useDialogs.setState(({ layers }) => ({ layers: [...layers, id] }));
-  return () =>
-    useDialogs.setState(({ layers }) => ({
-      layers: layers.filter(other => other !== id),
-    }));
+  addTo('layers', id);
+  return () => takeFrom('layers', id);
 }

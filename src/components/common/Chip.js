@@ -7,6 +7,7 @@ export function Chip({ title, selected = false, style, ...rest }) {
   const styles = useStyles();
   return (
     <Touchable
+      repeatable
       role="radio"
       aria-checked={selected}
       style={[styles.chip, selected && styles.selected, style]}

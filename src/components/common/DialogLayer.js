@@ -1,60 +1,31 @@
-import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { addDialogLayer, useDialogs } from '../../stores/dialogs';
+import { useDialogs } from '../../stores/dialogs';
 import { themedStyles } from '../../theme';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Label } from './Label';
 import { Row } from './Row';
-
-const ABOVE_TABS = 76;
+import { TapGuard } from './TapGuard';
 
 /**
- * Draws `confirm()` and `toast()`. The root and every open sheet hold one,
- * because iOS presents a modal only from the topmost modal.
+ * Draws `confirm()`. The root and every open sheet hold one, because iOS
+ * presents a modal only from the topmost modal.
  */
-export function DialogLayer() {
-  const id = useId();
-  const { question, note, layers } = useDialogs();
-  useEffect(() => addDialogLayer(id), [id]);
-  if (layers[layers.length - 1] !== id) {
-    return null;
-  }
+export function DialogLayer({ id = 'root' }) {
+  const question = useDialogs(dialogs => dialogs.question);
   return (
-    <>
-      {note && <Note {...note} />}
-      {question && <Question {...question} />}
-    </>
+    useIsTopLayer(id) && (
+      <>
+        <TapGuard />
+        {question && <Question {...question} />}
+      </>
+    )
   );
 }
 
-function Note({ message, actionLabel, close }) {
-  const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + ABOVE_TABS;
-  return (
-    <View pointerEvents="box-none" style={[styles.noteArea, { bottom }]}>
-      <Row
-        role="status"
-        aria-live="polite"
-        pointerEvents={actionLabel ? 'auto' : 'none'}
-        style={styles.note}
-      >
-        <Label color="onPrimary" style={styles.noteText}>
-          {message}
-        </Label>
-        {actionLabel && (
-          <Button
-            kind="quiet"
-            title={actionLabel}
-            onPress={() => close(true)}
-          />
-        )}
-      </Row>
-    </View>
-  );
-}
+export const useIsTopLayer = (id = 'root') =>
+  useDialogs(({ layers }) => (layers[layers.length - 1] ?? 'root') === id);
 
 function Question({ title, message, confirmLabel, danger, answer }) {
   const { t } = useTranslation();
@@ -84,25 +55,12 @@ function Question({ title, message, confirmLabel, danger, answer }) {
           </Row>
         </Card>
       </View>
+      <TapGuard />
     </Modal>
   );
 }
 
-const useStyles = themedStyles(({ color, radius, space }) => ({
-  noteArea: {
-    position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
-    alignItems: 'center',
-  },
-  note: {
-    maxWidth: 520,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.card,
-    backgroundColor: color.primary,
-  },
-  noteText: { flexShrink: 1, paddingVertical: space.xs },
+const useStyles = themedStyles(({ color, space }) => ({
   scrim: {
     flex: 1,
     alignItems: 'center',

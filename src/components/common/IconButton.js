@@ -15,6 +15,7 @@ export function IconButton({
   const theme = useTheme();
   return (
     <Touchable
+      repeatable
       aria-label={label}
       style={[styles.button, filled && styles.filled, style]}
       {...rest}

@@ -1,12 +1,18 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme';
+import { useIsTopLayer } from './DialogLayer';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
+import { Toasts } from './Toasts';
 
 /**
  * A screen: header, body and an optional fixed footer, clear of the keyboard.
@@ -68,6 +74,7 @@ export function Page({
       ) : (
         <View style={[width, styles.fill]}>{children}</View>
       )}
+      <PageToasts />
       {footer ? (
         <View style={styles.footer}>
           <View style={[styles.column, styles.footerContent]}>{footer}</View>
@@ -75,6 +82,11 @@ export function Page({
       ) : null}
     </KeyboardAvoidingView>
   );
+}
+
+function PageToasts() {
+  const isFocused = useIsFocused();
+  return useIsTopLayer() && isFocused && <Toasts />;
 }
 
 const useStyles = themedStyles(({ color, size, space }) => ({

@@ -36,6 +36,7 @@ export function RangeSlider({
   onChange,
   onCommit,
   style,
+  ...rest
 }) {
   const styles = useStyles();
   const { color } = useTheme();
@@ -76,6 +77,8 @@ export function RangeSlider({
           minimumTrackTintColor={color.primary}
           maximumTrackTintColor={color.outline}
           thumbTintColor={color.primary}
+          tapToSeek
+          {...rest}
         />
       </View>
     </View>

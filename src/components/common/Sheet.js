@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useMemo } from 'react';
+import { useEffect, useId, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -13,10 +13,12 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { addDialogLayer } from '../../stores/dialogs';
 import { themedStyles } from '../../theme';
-import { DialogLayer } from './DialogLayer';
+import { DialogLayer, useIsTopLayer } from './DialogLayer';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
+import { Toasts } from './Toasts';
 
 const RISE = { phone: 160, tablet: 24 };
 
@@ -32,6 +34,9 @@ function OpenSheet({ title, onClose, footer, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const id = useId();
+  useEffect(() => addDialogLayer(id), [id]);
+  const isOnTop = useIsTopLayer(id);
   const entrance = useEntrance();
   const rise = isTablet ? RISE.tablet : RISE.phone;
   const arriving = useMemo(
@@ -74,6 +79,7 @@ function OpenSheet({ title, onClose, footer, children }) {
           style={StyleSheet.absoluteFill}
           onPress={onClose}
         />
+        {isOnTop && <Toasts most={1} />}
         <Animated.View
           testID="sheet"
           style={[
@@ -100,7 +106,7 @@ function OpenSheet({ title, onClose, footer, children }) {
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      <DialogLayer />
+      <DialogLayer id={id} />
     </Modal>
   );
 }
@@ -110,6 +116,7 @@ const useStyles = themedStyles(({ color, radius, space }) => ({
   room: { flex: 1, justifyContent: 'flex-end' },
   centred: { justifyContent: 'center', alignItems: 'center' },
   panel: {
+    flexShrink: 1,
     maxHeight: '92%',
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,

@@ -1,8 +1,12 @@
 import { Pressable } from 'react-native';
 import { themedStyles } from '../../theme';
+import { guardTap } from './TapGuard';
 
-/** Anything that can be tapped: thumb-sized, and dimmed while pressed. */
-export function Touchable({ style, disabled, ...rest }) {
+/**
+ * Anything that can be tapped: thumb-sized, and dimmed while pressed. A double
+ * tap counts once, unless it is `repeatable`, as Undo or a skip is.
+ */
+export function Touchable({ style, disabled, repeatable, onPress, ...rest }) {
   const styles = useStyles();
   return (
     <Pressable
@@ -14,6 +18,12 @@ export function Touchable({ style, disabled, ...rest }) {
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      onPress={event => {
+        if (!repeatable) {
+          guardTap(event?.nativeEvent);
+        }
+        onPress?.(event);
+      }}
       {...rest}
     />
   );

@@ -23,4 +23,5 @@ export { RubyText } from './RubyText';
 export { SearchField } from './SearchField';
 export { Sheet } from './Sheet';
 export { Touchable } from './Touchable';
+export { WorkNotice } from './WorkNotice';
 export { Working } from './Working';

@@ -209,7 +209,7 @@ describe('on Android', () => {
     await speak(35);
     const { phase, jobId } = useRecorder.getState();
     expect(phase).toBe('idle');
-    expect(useDialogs.getState().note.message).toMatch(/almost full/);
+    expect(useDialogs.getState().notes[0].message).toMatch(/almost full/);
     await expectAllKept(jobId, 30.6);
   });
 

@@ -16,5 +16,5 @@ export {
   startWork,
   wakeWork,
 } from './runs';
-export { readWaitingWork, resumeWaitingWork } from './waiting';
+export { readWaitingWork, resumeWork, setAside } from './waiting';
 export { readWork, storedError, waitsForPerson } from './workStore';

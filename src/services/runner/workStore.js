@@ -42,6 +42,6 @@ export const saveAsked = (db, kind, id, { input, delayMs }) =>
   db.run(
     `INSERT INTO work (kind, id, input, retryAt) VALUES (?1, ?2, ?3, ?4)
      ON CONFLICT DO UPDATE SET input = coalesce(?3, input), retryAt = ?4,
-       state = 'running', attempts = 0, error = NULL`,
+       state = 'running', attempts = 0, error = NULL, isSetAside = 0`,
     [kind, id, JSON.stringify(input), delayMs && Date.now() + delayMs],
   );

@@ -14,6 +14,7 @@ export const steps = [
     attempts INTEGER NOT NULL DEFAULT 0,
     retryAt INTEGER,
     error TEXT,
+    isSetAside INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (kind, id)
   )`,
   keepRefusals('summary', 'summaries', 'text IS NULL'),

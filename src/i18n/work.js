@@ -1,0 +1,68 @@
+export const en = {
+  checkingLink: 'Checking the link…',
+  progress: '{{done}} of {{total}} min',
+  progressOpen: '{{done}} min so far',
+  minutesLeft_one: 'About a minute left',
+  minutesLeft_other: 'About {{count}} minutes left',
+  mayLeave: 'You can leave this screen.',
+  reconnecting: 'Reconnecting…',
+  unanswered:
+    'The server has not answered. This carries on by itself, and you never pay twice.',
+  stop: 'Stop',
+  stopRecording: 'Stop recording',
+  stopping: 'Stopping…',
+  resuming: 'Resuming…',
+  stopped: 'Stopped. The rest has not been charged.',
+  resume: 'Resume',
+  outOfCredit:
+    'You are out of credits. This is waiting for {{price}}, and nothing is lost.',
+  outOfCreditLive:
+    'You are out of credits. The recording goes on, and its text follows once you top up.',
+  creditArrived: 'You have credits again. Finishing this costs {{price}}.',
+  someFailed_one:
+    '{{count}} part could not be transcribed. You never pay twice for a retry.',
+  someFailed_other:
+    '{{count}} parts could not be transcribed. You never pay twice for a retry.',
+  segmentFailed: '{{from}} to {{to}} failed',
+  retryAll: 'Retry all',
+  uploadInstead: 'Upload',
+  chargedOf: '{{charged, number}} of {{price}} charged',
+  waiting: {
+    title: 'Waiting for credits',
+    resumeAll: 'Resume all · {{price}}',
+    short: 'These need {{price}}, and you have {{balance, number}}.',
+    setAside: 'Leave out {{title}}',
+    kinds: { job: 'Transcript', summary: 'Summary', speech: 'Voice clip' },
+  },
+};
+
+export const zhHant = {
+  checkingLink: '正在檢查連結…',
+  progress: '已完成 {{done}}／{{total}} 分鐘',
+  progressOpen: '已完成 {{done}} 分鐘',
+  minutesLeft_other: '尚餘約 {{count}} 分鐘',
+  mayLeave: '你可以先離開這個畫面。',
+  reconnecting: '正在重新連線…',
+  unanswered: '伺服器尚未回應。稍後會自動繼續，不會重複扣點。',
+  stop: '停止',
+  stopRecording: '停止錄音',
+  stopping: '正在停止…',
+  resuming: '正在繼續…',
+  stopped: '已停止，餘下部分沒有扣點。',
+  resume: '繼續',
+  outOfCredit: '點數不足。這項工作尚需 {{price}}，內容不會遺失。',
+  outOfCreditLive: '點數已用完。錄音會繼續，增值後便會補上文字。',
+  creditArrived: '你已有可用點數。完成這項工作需要 {{price}}。',
+  someFailed_other: '有 {{count}} 段未能轉錄。重試不會重複扣點。',
+  segmentFailed: '{{from}} 至 {{to}} 轉錄失敗',
+  retryAll: '全部重試',
+  uploadInstead: '上載',
+  chargedOf: '已扣 {{charged, number}}／{{price}}',
+  waiting: {
+    title: '等候增值',
+    resumeAll: '全部繼續 · {{price}}',
+    short: '合共需要 {{price}}，你現有 {{balance, number}} 點。',
+    setAside: '略過「{{title}}」',
+    kinds: { job: '逐字稿', summary: '摘要', speech: '語音片段' },
+  },
+};
