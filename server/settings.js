@@ -30,6 +30,11 @@ export function readSettings(env = process.env) {
     checked(name, value => options.includes(value), options.join(' or '));
   const pin = (name, kinds) =>
     text(name) === 'auto' ? undefined : choice(name, ['auto', ...kinds]);
+  const hubUrl = text('HF_ENDPOINT') ?? 'https://huggingface.co';
+  // The value is not repeated, since it may hold a password.
+  if (!/^https?:$/.test(URL.parse(hubUrl)?.protocol)) {
+    throw new Error('HF_ENDPOINT must be an http or https address.');
+  }
 
   return {
     host: text('HOST') ?? '127.0.0.1',
@@ -54,7 +59,7 @@ export function readSettings(env = process.env) {
     languageModel: pin('LANGUAGE_MODEL', ['qwen3.5-4b', 'smollm3-3b', 'none']),
     summariser: pin('SUMMARISER', ['quoted']),
     translator: pin('TRANSLATOR', ['whisper']),
-    hubUrl: text('HF_ENDPOINT') ?? 'https://huggingface.co',
+    hubUrl: hubUrl.replace(/\/+$/, ''),
     hubOffline: choice('HF_HUB_OFFLINE', ['0', '1']) === '1',
     ffmpeg: text('FFMPEG') ?? 'ffmpeg',
     ytDlp: text('YT_DLP'),

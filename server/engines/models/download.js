@@ -1,5 +1,6 @@
 import { open, rm } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { urlToHttpOptions } from 'node:url';
 import { EnvHttpProxyAgent, fetch } from 'undici';
 import { sha256Of, sizeOf } from './disk.js';
 import { HubUnreachable, ModelUnavailable } from './errors.js';
@@ -26,8 +27,16 @@ async function* bodyOf(response, url, signal) {
 }
 
 async function request(url, offset, signal) {
-  const response = await fetch(url, {
-    headers: { 'accept-encoding': 'identity', range: `bytes=${offset}-` },
+  const { origin, pathname } = new URL(url);
+  const { auth } = urlToHttpOptions(new URL(url));
+  const response = await fetch(origin + pathname, {
+    headers: {
+      'accept-encoding': 'identity',
+      range: `bytes=${offset}-`,
+      ...(auth && {
+        authorization: `Basic ${Buffer.from(auth).toString('base64')}`,
+      }),
+    },
     dispatcher,
     signal,
   }).catch(error => {

@@ -8,8 +8,9 @@
  *   regroup({segments, count}, {signal}) → {count, turns}, with no model (speakers/regroup.js)
  *   status().slots is the number of segments that it takes at once.
  */
+import { SILERO } from '../audio/catalogue.js';
 import { createEngineHost } from '../host/index.js';
-import { createHostedModel } from '../models/index.js';
+import { createHostedModel, createModelStore } from '../models/index.js';
 import { CAM_PLUS, ENCODER_VOICES } from '../speakers/catalogue.js';
 import { SENSE_VOICE, WHISPER_TURBO } from './catalogue.js';
 
@@ -34,6 +35,8 @@ export function createRecognitionEngine(
   log,
   { candidates = [SENSE_VOICE, WHISPER_TURBO] } = {},
 ) {
+  const store = createModelStore(settings, log);
+  let detectorFolder;
   const recognising = {
     name: 'recognition',
     settings,
@@ -59,13 +62,17 @@ export function createRecognitionEngine(
     ...recognising,
     candidates,
     pin: settings.recogniser,
-    prepare: (_, onProgress) => voices.choose(onProgress),
-    options: () => speakerOptions(voices.chosen()),
+    async prepare(_, onProgress) {
+      detectorFolder = await store.ensure(SILERO, { onProgress });
+      await voices.choose(onProgress);
+    },
+    options: () => ({ detectorFolder, ...speakerOptions(voices.chosen()) }),
   });
 
   const polyglot = createHostedModel({
     ...recognising,
     candidates: [WHISPER_TURBO],
+    options: () => ({ detectorFolder }),
     idleMs: IDLE_MS,
   });
 

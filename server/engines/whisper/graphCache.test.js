@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -95,4 +95,19 @@ test('a build that fails half way is never used, and those who ask at once share
   assert.equal(one, other);
   assert.deepEqual(built, ['encoder']);
   assert.deepEqual(await weightIn(one), [1, 0, 0, 1]);
+});
+
+test('a graph that was cut short, overwritten or lost is built again', async () => {
+  const { built, get } = await cache();
+  const path = await get('encoder');
+  for (const damage of [
+    () => truncate(path, 20),
+    () => writeFile(path, Buffer.alloc(16), { flag: 'r+' }),
+    () => rm(`${path}.data`),
+    () => {},
+  ]) {
+    await damage();
+    assert.deepEqual(await weightIn(await get('encoder')), [1, 0, 0, 1]);
+  }
+  assert.equal(built.length, 4);
 });

@@ -1,21 +1,25 @@
 import { NO_TOKEN } from '../../plumbing/http/schemas.js';
+import { sha256 } from '../../plumbing/storage/files.js';
+import { bearerToken } from '../accounts/routes.js';
+import { ensureOperatorToken } from '../operator/token.js';
+import { forAnyone, forOperator } from './views.js';
 
-function health({ engines, links, recognitionStatus }) {
+function health({ engines, links, recognitionStatus }, view) {
+  const recognition = recognitionStatus();
   const statuses = Object.entries({ ...engines, links }).map(([name, part]) => [
     name,
-    part.status(),
+    view(name === 'recognition' ? recognition : part.status()),
   ]);
-  const recognition = recognitionStatus();
-  return {
-    ready: recognition.ready,
-    engines: { ...Object.fromEntries(statuses), recognition },
-  };
+  return { ready: recognition.ready, engines: Object.fromEntries(statuses) };
 }
 
 export async function healthRoutes(app, context) {
-  app.get(
-    '/health',
-    { schema: { ...NO_TOKEN, summary: 'What runs, and what is missing' } },
-    async () => health(context),
+  const operator = sha256(await ensureOperatorToken(context.settings));
+  const summary = "What runs. With the operator's token, also why not";
+  app.get('/health', { schema: { ...NO_TOKEN, summary } }, async request =>
+    health(
+      context,
+      sha256(bearerToken(request)) === operator ? forOperator : forAnyone,
+    ),
   );
 }
