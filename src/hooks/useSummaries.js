@@ -1,7 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { readSummaries, startSummary } from '../services/summaries';
+import {
+  fetchSummariser,
+  readSummaries,
+  startSummary,
+} from '../services/summaries';
+import { useSession } from '../stores/session';
 import { useAction } from './useAction';
 import { useLocalQuery } from './useLocalQuery';
+
+export function useWillQuote() {
+  const serverUrl = useSession(session => session.serverUrl);
+  const { data } = useQuery({
+    queryKey: ['summariser', serverUrl],
+    queryFn: fetchSummariser,
+  });
+  return data === 'quoted';
+}
 
 /**
  * A job's summaries: the `open` one, the `others`, and `start`, an action that makes one.
@@ -11,7 +26,7 @@ export function useSummaries(jobId, firstOpenId) {
   const [openId, setOpenId] = useState(firstOpenId);
   const { data: all = [] } = useLocalQuery({
     key: ['summaries', jobId],
-    tables: ['summaries', 'jobs'],
+    tables: ['summaries', 'jobs', 'work'],
     read: () => readSummaries(jobId),
   });
   const start = useAction(
@@ -23,7 +38,7 @@ export function useSummaries(jobId, firstOpenId) {
   return {
     open,
     others: all.filter(summary => summary !== open),
-    isWriting: start.busy || all.some(({ text, error }) => !text && !error),
+    isWriting: start.busy || all.some(({ text, isHeld }) => !text && !isHeld),
     show: setOpenId,
     start,
   };

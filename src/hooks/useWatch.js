@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { inBackground } from '../services/resume';
+import { inBackground } from '../services/runner';
 import {
   createCaptioner,
   lastWindowOf,

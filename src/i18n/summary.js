@@ -22,11 +22,17 @@ export const en = {
   notFinished: 'Not finished',
   asked: 'Request: {{request}}',
   quoted: 'Quoted',
-  quotedDetail:
-    'This server has no language model, so it picks sentences. Regenerating changes nothing unless you have edited the transcript.',
+  willQuote:
+    'This server has no language model, so the summary will be sentences quoted from the transcript. A request can only choose subjects and length.',
+  mayErr: 'Written by a language model. Tap a time to check a point.',
+  hearAt: 'Hear it at {{time}}',
+  deleteSummary: 'Delete this summary',
   stages: {
     download:
       'The server is fetching its language model, this first time only…',
+    prepare:
+      'The server is preparing its language model, this first time only…',
+    read: 'Reading the transcript…',
     write: 'Writing the summary…',
   },
   mayLeave: 'You can leave this screen. The summary will be saved in Library.',
@@ -61,10 +67,15 @@ export const zhHant = {
   notFinished: '未完成',
   asked: '要求：{{request}}',
   quoted: '原文摘錄',
-  quotedDetail:
-    '這個伺服器沒有語言模型，只會挑選原句。除非逐字稿有改動，否則重新製作的結果相同。',
+  willQuote:
+    '這個伺服器沒有語言模型，摘要只會摘錄逐字稿的原句。特別要求只可指定主題和長短。',
+  mayErr: '由語言模型撰寫，按時間可核對原話。',
+  hearAt: '收聽 {{time}} 的原話',
+  deleteSummary: '刪除這份摘要',
   stages: {
     download: '伺服器正在下載語言模型，只需下載一次…',
+    prepare: '伺服器正在準備語言模型，只需準備一次…',
+    read: '正在閱讀逐字稿…',
     write: '正在撰寫摘要…',
   },
   mayLeave: '你可以離開此頁，摘要會儲存在資料庫。',

@@ -23,6 +23,7 @@ const schema = {
         maxLength: MAX_SUMMARY_REQUEST_CHARACTERS,
       },
       transcript: { type: 'string' },
+      waitMs: { type: 'integer', minimum: 1000, maximum: WAIT_MS },
     },
   ),
 };
@@ -77,7 +78,7 @@ export async function summaryRoutes(app, { db, paid, engines, log }) {
         ],
         assertReady: () =>
           assertEngineReady('summary', engines.summary.status()),
-        waitMs: WAIT_MS,
+        waitMs: body.waitMs ?? WAIT_MS,
       },
       async ({ signal, report }) => ({
         id: randomUUID(),

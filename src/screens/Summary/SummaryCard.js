@@ -1,42 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash-2';
 import Volume from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { SUMMARY_PRICE } from '../../../core/prices';
 import {
   Button,
   Card,
-  ErrorNotice,
   IconBadge,
+  IconButton,
   Label,
   Pill,
   ProgressBar,
   Row,
+  WorkNotice,
 } from '../../components/common';
+import { removeWithUndo } from '../../hooks/useLibrary';
+import { useWork } from '../../hooks/useWork';
 import { copyText } from '../../services/device/clipboard';
-import { inBackground } from '../../services/resume';
-import { deleteSummary, sendSummary } from '../../services/summaries';
+import { inBackground } from '../../services/runner';
 import { toast } from '../../stores/dialogs';
 import { FORMAT_ICONS } from './FormatPicker';
 import { SummaryText } from './SummaryText';
 
-function Unfinished({ summary: { id, error, progress } }) {
+function Unfinished({ summary: { id, progress } }) {
   const { t } = useTranslation('summary');
-  if (error) {
-    return (
-      <ErrorNotice error={error} onRetry={() => sendSummary(id)}>
-        <Button
-          kind="quiet"
-          title={t('discard')}
-          onPress={() => inBackground(() => deleteSummary(id))}
-        />
-      </ErrorNotice>
-    );
+  const work = useWork('summary', id);
+  if (work?.error) {
+    return <WorkNotice kind="summary" id={id} />;
   }
   const stage = t(`stages.${progress?.stage ?? 'write'}`);
   return (
     <>
+      {progress?.text ? <SummaryText text={progress.text} /> : null}
       <Label role="status">{stage}</Label>
       <ProgressBar share={progress?.share} label={stage} />
       <Label kind="small" color="muted">
@@ -46,10 +43,11 @@ function Unfinished({ summary: { id, error, progress } }) {
   );
 }
 
-export function SummaryCard({ summary, title, isWriting, onRegenerate }) {
+export function SummaryCard({ summary, job, isWriting, onRegenerate }) {
   const { t } = useTranslation('summary');
   const navigation = useNavigation();
-  const { format, request, text, quoted } = summary;
+  const { id, format, request, text, moments, quoted } = summary;
+  const name = t(`formats.${format}`);
   const copy = async () => {
     await copyText(text);
     toast(t('copied'));
@@ -60,10 +58,17 @@ export function SummaryCard({ summary, title, isWriting, onRegenerate }) {
         <Row>
           <IconBadge icon={FORMAT_ICONS[format]} tone="success" size={36} />
           <Label kind="heading" role="heading">
-            {t(`formats.${format}`)}
+            {name}
           </Label>
         </Row>
-        {quoted ? <Pill tone="info" title={t('quoted')} /> : null}
+        <Row>
+          {quoted ? <Pill tone="info" title={t('quoted')} /> : null}
+          <IconButton
+            icon={Trash}
+            label={t('deleteSummary')}
+            onPress={() => removeWithUndo({ kind: 'summary', id, title: name })}
+          />
+        </Row>
       </Row>
       {request ? (
         <Label kind="small" color="muted">
@@ -72,7 +77,13 @@ export function SummaryCard({ summary, title, isWriting, onRegenerate }) {
       ) : null}
       {text ? (
         <>
-          <SummaryText text={text} />
+          <SummaryText
+            text={text}
+            moments={moments}
+            onMoment={startSec =>
+              navigation.navigate('Transcript', { jobId: job.id, startSec })
+            }
+          />
           <Row wrap>
             <Button
               kind="quiet"
@@ -84,7 +95,9 @@ export function SummaryCard({ summary, title, isWriting, onRegenerate }) {
               kind="quiet"
               icon={Volume}
               title={t('readAloud')}
-              onPress={() => navigation.navigate('ReadAloud', { text, title })}
+              onPress={() =>
+                navigation.navigate('ReadAloud', { text, title: job?.title })
+              }
             />
             <Button
               kind="quiet"
@@ -96,11 +109,11 @@ export function SummaryCard({ summary, title, isWriting, onRegenerate }) {
               onPress={onRegenerate}
             />
           </Row>
-          {quoted ? (
+          {quoted ? null : (
             <Label kind="small" color="muted">
-              {t('quotedDetail')}
+              {t('mayErr')}
             </Label>
-          ) : null}
+          )}
         </>
       ) : (
         <Unfinished summary={summary} />

@@ -20,7 +20,7 @@ import {
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useJob } from '../../hooks/useJob';
 import { usePreference } from '../../hooks/usePreference';
-import { useSummaries } from '../../hooks/useSummaries';
+import { useSummaries, useWillQuote } from '../../hooks/useSummaries';
 import { formatMoment } from '../../utils/format';
 import { FORMAT_ICONS, FormatPicker } from './FormatPicker';
 import { SummaryCard } from './SummaryCard';
@@ -33,6 +33,7 @@ function SummaryForm({ job, isWriting, start }) {
     used: countCharacters(request),
     most: MAX_SUMMARY_REQUEST_CHARACTERS,
   };
+  const willQuote = useWillQuote();
   const tooLong = length.used > length.most;
   return (
     <Card>
@@ -51,6 +52,7 @@ function SummaryForm({ job, isWriting, start }) {
       {job && job.status !== 'done' && (
         <Notice tone="waiting" message={t('unfinished')} />
       )}
+      {willQuote && <Notice tone="info" message={t('willQuote')} />}
       <ErrorNotice error={start.error} />
       <Button
         title={t('summarise', {
@@ -58,7 +60,7 @@ function SummaryForm({ job, isWriting, start }) {
         })}
         busy={isWriting}
         disabled={tooLong}
-        onPress={() => start.run({ format, request: request.normalize('NFC') })}
+        onPress={() => start.run({ format, request })}
       />
     </Card>
   );
@@ -75,7 +77,7 @@ export function SummaryScreen({ route: { params } }) {
   const result = open && (
     <SummaryCard
       summary={open}
-      title={job?.title}
+      job={job}
       isWriting={isWriting}
       onRegenerate={() =>
         start.run({ format: open.format, request: open.request })

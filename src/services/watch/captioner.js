@@ -3,7 +3,7 @@ import { MAX_AUDIO_SEC } from '../../../core/limits';
 import { TRANSLATION_WINDOW_SEC } from '../../../core/prices';
 import { FREE_TAIL_SEC } from '../../../core/segmentGrid';
 import { refreshCredits } from '../queryClient';
-import { withRetries } from '../retries';
+import { withRetries } from '../runner';
 import { idFromName, SILENCE } from './videos';
 
 // Enough to hide one slow window, without paying far beyond what is watched.

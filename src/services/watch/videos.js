@@ -16,7 +16,6 @@ import { probeAudio } from '../device/audioExtraction';
 import { attachFile, openMedia, removeFile, writeFile } from '../device/files';
 import { newId } from '../device/ids';
 import { discardMedia, keepMedia, pickMedia } from '../device/mediaPicker';
-import { onResume } from '../resume';
 
 export { fetchLanguages } from '../../api/watch';
 
@@ -25,8 +24,7 @@ export const SILENCE = { original: '', translated: '' };
 // A picked video's copy lasts only while it is open.
 const COPIES = 'watching';
 let leftoversRemoved = null;
-const removeLeftovers = () => (leftoversRemoved ??= removeFile(COPIES));
-onResume(removeLeftovers);
+export const removeLeftovers = () => (leftoversRemoved ??= removeFile(COPIES));
 
 export const idFromName = name => nameToId(name, nameToId.URL);
 
