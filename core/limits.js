@@ -3,6 +3,8 @@
 export const MAX_AUDIO_SEC = 3 * 60 * 60;
 export const MAX_UPLOAD_BYTES = 2 * 1024 ** 3;
 
+export const MAX_SPEAKERS = 20;
+
 export const MAX_SUMMARY_REQUEST_CHARACTERS = 300;
 
 export const MAX_VOCABULARY_TERMS = 200;

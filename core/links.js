@@ -3,6 +3,8 @@
  * rebuilt from the id, so nothing else in the text reaches the extractor.
  */
 
+import { normalised } from './normalised.js';
+
 export const LINK_PROBLEMS = {
   empty: 'Paste a YouTube or Instagram link.',
   not_a_link: 'That is not a link. Copy it with the Share button of the video.',
@@ -180,12 +182,24 @@ function findLink(text, depth) {
  * the server can resolve. `item` counts from 1 within an Instagram carousel.
  */
 export function parseLink(text) {
-  const plain = text
-    .slice(0, LONGEST_TEXT)
-    .normalize('NFKC')
+  const plain = normalised(text.slice(0, LONGEST_TEXT), 'NFKC')
     .replace(INVISIBLE, '')
     // Markdown and JSON escapes.
     .replace(/\\([_/&=?.-])/g, '$1')
     .trim();
   return plain ? findLink(plain, 0) : refuse('empty');
+}
+
+/**
+ * The same for every link to one video, and null while that is unknown. Takes
+ * anything with a `url`, such as a job or a result of parseLink.
+ */
+export function videoKey({ url }) {
+  const { platform, id, item } = parseLink(url ?? '');
+  if (!id) {
+    return null;
+  }
+  // A link that is shared from a private post has 28 more characters.
+  const code = id.length > 28 ? id.slice(0, -28) : id;
+  return [platform, code, ...(item > 1 ? [item] : [])].join(':');
 }

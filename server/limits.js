@@ -17,7 +17,11 @@ export const LIMITS = {
 
   linksPerMinute: 30,
   activeLinksPerUser: 10,
-  segmentsPerWorker: 1,
+  jobsPerVideo: 50,
+  turnsPerJob: 32,
+  listsPerMinute: 600,
+  groupingsPerMinute: 30,
+  refundsWithDraftsPerDay: 30,
   downloadsPerWorker: 6,
   downloadsPerUser: 3,
   streamsPerUser: 50,
@@ -27,6 +31,7 @@ export const LIMITS = {
 
   heartbeatSec: 10,
   segmentWaitSec: 20,
+  groupingWaitSec: 5,
   retryDelaysSec: RETRY_DELAYS_SEC,
   attemptSec: 10 * MINUTE,
   turnDeadlineSec: 30 * MINUTE,

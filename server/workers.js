@@ -2,8 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { json, secondsFromNow } from './plumbing/database/index.js';
-import { DOWNLOAD, TRANSCRIBE } from './plumbing/database/queue.js';
+import { DOWNLOAD, REGROUP, TRANSCRIBE } from './plumbing/database/queue.js';
 import { downloader } from './features/jobs/downloader.js';
+import { regrouper } from './features/jobs/groupings.js';
 import { transcriber } from './features/jobs/transcriber.js';
 import { repeat } from './upkeep.js';
 
@@ -34,8 +35,9 @@ export async function runWorker(context) {
     { ...context, stopping: AbortSignal.any([stopping, ready.signal]) },
     { firstSec: 0, everySec: READY_CHECK_SEC },
     async () => {
-      if (engines.recognition.status().ready) {
-        const slots = limits.segmentsPerWorker;
+      const { ready: isReady, slots = 1 } = engines.recognition.status();
+      if (isReady) {
+        await queue.work(REGROUP, { slots: 1 }, regrouper(context));
         await queue.work(TRANSCRIBE, { slots }, transcriber(context));
         ready.abort();
       }

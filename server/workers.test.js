@@ -4,6 +4,7 @@ import { after, before, test } from 'node:test';
 import { connectPostgres } from './plumbing/database/index.js';
 import { openQueue } from './plumbing/database/queue.js';
 import { failOverdueJobs } from './features/jobs/transcriber.js';
+import { LIMITS } from './limits.js';
 import { createLog } from './plumbing/log.js';
 import { videoOfLength } from './testing/standIn/index.js';
 import { createClient, newAccount, until } from './testing/client.js';
@@ -40,7 +41,7 @@ const untilClaimed = () =>
       (
         await query(
           postgres.url,
-          'select from jobs where turn_lease is not null',
+          'select from segments where lease is not null',
         )
       ).rowCount,
   );
@@ -57,11 +58,11 @@ async function passDeadline() {
   const log = createLog('silent');
   await query(
     postgres.url,
-    'update jobs set turn_deadline = now() where turn_task is not null',
+    'update segments set deadline = now() where task is not null',
   );
   const database = await connectPostgres(postgres.url, log);
   const { queue, signals } = await openQueue(database, log);
-  await failOverdueJobs({ ...database, queue, signals });
+  await failOverdueJobs({ ...database, queue, signals, limits: LIMITS });
   await queue.close();
   await database.close();
 }

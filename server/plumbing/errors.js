@@ -50,3 +50,7 @@ export function assertEngineReady(name, { ready, problem }) {
 
 export const timedOut = () =>
   new ApiError(500, 'timed_out', 'The server did not finish this in time.');
+
+// The error that `{status, ...error.toJSON()}` was stored for.
+export const storedError = ({ status, code, message, ...details }) =>
+  new ApiError(status, code, message, details);

@@ -5,6 +5,7 @@ import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { newToken } from '../features/accounts/passwords.js';
+import { LIMITS } from '../limits.js';
 import { TEST_LIMITS } from './standIn/index.js';
 import { remove } from '../plumbing/storage/files.js';
 import { reservePort } from './ports.js';
@@ -74,7 +75,7 @@ export async function startCluster({ roles, env, segmentMs = 0, limits }) {
     const member = await startMember(shared, {
       ...role,
       segmentMs,
-      limits: { ...TEST_LIMITS, segmentsPerWorker: 1, ...limits },
+      limits: { ...TEST_LIMITS, turnsPerJob: LIMITS.turnsPerJob, ...limits },
     });
     members.push(member);
     return member;

@@ -42,7 +42,13 @@ const RULES = {
     union all
     select l.ref_key from ledger l where l.reason = 'transcribe' and exists (
       select from ${SEGMENT_OF_CHARGE}
-        and s.index > 0 and s.last and s.end_sec < 30 * s.index + 0.5)`,
+        and s.index > 0 and s.last and s.end_sec < 30 * s.index + 0.5
+        and l.meter <> 'transcribe:' || l.job_id || ':' || (s.index - 1) / 2)`,
+
+  'A job shows what it was charged': `
+    select id as example from jobs j where charged <> (
+      select count(*) from ledger l where l.user_id = j.user_id
+        and l.group_key = j.id and l.reason = 'transcribe' and not ${REFUNDED})`,
 
   'A charge for a segment has a result, a refund or work under way': `
     select l.ref_key as example from ledger l
@@ -59,12 +65,15 @@ const RULES = {
           or p.status = 'running' and p.lease_until > ${OVERDUE}))`,
 
   'Accepted segments and downloads are on the queue, within their deadline': `
-    select id as example from jobs j
-    where j.turn_deadline < ${OVERDUE}
-      or j.turn_task is null and exists (
-        select from segments where job_key = j.key and status = 'transcribing')
+    select id as example from jobs join segments on job_key = key
+    where status = 'transcribing'
+    group by key having count(task) = 0 or min(deadline) < ${OVERDUE}
     union all
-    select id from jobs j, unnest(array[j.turn_task, j.download_task]) as task
+    select id from (
+      select id, unnest(array[spare_task, download_task]) as task from jobs
+      union all
+      select id, task from jobs join segments on job_key = key
+    ) tasks
     where task is not null and not exists (
       select from pgboss.job q where q.id = task and q.state < 'completed')`,
 

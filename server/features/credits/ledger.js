@@ -2,8 +2,6 @@
 import { refundKey } from '../../../core/prices.js';
 import { ApiError } from '../../plumbing/errors.js';
 
-const PAGE_SIZE = 100;
-
 export const keyConflict = key =>
   new ApiError(422, 'key_conflict', `${key} was used with other content.`);
 
@@ -32,7 +30,7 @@ export async function readBalance(db, userId) {
   return balance;
 }
 
-const findEntry = (trx, userId, column, value) =>
+export const findEntry = (trx, userId, column, value) =>
   trx
     .selectFrom('ledger')
     .selectAll()
@@ -94,21 +92,24 @@ export async function entryDue(
   return entry;
 }
 
+// Resolves to the credits taken.
 export async function charge(trx, request) {
   const entry = await entryDue(trx, request);
   if (entry) {
     await append(trx, entry);
   }
+  return entry ? request.credits : 0;
 }
 
 // Reverses the key's entry, if it has one for that reason, at most once.
+// Resolves to the credits given back.
 export async function refund(trx, { userId, refKey, reason }) {
   const original = await findEntry(trx, userId, 'refKey', refKey);
   if (
     original?.reason !== reason ||
     (await findEntry(trx, userId, 'refKey', refundKey(refKey)))
   ) {
-    return;
+    return 0;
   }
   await append(trx, {
     userId,
@@ -118,6 +119,7 @@ export async function refund(trx, { userId, refKey, reason }) {
     groupKey: original.groupKey,
     jobId: original.jobId,
   });
+  return -original.delta;
 }
 
 export async function grant(trx, { userId, refKey, credits }) {
@@ -126,27 +128,3 @@ export async function grant(trx, { userId, refKey, credits }) {
     await append(trx, { ...entry, groupKey: refKey });
   }
 }
-
-// Under the lock, so that the balance and the entries are of one moment.
-export const readCredits = (context, userId, before) =>
-  withAccount(context, userId, async trx => {
-    const rows = await trx
-      .selectFrom('ledger')
-      .select(['id', 'delta', 'reason', 'refKey', 'jobId', 'createdAt'])
-      .select('groupKey as group')
-      .where('userId', '=', userId)
-      .$if(Boolean(before), query =>
-        query.where('position', '<', eb =>
-          eb.selectFrom('ledger').select('position').where('id', '=', before),
-        ),
-      )
-      .orderBy('position', 'desc')
-      .limit(PAGE_SIZE + 1)
-      .execute();
-    const entries = rows.slice(0, PAGE_SIZE);
-    return {
-      balance: await readBalance(trx, userId),
-      entries,
-      next: rows.length > PAGE_SIZE ? entries.at(-1).id : null,
-    };
-  });

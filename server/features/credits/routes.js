@@ -1,17 +1,39 @@
-import { CLIENT_ID, fields, UUID } from '../../plumbing/http/schemas.js';
-import { readCredits } from './ledger.js';
+import { perMinute } from '../../plumbing/http/rateLimit.js';
+import {
+  CLIENT_ID,
+  fields,
+  POSITION,
+  REF_KEY,
+  UUID,
+} from '../../plumbing/http/schemas.js';
+import { requestRoutes } from '../paidRequests/routes.js';
+import { readCredits, readReceipts } from './history.js';
 import { buyPack, listOwnPurchases, PACKS } from './purchases.js';
 
 export async function creditRoutes(app, context) {
+  await requestRoutes(app, context);
+
   app.get(
     '/credits',
     {
       schema: {
         summary: 'The balance, and entries newest first',
-        querystring: fields({}, { before: UUID }),
+        querystring: fields({}, { before: UUID, group: REF_KEY }),
       },
     },
-    request => readCredits(context, request.userId, request.query.before),
+    request => readCredits(context, request.userId, request.query),
+  );
+
+  app.get(
+    '/credits/receipts',
+    {
+      onRequest: perMinute(app, context.limits.listsPerMinute, 'lists'),
+      schema: {
+        summary: 'The balance, and whole receipts, the latest used first',
+        querystring: fields({}, { before: POSITION }),
+      },
+    },
+    request => readReceipts(context, request.userId, request.query),
   );
 
   app.get('/packs', { schema: { summary: 'Packs on sale' } }, async () => ({

@@ -1,63 +1,69 @@
-// What the two kinds of queued work share: claiming a task, and losing it.
+// What transcribing and downloading share: claiming a task, and losing it.
 import { randomUUID } from 'node:crypto';
 import { changeJob } from './jobChange.js';
-import { watchJob } from './lookups.js';
 
-async function untilRevoked(context, key, isOurs, signal) {
-  for await (const job of watchJob(context, key, signal)) {
-    if (!isOurs(job)) {
+async function untilRevoked({ db, signals }, key, isOurs, signal) {
+  for await (const ours of signals.watch(key, () => isOurs(db), { signal })) {
+    if (!ours) {
       return;
     }
   }
 }
 
 /**
- * A queue handler for the job's `turn` or its `download`. It calls
- * `run({job, signal, write})` unless the task is no longer wanted.
+ * A queue handler. `claim(change, taskId, lease)` stores the lease and resolves
+ * to what is to be worked on, or to nothing if the task is no longer wanted.
+ * `holder(db, key)` selects the rows whose `leaseColumn` may hold the lease.
+ * The work is `run({job, claimed, signal, write})`.
  *
  * `write(apply)` is changeJob for this attempt alone, and resolves to false
  * once the job was deleted or stopped, or another worker has taken over.
  * `signal` aborts then too, and at shutdown. If `run` throws for any other
- * cause, `onFailure(change, error)` records that.
+ * cause, `onFailure(change, error, claimed)` records that.
  */
 export const attemptHandler =
-  (context, { kind, run, onFailure }) =>
+  (context, { claim, holder, leaseColumn, run, onFailure }) =>
   async (owner, taskId) => {
-    const leaseColumn = `${kind}Lease`;
     const lease = randomUUID();
-    const job = await changeJob(context, owner, change => {
-      if (change.job?.[`${kind}Task`] !== taskId) {
-        return null;
-      }
-      change.set({ [leaseColumn]: lease });
-      return change.job;
-    });
-    if (!job) {
+    const [claimed, job] = await changeJob(context, owner, async change => [
+      change.job && (await claim(change, taskId, lease)),
+      change.job,
+    ]);
+    if (!claimed) {
       return;
     }
 
-    const isOurs = row => row?.[leaseColumn] === lease;
-    const write = apply =>
-      changeJob(context, owner, async change => {
-        const ours = isOurs(change.job);
-        if (ours) {
-          await apply(change);
-        }
-        return ours;
-      });
     const ended = new AbortController();
     const signal = AbortSignal.any([ended.signal, context.stopping]);
+    const isOurs = db =>
+      holder(db, owner.key)
+        .select(leaseColumn)
+        .where(leaseColumn, '=', lease)
+        .executeTakeFirst();
+    async function write(apply) {
+      const ours = await changeJob(context, owner, async change => {
+        const held = Boolean(await isOurs(change.trx));
+        if (held) {
+          await apply(change);
+        }
+        return held;
+      });
+      if (!ours) {
+        ended.abort();
+      }
+      return ours;
+    }
     const watching = untilRevoked(context, owner.key, isOurs, signal).then(
       () => ended.abort(),
       err => context.log.warn({ err }, 'A job could not be watched'),
     );
     try {
-      await run({ job, signal, write });
+      await run({ job, claimed, signal, write });
     } catch (err) {
       // The queue hands the task on, and no retry is used up.
       context.stopping.throwIfAborted();
-      if (await write(change => onFailure(change, err))) {
-        context.log.warn({ err, job: owner.key }, `A job's ${kind} failed`);
+      if (await write(change => onFailure(change, err, claimed))) {
+        context.log.warn({ err, job: owner.key }, "A job's task failed");
       }
     } finally {
       ended.abort();

@@ -1,88 +1,14 @@
 // What a person can ask of a job. Each resolves to the job's row.
-import { LINK_PROBLEMS, parseLink } from '../../../core/links.js';
-import { segmentCountOf } from '../../../core/segmentGrid.js';
-import { keyConflict } from '../credits/ledger.js';
-import { json, rowCount } from '../../plumbing/database/index.js';
-import { ApiError, assertEngineReady } from '../../plumbing/errors.js';
+import { isFreeTail, minuteOfSegment } from '../../../core/prices.js';
+import { assertEngineReady } from '../../plumbing/errors.js';
 import { eraseJobRequests } from '../paidRequests/records.js';
-import { ownedKey, remove, sha256 } from '../../plumbing/storage/files.js';
-import { changeJob } from './jobChange.js';
-import { assertNotDeleted, findJob, requireJob } from './lookups.js';
+import { ownedKey, remove } from '../../plumbing/storage/files.js';
+import { chargeMinute, refundSegment } from './charges.js';
+import { changeJob, changeJobIn } from './jobChange.js';
+import { requireJob } from './lookups.js';
+import { segmentsOfVideo } from './sameVideo.js';
 
-export function supportedLink(text) {
-  const link = parseLink(text);
-  if (link.problem) {
-    throw new ApiError(400, 'unsupported_link', LINK_PROBLEMS[link.problem], {
-      problem: link.problem,
-    });
-  }
-  return link;
-}
-
-async function assertRoomForLink(db, { activeLinksPerUser }, userId) {
-  const { count } = await db
-    .selectFrom('jobs')
-    .select(rowCount)
-    .where('userId', '=', userId)
-    .where('source', '=', 'link')
-    .where(eb =>
-      eb('turnTask', 'is not', null).or('downloadTask', 'is not', null),
-    )
-    .executeTakeFirst();
-  if (count >= activeLinksPerUser) {
-    throw new ApiError(
-      429,
-      'too_many_links',
-      `${count} of your links are being transcribed. Wait for one, or stop it.`,
-    );
-  }
-}
-
-// `beforeProbe` may refuse the request; a replay never reaches it.
-export async function createLinkJob(context, userId, request, beforeProbe) {
-  const { db, limits, links, stopping } = context;
-  const { jobId, url, language, vocabulary = [] } = request;
-  const key = ownedKey(userId, jobId);
-  const link = supportedLink(url);
-  const fingerprint = sha256(link.url);
-  const admit = async (connection, earlier) => {
-    if (!earlier) {
-      await assertNotDeleted(connection, key);
-      await assertRoomForLink(connection, limits, userId);
-    } else if (earlier.fingerprint !== fingerprint) {
-      throw keyConflict(jobId);
-    }
-    return earlier;
-  };
-
-  const replayed = await admit(db, await findJob(db, key));
-  if (replayed) {
-    return replayed;
-  }
-  assertEngineReady('recognition', context.recognitionStatus());
-  await beforeProbe();
-  const video = await links.probe(link, { signal: stopping });
-  const durationSec = video.durationSec ?? null;
-
-  return changeJob(context, { userId, key }, async change => {
-    if (!(await admit(change.trx, change.job))) {
-      await change.create({
-        key,
-        userId,
-        id: jobId,
-        source: 'link',
-        language,
-        vocabulary: json(vocabulary),
-        fingerprint,
-        video: json(video),
-        durationSec,
-        segmentCount: durationSec === null ? null : segmentCountOf(durationSec),
-      });
-      await change.queueDownload();
-    }
-    return change.job;
-  });
-}
+export { supportedLink } from './linkJobs.js';
 
 function changeKnownJob(context, userId, jobId, apply) {
   const key = ownedKey(userId, jobId);
@@ -100,11 +26,7 @@ export const retryJob = (context, userId, jobId, indexes) =>
   changeKnownJob(context, userId, jobId, async change => {
     assertEngineReady('recognition', context.recognitionStatus());
     change.set({ needsCredit: false });
-    const failed = await change
-      .segments()
-      .where('status', '=', 'failed')
-      .execute();
-    for (const segment of failed) {
+    for (const segment of await change.segmentsThatAre('failed')) {
       if (!indexes || indexes.includes(segment.index)) {
         await change.offer(segment);
       }
@@ -112,12 +34,10 @@ export const retryJob = (context, userId, jobId, indexes) =>
     if (indexes) {
       return;
     }
-    const { source, endKnown, downloadTask, downloadRetryAt } = change.job;
+    const { downloadTask, downloadRetryAt } = change.job;
     change.set({ stopped: false });
-    const downloading = downloadTask !== null && downloadRetryAt === null;
-    if (source === 'link' && !endKnown && !downloading) {
+    if (downloadTask === null || downloadRetryAt !== null) {
       change.endDownload({ downloadAttempts: 0 });
-      await change.queueDownload();
     }
   });
 
@@ -130,6 +50,34 @@ export const stopJob = (context, userId, jobId) =>
     }
   });
 
+// Another job for the video may have been riding on the refunded minute.
+async function passChargeOn({ context, trx, job }, minute) {
+  const rider = await segmentsOfVideo(trx, job)
+    .select(['key', 'index'])
+    .where('key', '<>', job.key)
+    .where('index', 'in', [2 * minute, 2 * minute + 1])
+    .where('status', 'in', ['transcribing', 'done'])
+    .orderBy('index')
+    .executeTakeFirst();
+  if (rider) {
+    await changeJobIn(context, trx, rider.key, change =>
+      chargeMinute(change, rider.index, minute),
+    );
+  }
+}
+
+// A minute is refunded only if none of its text was given.
+async function refundUnfinished(change) {
+  const done = await change.segmentsThatAre('done');
+  const given = new Set(done.map(({ index }) => minuteOfSegment(index)));
+  for (const segment of await change.segmentsThatAre('transcribing')) {
+    const minute = minuteOfSegment(segment.index - Number(isFreeTail(segment)));
+    if (!given.has(minute) && (await refundSegment(change, segment.index))) {
+      await passChargeOn(change, minute);
+    }
+  }
+}
+
 export async function deleteJob(context, userId, jobId) {
   const { signals, storage } = context;
   const key = ownedKey(userId, jobId);
@@ -139,13 +87,7 @@ export async function deleteJob(context, userId, jobId) {
     async change => {
       const { trx } = change;
       if (change.job) {
-        const unfinished = await change
-          .segments()
-          .where('status', '=', 'transcribing')
-          .execute();
-        for (const { index } of unfinished) {
-          await change.refund(index);
-        }
+        await refundUnfinished(change);
         await trx.deleteFrom('jobs').where('key', '=', key).execute();
         await signals.send(trx, key);
         change.job = undefined;

@@ -1,4 +1,4 @@
-// Each job has one segment on the queue at a time, so a 3-hour link takes turns
+// Each job has one turn waiting on the queue at a time, so a 3-hour link takes turns
 // with a reel. Turns are served in the order of a virtual time, which keeps the
 // shares even between people and starves nobody.
 import { rowCount } from '../../plumbing/database/index.js';
@@ -10,13 +10,16 @@ const HEAD_START_SEC = 30;
 // Keeps the priority inside a 32-bit integer until the 2090s.
 const EPOCH_SEC = Date.UTC(2026, 0) / 1000;
 
+// Below every turn.
+export const SPARE_PRIORITY = -(2 ** 31);
+
 export async function turnPriority(trx, job, { delaySec, afterOwnTurn }) {
   const { count: otherJobs } = await trx
     .selectFrom('jobs')
     .select(rowCount)
     .where('userId', '=', job.userId)
     .where('key', '<>', job.key)
-    .where('turnTask', 'is not', null)
+    .where('frontIndex', 'is not', null)
     .executeTakeFirst();
   const dueSec =
     Date.now() / 1000 +

@@ -27,7 +27,7 @@ describe('the stream', () => {
     let cursor;
     for await (const event of user.stream('job')) {
       ({ cursor } = event);
-      if (event.data.index === 3) {
+      if (event.event === 'segment' && event.data.index === 3) {
         break;
       }
     }

@@ -1,8 +1,7 @@
 // Every write to a job goes through changeJob, so that its segments, charges,
 // queue entries and stream position commit together.
-import { isFreeTail, minuteOfSegment } from '../../../core/prices.js';
-import { segmentKey } from '../../../core/segmentGrid.js';
-import { charge, refund, withAccount } from '../credits/ledger.js';
+import { sql } from 'kysely';
+import { withAccount } from '../credits/ledger.js';
 import {
   json,
   rowCount,
@@ -10,17 +9,22 @@ import {
 } from '../../plumbing/database/index.js';
 import { DOWNLOAD, TRANSCRIBE } from '../../plumbing/database/queue.js';
 import { ApiError } from '../../plumbing/errors.js';
+import { chargeSegment, refundSegment } from './charges.js';
 import { turnPriority } from './fairness.js';
+import { queueGrouping, UNAIDED } from './groupings.js';
 import { findJob, selectSegments } from './lookups.js';
+import { scheduleWork } from './schedule.js';
 import { showJob } from './views.js';
 
-const JSON_COLUMNS = ['tally', 'downloadError', 'error', 'result', 'carry'];
-const NO_TURN = {
-  turnTask: null,
-  turnLease: null,
-  turnIndex: null,
-  turnDeadline: null,
-};
+const JSON_COLUMNS = [
+  'tally',
+  'heardLanguages',
+  'downloadError',
+  'error',
+  'result',
+  'phrases',
+];
+const NO_TURN = { task: null, lease: null, deadline: null };
 
 const stored = values =>
   Object.fromEntries(
@@ -30,18 +34,20 @@ const stored = values =>
     ]),
   );
 
+const asShown = job => JSON.stringify([job.cursor, showJob(job)]);
+
 class JobChange {
-  #context;
   #shownBefore;
+  #tallyBefore;
   #changed = {};
   #hadTurn = false;
 
   constructor(context, trx, job) {
-    this.#context = context;
+    this.context = context;
     this.trx = trx;
     this.job = job;
-    this.#shownBefore =
-      job?.cursor && JSON.stringify([job.cursor, showJob(job)]);
+    this.#shownBefore = job?.cursor && asShown(job);
+    this.#tallyBefore = job?.tally ?? {};
   }
 
   async create(values) {
@@ -61,7 +67,13 @@ class JobChange {
   segments() {
     return selectSegments(this.trx, this.job.key)
       .select(['index', 'endSec', 'last', 'status', 'attempts', 'cursor'])
+      .select(['task', 'lease', 'beganAlone'])
+      .select(sql`result is not null`.as('heard'))
       .orderBy('index');
+  }
+
+  segmentsThatAre(status) {
+    return this.segments().where('status', '=', status).execute();
   }
 
   addSegment(values) {
@@ -84,27 +96,14 @@ class JobChange {
       .execute();
   }
 
-  #ledgerKey(index) {
-    const { userId, id } = this.job;
-    return { userId, refKey: segmentKey(id, index), reason: 'transcribe' };
-  }
-
   // Pays for the segment's minute if nobody has, and puts it in line.
   async accept(segment) {
-    const { index, cursor } = segment;
-    if (!isFreeTail(segment)) {
-      await charge(this.trx, {
-        ...this.#ledgerKey(index),
-        credits: 1,
-        jobId: this.job.id,
-        meter: { group: this.job.id, minute: minuteOfSegment(index) },
-      });
-    }
+    await chargeSegment(this, segment);
     await this.updateSegment(
-      index,
+      segment.index,
       { status: 'transcribing', attempts: 0, error: null },
       // A link's segment first appears when there is something to say of it.
-      { announce: cursor !== null || this.job.source !== 'link' },
+      { announce: segment.cursor !== null || this.job.source !== 'link' },
     );
   }
 
@@ -124,54 +123,47 @@ class JobChange {
     }
   }
 
-  refund(index) {
-    return refund(this.trx, this.#ledgerKey(index));
-  }
-
   async fail(index, error, values) {
     await this.updateSegment(index, {
       ...values,
+      ...NO_TURN,
       status: 'failed',
       retryAt: null,
       error,
     });
-    await this.refund(index);
+    await refundSegment(this, index);
+  }
+
+  // Resolves to the id of a new task for this job.
+  queueTask(name, options) {
+    const { key, userId } = this.job;
+    return this.context.queue.send(
+      this.trx,
+      name,
+      { key, userId },
+      { ...options, group: userId },
+    );
   }
 
   async queueTurn(index, delaySec = 0) {
-    const { queue, limits } = this.#context;
-    const { key, userId } = this.job;
     const priority = await turnPriority(this.trx, this.job, {
       delaySec,
-      afterOwnTurn: this.#hadTurn,
+      afterOwnTurn: this.#hadTurn || this.job.spareTask !== null,
     });
-    this.set({
-      turnTask: await queue.send(
-        this.trx,
-        TRANSCRIBE,
-        { key, userId },
-        { delaySec, priority, group: userId },
-      ),
-      turnIndex: index,
-      turnDeadline: secondsFromNow(delaySec + limits.turnDeadlineSec),
-    });
+    const turn = {
+      task: await this.queueTask(TRANSCRIBE, { delaySec, priority }),
+      deadline: secondsFromNow(delaySec + this.context.limits.turnDeadlineSec),
+    };
+    await this.updateSegment(index, turn, { announce: false });
   }
 
-  endTurn() {
+  endTurn(index, values, options) {
     this.#hadTurn = true;
-    this.set(NO_TURN);
+    return this.updateSegment(index, { ...values, ...NO_TURN }, options);
   }
 
   async queueDownload(delaySec = 0) {
-    const { key, userId } = this.job;
-    this.set({
-      downloadTask: await this.#context.queue.send(
-        this.trx,
-        DOWNLOAD,
-        { key, userId },
-        { delaySec, group: userId },
-      ),
-    });
+    this.set({ downloadTask: await this.queueTask(DOWNLOAD, { delaySec }) });
   }
 
   endDownload(values) {
@@ -184,28 +176,29 @@ class JobChange {
     });
   }
 
-  #first(status) {
-    return this.segments()
-      .where('status', '=', status)
-      .limit(1)
-      .executeTakeFirst();
-  }
-
-  // One segment at a time, lowest first: each join needs the one before it, and
-  // a link is charged only as far as it has come.
-  async #advance() {
-    while (this.job.turnTask === null) {
-      const accepted = await this.#first('transcribing');
-      if (accepted) {
-        return this.queueTurn(accepted.index);
-      }
-      const paused = this.job.stopped || this.job.needsCredit;
-      const pending = !paused && (await this.#first('pending'));
-      if (!pending) {
-        return;
-      }
-      await this.offer(pending);
+  // A result is held back while an earlier segment is still being heard.
+  async #showResultsInOrder(accepted) {
+    const front = accepted.find(segment => !segment.heard);
+    this.set({ frontIndex: front?.index ?? null });
+    if (!accepted[0]?.heard) {
+      return;
     }
+    const { key, cursor } = this.job;
+    const { rows } = await sql`
+      update segments s set status = 'done', cursor = ${cursor} + due.place
+      from (
+        select index, row_number() over (order by index) as place from segments
+        where job_key = ${key} and status = 'transcribing'
+          and index < ${front?.index ?? accepted.at(-1).index + 1}
+      ) due
+      where s.job_key = ${key} and s.index = due.index
+      returning result ->> 'language' as language, length(result ->> 'text')
+    `.execute(this.trx);
+    const heardLanguages = { ...this.job.heardLanguages };
+    for (const { language, length } of rows.filter(row => row.language)) {
+      heardLanguages[language] = (heardLanguages[language] ?? 0) + length;
+    }
+    this.set({ cursor: cursor + rows.length, heardLanguages });
   }
 
   async #announceWaiting() {
@@ -219,29 +212,45 @@ class JobChange {
   }
 
   async save() {
-    await this.#advance();
-    if (this.job.needsCredit) {
+    const { trx, job } = this;
+    await this.#showResultsInOrder(await scheduleWork(this));
+    if (job.needsCredit) {
       await this.#announceWaiting();
     }
-    const counts = await selectSegments(this.trx, this.job.key)
+    const counts = await selectSegments(trx, job.key)
       .select(['status', rowCount])
       .groupBy('status')
       .execute();
     this.set({
       tally: Object.fromEntries(counts.map(row => [row.status, row.count])),
     });
-    const shown = JSON.stringify([this.job.cursor, showJob(this.job)]);
-    if (shown !== this.#shownBefore) {
+    const isNews = asShown(job) !== this.#shownBefore;
+    if (isNews) {
       // The job takes the last position, so each batch ends with a job event.
-      this.set({ cursor: this.job.cursor + 1 });
-      await this.#context.signals.send(this.trx, this.job.key);
+      this.set({ cursor: job.cursor + 1 });
+      if (showJob(job).status === 'done') {
+        await queueGrouping(this, UNAIDED);
+      }
     }
-    await this.trx
+    if (isNews || job.tally.transcribing !== this.#tallyBefore.transcribing) {
+      await this.context.signals.send(trx, job.key);
+    }
+    await trx
       .updateTable('jobs')
       .set(stored(this.#changed))
-      .where('key', '=', this.job.key)
+      .where('key', '=', job.key)
       .execute();
   }
+}
+
+// As changeJob, in a transaction that already holds the account's lock.
+export async function changeJobIn(context, trx, key, apply) {
+  const change = new JobChange(context, trx, await findJob(trx, key));
+  const outcome = await apply(change);
+  if (change.job) {
+    await change.save();
+  }
+  return outcome;
 }
 
 /**
@@ -250,11 +259,4 @@ class JobChange {
  * deleted job. Resolves to what `apply` returned.
  */
 export const changeJob = (context, { userId, key }, apply) =>
-  withAccount(context, userId, async trx => {
-    const change = new JobChange(context, trx, await findJob(trx, key));
-    const outcome = await apply(change);
-    if (change.job) {
-      await change.save();
-    }
-    return outcome;
-  });
+  withAccount(context, userId, trx => changeJobIn(context, trx, key, apply));

@@ -54,8 +54,9 @@ describe('a link', () => {
         scriptedSegment(i).text,
       ]),
     );
+    const stored = events.filter(({ event }) => event !== 'draft');
     assert.ok(
-      events.every(({ cursor }, i) => i === 0 || cursor > events[i - 1].cursor),
+      stored.every(({ cursor }, i) => i === 0 || cursor > stored[i - 1].cursor),
     );
     assert.equal(events.at(-1).data.status, 'done');
     assert.deepEqual(
@@ -66,8 +67,8 @@ describe('a link', () => {
     const { language, vocabulary, previous, last, voiceModel } =
       server.heard[23];
     assert.deepEqual(
-      [language, vocabulary, previous.carry, last, voiceModel],
-      ['yue', ['阿明'], { index: 22 }, true, 'scripted'],
+      [language, vocabulary, previous.startSec, last, voiceModel],
+      ['yue', ['阿明'], 659.5, true, 'scripted'],
     );
   });
 

@@ -1,11 +1,27 @@
+import { newestFirst, rowCount } from '../../plumbing/database/index.js';
 import { ApiError } from '../../plumbing/errors.js';
 import { ownedKey } from '../../plumbing/storage/files.js';
 
 export const jobDeleted = () =>
   new ApiError(410, 'job_deleted', 'That job was deleted.');
 
+export const selectJob = (db, key) =>
+  db.selectFrom('jobs').where('key', '=', key);
+
 export const findJob = (db, key) =>
-  db.selectFrom('jobs').selectAll().where('key', '=', key).executeTakeFirst();
+  selectJob(db, key).selectAll().executeTakeFirst();
+
+const PAGE_JOBS = 100;
+
+export const listJobs = (db, userId, { before, video }) =>
+  newestFirst(
+    db
+      .selectFrom('jobs')
+      .selectAll()
+      .where('userId', '=', userId)
+      .$if(video !== undefined, query => query.where('videoKey', '=', video)),
+    { before, size: PAGE_JOBS },
+  );
 
 // Yields the job's row now and after each change; undefined once it is deleted.
 export const watchJob = ({ db, signals }, key, signal) =>
@@ -36,9 +52,18 @@ export async function requireJob(db, key) {
 export const selectSegments = (db, jobKey) =>
   db.selectFrom('segments').where('jobKey', '=', jobKey);
 
-export const findSegment = (db, jobKey, index) =>
+export const countSegments = async (db, jobKey) =>
+  (await selectSegments(db, jobKey).select(rowCount).executeTakeFirst()).count;
+
+// With their results, but without the phrases, which only regrouping reads.
+export const segmentsToShow = (db, jobKey) =>
   selectSegments(db, jobKey)
-    .selectAll()
+    .select(['index', 'endSec', 'status', 'result', 'cursor'])
+    .select(['attempts', 'retryAt', 'error']);
+
+export const findSegment = (db, jobKey, index) =>
+  segmentsToShow(db, jobKey)
+    .select(['file', 'fingerprint', 'last'])
     .where('index', '=', index)
     .executeTakeFirst();
 

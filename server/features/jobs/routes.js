@@ -1,22 +1,27 @@
+import { videoKey } from '../../../core/links.js';
 import {
   audioFormRoute,
   checkAgainst,
   readAudioForm,
 } from '../../plumbing/http/audioForm.js';
 import { badRequest } from '../../plumbing/http/errorReplies.js';
-import { allowance } from '../../plumbing/http/rateLimit.js';
+import { perMinute } from '../../plumbing/http/rateLimit.js';
 import {
   CLIENT_ID,
   CLIENT_ID_PATTERN,
   fields,
   LANGUAGE,
   matching,
+  OPTIONAL_BODY,
+  POSITION,
   VOCABULARY,
   WHOLE_NUMBER,
 } from '../../plumbing/http/schemas.js';
 import { ownedKey } from '../../plumbing/storage/files.js';
-import { createLinkJob, deleteJob, retryJob, stopJob } from './commands.js';
-import { requireJob, requireSegment } from './lookups.js';
+import { deleteJob, retryJob, stopJob } from './commands.js';
+import { createLinkJob, supportedLink } from './linkJobs.js';
+import { listJobs, requireJob, requireSegment } from './lookups.js';
+import { speakersRoute } from './speakersRoute.js';
 import { submitSegment } from './uploads.js';
 import { changedSegments, showJob, showSegment } from './views.js';
 
@@ -65,11 +70,24 @@ async function readSegmentForm(request) {
 export async function jobRoutes(app, context) {
   const { db, limits, storage } = context;
   const keyOf = request => ownedKey(request.userId, request.params.id);
-  const probes = allowance(app, {
-    max: limits.linksPerMinute,
-    what: 'links',
-    keyGenerator: request => request.userId,
-  });
+  const rationLinks = perMinute(app, limits.linksPerMinute, 'links');
+  await speakersRoute(app, context);
+
+  app.get(
+    '/jobs',
+    {
+      onRequest: perMinute(app, limits.listsPerMinute, 'lists'),
+      schema: {
+        summary: 'Jobs without their text, newest first; or those of one video',
+        querystring: fields({}, { before: POSITION, url: PASTED_TEXT }),
+      },
+    },
+    async ({ userId, query: { before, url } }) => {
+      const video = url === undefined ? url : videoKey(supportedLink(url));
+      const { rows, next } = await listJobs(db, userId, { before, video });
+      return { jobs: rows.map(showJob), next };
+    },
+  );
 
   app.post(
     '/jobs/link',
@@ -85,7 +103,7 @@ export async function jobRoutes(app, context) {
     async request => ({
       job: showJob(
         await createLinkJob(context, request.userId, request.body, () =>
-          probes.take(request),
+          rationLinks(request),
         ),
       ),
     }),
@@ -163,9 +181,7 @@ export async function jobRoutes(app, context) {
           },
         ),
       },
-      preValidation: async request => {
-        request.body ??= {};
-      },
+      ...OPTIONAL_BODY,
     },
     async ({ userId, params: { id }, body }) => ({
       job: showJob(await retryJob(context, userId, id, body.indexes)),

@@ -1,7 +1,8 @@
 import { ApiError } from '../../plumbing/errors.js';
 import { CLIENT_ID, fields, matching } from '../../plumbing/http/schemas.js';
 import { ownedKey } from '../../plumbing/storage/files.js';
-import { requireJob, watchJob } from './lookups.js';
+import { collectDrafts, draftTopic, mayHaveDrafts } from './drafts.js';
+import { findJob, requireJob } from './lookups.js';
 import { changedSegments, showJob, showSegment } from './views.js';
 
 const PAGE_SEGMENTS = 20;
@@ -21,20 +22,33 @@ async function* catchUp(db, job, cursor) {
   }
 }
 
-async function* jobEvents(context, { key, id }, after, signal) {
+async function* jobEvents(context, { key, id }, { after, withDrafts }, signal) {
+  const { db, signals } = context;
+  const drafts = collectDrafts(context, key);
+  const topics = withDrafts ? [key, draftTopic(key)] : key;
+  const read = () => findJob(db, key);
   let cursor = after;
-  for await (const job of watchJob(context, key, signal)) {
-    if (!job) {
-      yield { event: 'deleted', data: { id } };
-      return;
+  try {
+    for await (const job of signals.watch(topics, read, { signal })) {
+      if (!job) {
+        yield { event: 'deleted', data: { id } };
+        return;
+      }
+      if (job.cursor !== cursor) {
+        yield* catchUp(db, job, cursor);
+        cursor = job.cursor;
+      }
+      if (showJob(job).status === 'done') {
+        return;
+      }
+      // Only the first unfinished segment's, so that drafts too come in order.
+      const draft = withDrafts && drafts.take(job.frontIndex);
+      if (draft) {
+        yield { event: 'draft', data: draft };
+      }
     }
-    if (job.cursor !== cursor) {
-      yield* catchUp(context.db, job, cursor);
-      cursor = job.cursor;
-    }
-    if (showJob(job).status === 'done') {
-      return;
-    }
+  } finally {
+    drafts.stop();
   }
 }
 
@@ -70,7 +84,7 @@ export async function streamRoute(app, context) {
     {
       sse: 'manual',
       schema: {
-        summary: 'Server-sent `segment` and `job` events',
+        summary: 'Server-sent `segment`, `job` and `draft` events',
         params: fields({ id: CLIENT_ID }),
         headers: fields(
           {},
@@ -80,6 +94,7 @@ export async function streamRoute(app, context) {
     },
     async ({ userId, params, log }, reply) => {
       const job = await requireJob(context.db, ownedKey(userId, params.id));
+      const withDrafts = await mayHaveDrafts(context, userId);
       // A client that left during the queries above will never be seen to close.
       if (reply.raw.destroyed) {
         return;
@@ -88,7 +103,7 @@ export async function streamRoute(app, context) {
       const closed = new AbortController();
       const signal = AbortSignal.any([closed.signal, context.stopping]);
       const after = Number(reply.sse.lastEventId);
-      const events = jobEvents(context, job, after, signal);
+      const events = jobEvents(context, job, { after, withDrafts }, signal);
       reply.raw.once('close', () => {
         countOut();
         closed.abort();

@@ -1,10 +1,11 @@
 // Segments that a device cut itself, from a recording or a file.
 import { MAX_AUDIO_SEC } from '../../../core/limits.js';
+import { isFreeTail } from '../../../core/prices.js';
 import {
   FREE_TAIL_SEC,
   OVERLAP_SEC,
   SEGMENT_SEC,
-  segmentIndexAt,
+  segmentCountOf,
   segmentKey,
   segmentStartSec,
 } from '../../../core/segmentGrid.js';
@@ -21,8 +22,9 @@ const MAX_SEGMENT_SEC = OVERLAP_SEC + SEGMENT_SEC + FREE_TAIL_SEC;
 
 const badSegment = message => new ApiError(422, 'bad_segment', message);
 
-function assertOnGrid({ index, durationSec }) {
-  if (index > segmentIndexAt(MAX_AUDIO_SEC)) {
+function assertOnGrid({ index, durationSec, endSec, last }) {
+  const lastIndex = segmentCountOf(MAX_AUDIO_SEC) - 1;
+  if (index > lastIndex + Number(isFreeTail({ index, endSec, last }))) {
     throw badSegment(`Segment ${index} lies past the limit of 3 hours.`);
   }
   if (durationSec > MAX_SEGMENT_SEC) {
@@ -93,9 +95,9 @@ async function receive(context, change, upload, audio) {
 export async function submitSegment(context, form, waitSec) {
   const { db, signals, stopping } = context;
   const { userId, jobId, index, wav, durationSec } = form;
-  assertOnGrid(form);
   const key = ownedKey(userId, jobId);
   const upload = { ...form, key, endSec: segmentStartSec(index) + durationSec };
+  assertOnGrid(upload);
   const record = audio =>
     changeJob(context, upload, change =>
       receive(context, change, upload, audio),

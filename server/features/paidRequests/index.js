@@ -1,7 +1,7 @@
 /**
  * The one way to do paid work other than transcription.
  *
- *   const state = await paid.run(request, async ({signal, folder, report}) => result);
+ *   const state = await paid.run(request, async ({signal, folder, report, waive}) => result);
  *
  * `request`:
  *   userId, refKey, reason, credits   the charge, made once per key
@@ -19,6 +19,7 @@
  *   folder            an empty folder, whose files are kept with the result
  *   report(progress)  stores JSON for followers; await it, after writing any
  *                     file that it names
+ *   waive()           makes the work free: it is refunded as its result is stored
  *
  * A state is `{status: 'running', progress, folder}` or `{status: 'done',
  * result, folder}`. `paid.follow(userId, refKey, signal)` yields the state now
@@ -26,6 +27,8 @@
  *
  * `paid.wouldStart(request)` writes nothing. It refuses what `run` would, and
  * is false for a key that is running or has its outcome.
+ *
+ * `paid.results({userId, jobId, reason})` lists the results stored for a job.
  *
  * Work that throws is refunded. Its error is thrown, with `refunded: true`, to
  * whoever waits or else to the next sender; after that the key runs again free.
@@ -37,11 +40,12 @@ import {
   charge,
   entryDue,
   keyConflict,
+  refund,
   withAccount,
 } from '../credits/ledger.js';
 import { json, secondsFromNow } from '../../plumbing/database/index.js';
 import { ApiError, publicError, timedOut } from '../../plumbing/errors.js';
-import { assertNotDeleted, jobDeleted } from '../jobs/lookups.js';
+import { assertNotDeleted } from '../jobs/lookups.js';
 import {
   makeFolder,
   ownedKey,
@@ -52,6 +56,7 @@ import {
 import {
   announceAttempt,
   assertRoom,
+  erased,
   failAttempt,
   findRequest,
   interrupted,
@@ -87,6 +92,9 @@ export function createPaidRequests(context) {
       await assertNotDeleted(trx, ownedKey(userId, jobId));
     }
     const row = await findRequest(trx, ownedKey(userId, refKey));
+    if (row?.status === 'erased') {
+      throw erased();
+    }
     if (row && row.fingerprint !== fingerprintOf(request)) {
       throw keyConflict(refKey);
     }
@@ -136,14 +144,21 @@ export function createPaidRequests(context) {
     await makeFolder(folder);
     const report = progress =>
       announceAttempt(context, attempt, { progress: json(progress) });
-    const result = await work({ signal, folder, report });
+    let waived = false;
+    const waive = () => (waived = true);
+    const result = await work({ signal, folder, report, waive });
     await syncTree(folder);
-    return announceAttempt(context, attempt, {
-      status: 'done',
-      progress: null,
-      result: json(result),
-      expiresAt: keepSec === undefined ? null : secondsFromNow(keepSec),
-    });
+    return announceAttempt(
+      context,
+      attempt,
+      {
+        status: 'done',
+        progress: null,
+        result: json(result),
+        expiresAt: keepSec === undefined ? null : secondsFromNow(keepSec),
+      },
+      trx => waived && refund(trx, attempt),
+    );
   }
 
   async function execute(attempt, work, keepSec) {
@@ -184,7 +199,10 @@ export function createPaidRequests(context) {
       throw new ApiError(404, 'not_found', 'No result is kept for that key.');
     }
     if (row.status === 'erased') {
-      throw jobDeleted();
+      if (row.jobId) {
+        await assertNotDeleted(db, ownedKey(row.userId, row.jobId));
+      }
+      throw erased();
     }
     if (row.status === 'failed') {
       throw await takeFailure(db, row);
@@ -234,5 +252,20 @@ export function createPaidRequests(context) {
     return latest;
   }
 
-  return { run, follow, wouldStart, settled: () => Promise.all(running) };
+  async function results({ userId, jobId, reason }) {
+    const rows = await db
+      .selectFrom('paidRequests')
+      .select('result')
+      .where(eb => eb.and({ userId, jobId, reason, status: 'done' }))
+      .execute();
+    return rows.map(({ result }) => result);
+  }
+
+  return {
+    run,
+    follow,
+    wouldStart,
+    results,
+    settled: () => Promise.all(running),
+  };
 }

@@ -7,10 +7,14 @@ import {
   rowCount,
   secondsFromNow,
 } from '../../plumbing/database/index.js';
-import { ApiError } from '../../plumbing/errors.js';
+import { ApiError, storedError } from '../../plumbing/errors.js';
 import { ownedKey, remove } from '../../plumbing/storage/files.js';
 
 const CLEARED = { progress: null, result: null, error: null, expiresAt: null };
+const ERASED = { status: 'erased', fingerprint: '' };
+
+export const erased = () =>
+  new ApiError(410, 'request_erased', 'That request was erased.');
 
 export const interrupted = () =>
   new ApiError(503, 'interrupted', 'The work was cut off. Send it again.');
@@ -111,28 +115,54 @@ export async function takeFailure(db, { key, lease, error }) {
     .where('key', '=', key)
     .where('lease', '=', lease)
     .execute();
-  const { status, code, message, ...details } = error;
-  return new ApiError(status, code, message, details);
+  return storedError(error);
 }
 
 // Refunds what is unfinished, and resolves to the keys whose files must go.
-export async function eraseJobRequests({ signals }, trx, userId, jobId) {
-  const ofJob = eb => eb.and({ userId, jobId });
+async function eraseRequests({ signals }, trx, which) {
+  const chosen = eb => eb.and(which);
   const requests = await trx
     .selectFrom('paidRequests')
-    .select(['key', 'userId', 'refKey', 'reason', 'status'])
-    .where(ofJob)
+    .select(['key', 'userId', 'refKey', 'reason', 'status', 'progress'])
+    .where(chosen)
     .execute();
   for (const request of requests.filter(({ status }) => status === 'running')) {
-    await refund(trx, request);
+    // A speech's progress is its parts, which may already have been fetched.
+    if (!(request.reason === 'tts' && request.progress)) {
+      await refund(trx, request);
+    }
     await signals.send(trx, request.key);
   }
   await trx
     .updateTable('paidRequests')
-    .set({ ...CLEARED, status: 'erased', fingerprint: '' })
-    .where(ofJob)
+    .set({ ...CLEARED, ...ERASED })
+    .where(chosen)
     .execute();
   return requests.map(({ key }) => key);
+}
+
+export const eraseJobRequests = (context, trx, userId, jobId) =>
+  eraseRequests(context, trx, { userId, jobId });
+
+// An unknown key is marked too, in case its request is still on the way.
+export async function eraseRequest(context, userId, refKey) {
+  const key = ownedKey(userId, refKey);
+  await withAccount(context, userId, async trx => {
+    await eraseRequests(context, trx, { key });
+    await trx
+      .insertInto('paidRequests')
+      .values({
+        key,
+        userId,
+        refKey,
+        reason: '',
+        lease: randomUUID(),
+        ...ERASED,
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  });
+  await remove(context.storage.results(key));
 }
 
 // Work whose process died, and that nobody has sent again.

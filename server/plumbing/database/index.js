@@ -25,6 +25,20 @@ export const rowCount = sql`count(*)::integer`.as('count');
 export const secondsFromNow = seconds =>
   sql`now() + make_interval(secs => ${seconds})`;
 
+// A page of rows by their `position`, and the `before` that gives the next.
+export async function newestFirst(query, { before, size }) {
+  const found = await query
+    .$if(Boolean(before), all => all.where('position', '<', before))
+    .orderBy('position', 'desc')
+    .limit(size + 1)
+    .execute();
+  const rows = found.slice(0, size);
+  return {
+    rows,
+    next: found.length > size ? String(rows.at(-1).position) : null,
+  };
+}
+
 async function withinLimit(work) {
   let timer;
   const limit = new Promise((_resolve, reject) => {

@@ -1,5 +1,5 @@
-// Wakes listeners in every process when a transaction commits. A signal holds
-// no data and may be lost, so listeners read the tables, and also on a timer.
+// Wakes listeners in every process when a transaction commits. A signal may be
+// lost, so listeners read the tables, and also on a timer.
 import { EventEmitter } from 'node:events';
 import { sql } from 'kysely';
 
@@ -20,7 +20,7 @@ export async function openSignals(connection) {
   }
 
   // Yields `read()` at once, then after each signal or `recheckSec`, until aborted.
-  // Signals that come while the caller is busy make one more turn.
+  // `topic` may be a list. Signals that come while the caller is busy make one more turn.
   async function* watch(topic, read, { signal, recheckSec = RECHECK_SEC }) {
     let due;
     let resume;
@@ -28,7 +28,7 @@ export async function openSignals(connection) {
       due = true;
       resume?.();
     };
-    const off = on(topic, wake);
+    const offs = [topic].flat().map(name => on(name, wake));
     const timer = setInterval(wake, recheckSec * 1000);
     signal.addEventListener('abort', wake);
     try {
@@ -40,7 +40,7 @@ export async function openSignals(connection) {
         }
       } while (!signal.aborted);
     } finally {
-      off();
+      offs.forEach(off => off());
       clearInterval(timer);
       signal.removeEventListener('abort', wake);
     }
@@ -49,8 +49,8 @@ export async function openSignals(connection) {
   return {
     on,
     watch,
-    send: (trx, topic, delaySec = 0) =>
-      sql`select pg_notify(${CHANNEL}, ${JSON.stringify([topic, delaySec])})`.execute(
+    send: (trx, topic, data = 0) =>
+      sql`select pg_notify(${CHANNEL}, ${JSON.stringify([topic, data])})`.execute(
         trx,
       ),
     close: () => subscription.close(),

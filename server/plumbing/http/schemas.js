@@ -35,6 +35,7 @@ export const UUID = matching(
   'a UUID',
 );
 export const WHOLE_NUMBER = matching('^\\d{1,9}$', 'a whole number');
+export const POSITION = matching('^\\d{0,15}$', "an earlier page's next");
 export const EMAIL = matching(
   '^\\s{0,9}[^\\s@＠\\p{C}]{1,64}[@＠][^\\s@＠\\p{C}]{1,189}\\s{0,9}$',
   'an email address',
@@ -57,3 +58,10 @@ export const VOCABULARY = {
 
 // Marks a route in the OpenAPI description as needing no token.
 export const NO_TOKEN = { security: [] };
+
+// Route options for a body that may be left out.
+export const OPTIONAL_BODY = {
+  preValidation: async request => {
+    request.body ??= {};
+  },
+};

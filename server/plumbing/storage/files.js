@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdir, open, readdir, rm } from 'node:fs/promises';
+import { copyFile, link, mkdir, open, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 export const sha256 = data => createHash('sha256').update(data).digest('hex');
@@ -49,6 +49,22 @@ export async function writeDurably(file, data) {
     }
   });
   await syncFolderEntries(path.dirname(file));
+}
+
+// Gives a file a second name, or else a copy. False if the file is gone.
+export async function shareFile(from, to) {
+  try {
+    await link(from, to).catch(async () => {
+      await copyFile(from, to);
+      await syncFile(to);
+    });
+    return true;
+  } catch (error) {
+    if (error.code === 'ENOENT') {
+      return false;
+    }
+    throw error;
+  }
 }
 
 export async function syncTree(folder) {

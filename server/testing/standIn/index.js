@@ -14,7 +14,8 @@
  *   operatorToken, close()
  *
  * `segmentMs` (20) is how long a segment takes. `limits` overrides ../limits.js:
- * `{retryDelaysSec: [0.1, 0.1, 0.1]}` spares a test the 40 seconds of retries.
+ * `{retryDelaysSec: [0.1, 0.1, 0.1]}` spares a test the 40 seconds of retries, and
+ * `{turnsPerJob: 4}` lets one job use all of the recogniser's `slots` (4).
  *
  * Faults of the network. A route is written 'POST /jobs/:id/retry'. The options
  * are `times` (1), `skip` (0), and `when(body)`, which is given the request's
@@ -32,8 +33,9 @@
  *   faults.failSegment(index, times)        4 times uses up the automatic retries
  *   faults.holdSegments(fromIndex = 0)      that segment and later ones wait; call again to move the line
  *   faults.releaseSegments()
+ *   faults.peopleFound(count)               how many speakers regrouping finds unaided (2)
  *   faults.recognitionDown(on = true)       503 before any charge
- *   faults.link(videoId, {title?, durationSec?, cutAtSec?, error?: [status, code, message]})
+ *   faults.link(videoId, {title?, channel?, terms?, durationSec?, cutAtSec?, error?: [status, code, message]})
  *                                           with `file`, an MP4, it can also be watched
  *   faults.reset()                          ends every fault, and empties `requests` and `heard`
  *
@@ -42,7 +44,8 @@
  * removedVid0, botCheck000, rateLimited, platformOff, liveStream0, tooLongVid0,
  * noAudioVid0, and cutShort000 (120 s, cut off at 61 s). `faults.link(id, {})`
  * mends one. Segments finish in order, and two speakers take turns in them:
- * `scriptedSegment(index)` gives the text.
+ * `scriptedSegment(index)` gives the text. A segment's first sentence comes as a
+ * draft, also while it is held.
  */
 import { randomUUID } from 'node:crypto';
 import { mkdtemp } from 'node:fs/promises';
@@ -68,9 +71,9 @@ import { createScriptedLinks } from './scriptedLinks.js';
 export { videoOfLength, videoUrl } from './scriptedLinks.js';
 export { scriptedSegment } from './scriptedRecognition.js';
 
-// Held segments must not block other jobs, nor sign-ups be slow or rationed.
+// A held link must not take every slot, nor sign-ups be slow or rationed.
 export const TEST_LIMITS = {
-  segmentsPerWorker: 4,
+  turnsPerJob: 1,
   passwordChecksPerMinute: 10_000,
   passwordCost: { N: 16, r: 1, p: 1 },
 };
@@ -89,13 +92,14 @@ export async function startStandIn({
   port = 0,
   webDir,
   segmentMs = 20,
+  slots = 4,
   limits,
   database,
   log = createLog('error'),
 } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'cantonese-stand-in-'));
   const operatorToken = newToken();
-  const engines = createScriptedEngines({ segmentMs });
+  const engines = createScriptedEngines({ segmentMs, slots });
   const links = createScriptedLinks();
   const http = createHttpFaults();
   const parts = [http, links, ...Object.values(engines)];

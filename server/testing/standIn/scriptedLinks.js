@@ -12,7 +12,11 @@ import { openMedia } from '../../engines/links/media.js';
 import { readSettings } from '../../settings.js';
 
 const INACCESSIBLE = "This video can't be accessed.";
-const ORDINARY = { title: '煲湯入門 EP2 🍲', durationSec: 720 };
+const ORDINARY = {
+  title: '煲湯入門 EP2 🍲',
+  channel: '阿明廚房',
+  durationSec: 720,
+};
 const OUTCOMES = {
   privateVid0: { error: [403, 'video_inaccessible', INACCESSIBLE] },
   removedVid0: { error: [404, 'video_inaccessible', INACCESSIBLE] },
@@ -88,8 +92,8 @@ export function createScriptedLinks() {
   }
 
   async function probe({ platform, id, url }) {
-    const { title, durationSec } = outcomeOf(id);
-    return { platform, id, url, title, durationSec };
+    const { title, channel, terms, durationSec } = outcomeOf(id);
+    return { platform, id, url, title, channel, terms, durationSec };
   }
 
   async function* audio({ id }, { signal }) {

@@ -29,6 +29,8 @@ const VOICEPRINTS = [
   [0, 1, 0, 0],
 ];
 const WORD = / ?(?:[a-z]+|\p{Script=Han})\p{P}*/giu;
+const DOUBTED = /[火候粟米𨋢]/u;
+const REDRAFT_MS = 200;
 
 const rounded = seconds => Math.round(seconds * 100) / 100;
 
@@ -54,6 +56,7 @@ export function scriptedSegment(index, endSec = (index + 1) * SEGMENT_SEC) {
       start: at(i),
       end: at(i + 1),
       voice: turn % 2,
+      ...(DOUBTED.test(w) && { doubt: true }),
     }));
   }).flat();
   return {
@@ -65,18 +68,28 @@ export function scriptedSegment(index, endSec = (index + 1) * SEGMENT_SEC) {
   };
 }
 
-export function createScriptedRecognition({ segmentMs }) {
+export function createScriptedRecognition({ segmentMs, slots = 1 }) {
   const changes = new EventEmitter().setMaxListeners(0);
   const failures = new Map();
   const heard = [];
   let heldFrom = Infinity;
   let down = false;
+  let peopleFound = 2;
 
-  async function transcribe(request, { signal }) {
+  async function transcribe(request, { signal, onUpdate }) {
     const index = Math.ceil(request.startSec / SEGMENT_SEC);
     heard.push({ index, ...request });
-    while (index >= heldFrom) {
-      await once(changes, 'hold', { signal });
+    const draft = () =>
+      onUpdate?.({ text: SCRIPT[(index * TURNS_PER_SEGMENT) % SCRIPT.length] });
+    draft();
+    // A stream that opens during the hold gets the draft too.
+    const redraft = setInterval(draft, REDRAFT_MS);
+    try {
+      while (index >= heldFrom) {
+        await once(changes, 'hold', { signal });
+      }
+    } finally {
+      clearInterval(redraft);
     }
     await sleep(segmentMs, undefined, { signal });
     if (failures.get(index) > 0) {
@@ -89,8 +102,23 @@ export function createScriptedRecognition({ segmentMs }) {
       ...scriptedSegment(index, request.startSec + seconds),
       language: 'yue',
       voiceModel: 'scripted',
-      carry: { index },
+      phrases: [{ index }],
     };
+  }
+
+  // Each run of one voice within a segment is a turn, and they go round the people.
+  async function regroup({ segments, count = peopleFound }) {
+    const turns = [];
+    for (const { words } of segments) {
+      words.forEach(({ start, end, voice }, i) => {
+        if (voice === words[i - 1]?.voice) {
+          turns.at(-1).end = end;
+        } else {
+          turns.push({ start, end, speaker: turns.length % count });
+        }
+      });
+    }
+    return { count: Math.min(count, turns.length), turns };
   }
 
   function holdSegments(fromIndex = 0) {
@@ -103,22 +131,26 @@ export function createScriptedRecognition({ segmentMs }) {
       ready: !down,
       model: 'scripted',
       speakerModel: 'scripted',
+      slots,
       skipped: [],
       problem: down ? 'it was scripted to be down' : undefined,
     }),
     transcribe,
+    regroup,
     hear: async () => ({ text: SCRIPT[0], language: 'yue' }),
     heard,
     faults: {
       failSegment: (index, times = 1) => failures.set(index, times),
       holdSegments,
       releaseSegments: () => holdSegments(Infinity),
+      peopleFound: count => (peopleFound = count),
       recognitionDown: (isDown = true) => (down = isDown),
     },
     reset() {
       failures.clear();
       heard.length = 0;
       down = false;
+      peopleFound = 2;
       holdSegments(Infinity);
     },
   };
