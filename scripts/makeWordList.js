@@ -1,9 +1,11 @@
-// Writes core/words/list.js. Its README says where the two folders come from.
-//   node scripts/makeWordList.js RIME_FOLDER HKCANCOR_FOLDER
+// Writes core/words/list.js. Its README says where the three sources come from.
+//   node scripts/makeWordList.js RIME_FOLDER HKCANCOR_FOLDER JIEBA_DICTIONARY
 import { globSync, readFileSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
+import { Converter } from 'opencc-js';
 
-const [rime, corpus] = process.argv.slice(2);
+const [rime, corpus, jieba] = process.argv.slice(2);
 const MOST_WORDS = 45_000;
 const SPOKEN_COUNT = 2000;
 const HAN_WORD = /^\p{Script=Han}{1,4}$/u;
@@ -52,24 +54,41 @@ for (const file of globSync(path.join(corpus, '*.cha')).sort()) {
       });
   }
 }
+const simplify = Converter({ from: 'hk', to: 'cn' });
+const writtenTags = new Map(
+  readFileSync(jieba, 'utf8')
+    .split('\n')
+    .map(line => line.split(' '))
+    .map(([word, , tag]) => [word, tag]),
+);
 const byCount = map => [...map].sort((a, b) => b[1] - a[1]);
-const kindOf = word => KINDS[byCount(tagCounts.get(word) ?? [])[0]?.[0]] ?? '';
+const kindOf = word =>
+  KINDS[
+    byCount(tagCounts.get(word) ?? [])[0]?.[0] ??
+      writtenTags.get(simplify(word))
+  ] ?? '';
 for (const word of tagCounts.keys()) {
-  if (kindOf(word) && !(counts.get(word) > SPOKEN_COUNT)) {
+  if (!tagCounts.get(word).has('nr') && !(counts.get(word) > SPOKEN_COUNT)) {
     counts.set(word, SPOKEN_COUNT);
   }
 }
 
+const dictionary = createRequire(import.meta.url)(
+  '@pinyin-pro/data/modern.json',
+);
+const isStandard = word => Object.hasOwn(dictionary, simplify(word));
+
 const groups = Map.groupBy(
   byCount(counts).slice(0, MOST_WORDS),
-  ([word, count]) => `${Math.round(Math.log2(count))}, '${kindOf(word)}'`,
+  ([word, count]) =>
+    `${Math.round(Math.log2(count))}, '${kindOf(word)}', ${isStandard(word)}`,
 );
 const rows = [...groups].map(
   ([key, words]) => `  [${key}, '${words.map(([word]) => word).join(' ')}'],\n`,
 );
 writeFileSync(
   new URL('../core/words/list.js', import.meta.url),
-  `// Written by scripts/makeWordList.js. A row is [log2 of the count, kind, words].
+  `// Written by scripts/makeWordList.js. A row is [log2 of the count, kind, is standard, words].
 // prettier-ignore
 export const LIST = [\n${rows.join('')}];\n`,
 );

@@ -4,10 +4,14 @@ import { LIST } from './list.js';
 let counts = null;
 let finder = null;
 
-/** Calls `visit(word, count, kind)`; a kind is V, A, N (verb, adjective, noun) or ''. */
+/**
+ * Calls `visit(word, {count, kind, isStandard})`. A kind is V, A, N (verb,
+ * adjective, noun) or ''. A standard word is one of written Chinese.
+ */
 export function forEachWord(visit) {
-  for (const [power, kind, words] of LIST) {
-    words.split(' ').forEach(word => visit(word, 2 ** power, kind));
+  for (const [power, kind, isStandard, words] of LIST) {
+    const facts = { count: 2 ** power, kind, isStandard };
+    words.split(' ').forEach(word => visit(word, facts));
   }
 }
 
@@ -15,7 +19,7 @@ export function forEachWord(visit) {
 export function wordCounts() {
   if (!counts) {
     counts = new Map();
-    forEachWord((word, count) => counts.set(word, count));
+    forEachWord((word, { count }) => counts.set(word, count));
   }
   return counts;
 }
