@@ -38,7 +38,8 @@ const NEXT_LINK = new RegExp(
   'gi',
 );
 
-const YOUTUBE = /^((www|m|music)\.)?youtube(-nocookie)?\.com(\.hk)?$/;
+const YOUTUBE =
+  /^((www|m|music|studio)\.)?youtube(-nocookie|kids)?\.com(\.hk)?$/;
 const INSTAGRAM = /^((www|m)\.)?(instagram\.com|instagr\.am)$/;
 const SHORTENERS =
   /^(bit\.ly|t\.co|tinyurl\.com|(share|search)\.(google|app)|goo\.gl|ow\.ly|is\.gd|reurl\.cc|lnkd\.in|ig\.me)$/;
@@ -54,6 +55,8 @@ const WRAPPERS = [
 
 const refuse = problem => ({ problem });
 const leadingId = (text = '') => /^[\w-]*/.exec(text)[0];
+// A dash or chat-app italics may follow an id, which has 11 characters.
+const withoutMarks = id => id.replace(/^(.{11})[_-]+$/, '$1');
 
 // Ids are ASCII, so other escapes can stay, and a truncated one cannot throw.
 const unescapeAscii = text =>
@@ -66,7 +69,7 @@ function parameter({ query }, name) {
 }
 
 function youtubeVideo(text) {
-  const id = leadingId(text);
+  const id = withoutMarks(leadingId(text));
   return id.length === 11
     ? { platform: 'youtube', id, url: `https://www.youtube.com/watch?v=${id}` }
     : refuse('incomplete');
@@ -81,7 +84,7 @@ function readYoutube(address) {
   if (second === 'live_stream' || /^(@|(channel|c|user)$)/i.test(first)) {
     return refuse('channel');
   }
-  if (['shorts', 'embed', 'live', 'v', 'e'].includes(page)) {
+  if (['shorts', 'embed', 'live', 'v', 'e', 'video'].includes(page)) {
     return youtubeVideo(second);
   }
   const id = parameter(address, 'v');
@@ -103,7 +106,8 @@ function readInstagram(address) {
     .slice(0, 2)
     .findIndex(part => /^(reels?|p|tv)$/i.test(part));
   const kind = parts[kindAt]?.toLowerCase();
-  const code = leadingId(parts[kindAt < 0 ? 1 : kindAt + 1]);
+  const rest = parts.slice(kindAt < 0 ? 1 : kindAt + 1);
+  const code = withoutMarks(leadingId(rest[rest[0] === 'videos' ? 1 : 0]));
   if (page === 'explore' || page === 'accounts' || code === 'audio' || !page) {
     return refuse('not_a_video');
   }

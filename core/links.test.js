@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { LINK_PROBLEMS, parseLink } from './links.js';
+import { LINK_PROBLEMS, parseLink, videoKey } from './links.js';
 
 // Model-labelled, with made-up ids.
 const cases = readFileSync(
@@ -49,6 +49,7 @@ for (const input of [
   `https://www.youtube.com/attribution_link?a=x&u=%2Fwatch%3Fv%3D${ID}%26feature%3Dshare`,
   `https://www.instagram.com/reels/${ID}/`,
   `https://www.instagram.com/tv/${ID}`,
+  `_https://www.instagram.com/reel/${ID}_`,
   `https://www.instagram.com/reel/${ID}/https://www.instagram.com/reel/${ID}/`,
   `https://www.instagram.com/accounts/login/?next=%2Freel%2F${ID}%2F`,
 ]) {
@@ -84,6 +85,7 @@ for (const [problem, inputs] of Object.entries({
     'youtu.be/k3Vx9…',
     'youtube.com/watch?v=',
     'instagram.com/reel/',
+    'instagram.com/reels/videos/',
   ],
   not_a_video: [
     'www.youtube.com',
@@ -109,6 +111,25 @@ test('keeps the item of a carousel, and nothing else of the query', () => {
       item: 2,
     },
   );
+});
+
+test('a video has one key, whatever the form of its link', () => {
+  const keys = (...urls) => [...new Set(urls.map(url => videoKey({ url })))];
+  const post = `instagram.com/p/${ID}`;
+  assert.deepEqual(
+    keys(
+      post,
+      `instagram.com/cook/reel/${ID}/`,
+      `${post}?img_index=1`,
+      post + 'x'.repeat(28),
+    ),
+    [`instagram:${ID}`],
+  );
+  assert.deepEqual(
+    keys(`${post}?img_index=2`, `youtu.be/${ID}`, `youtube.com/shorts/${ID}`),
+    [`instagram:${ID}:2`, `youtube:${ID}`],
+  );
+  assert.deepEqual(keys('instagram.com/share/BAx7Kq2Vn9', null), [null]);
 });
 
 test('any text gives a known problem or a rebuilt address', () => {

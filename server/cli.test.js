@@ -41,7 +41,7 @@ test('serve gives the app and the API, names what is missing, and charges nothin
   assert.equal(await (await guest.request('GET', '/')).text(), PAGE);
   const { ready, engines } = await until(async () => {
     const health = await guest.get('/health');
-    return /not usable/.test(health.engines.links.problem) && health;
+    return health.engines.links.problem && health;
   });
   assert.deepEqual([ready, engines.recognition.ready], [false, false]);
   await until(() => /links: yt-dlp is not usable/.test(server.printed));

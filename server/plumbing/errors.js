@@ -42,8 +42,9 @@ export function assertEngineReady(name, { ready, problem }) {
     throw new ApiError(
       503,
       'engine_unavailable',
-      `The ${name} engine is not ready: ${problem ?? 'it is still starting'}`,
-      { retryAfterSec: 5 },
+      `The ${name} engine is ${problem ? 'not ready' : 'still starting'}.`,
+      // The problem may name paths and hosts, so only the log has it.
+      { retryAfterSec: 5, cause: problem },
     );
   }
 }

@@ -1,6 +1,7 @@
 // Reads yt-dlp's info object: which video is meant, and which of its formats.
 import { MAX_AUDIO_SEC } from '../../../core/limits.js';
 import { linkFault } from './faults.js';
+import { videoTerms } from './terms.js';
 
 const UNFINISHED = ['is_live', 'is_upcoming', 'post_live'];
 const LONGEST_TITLE = 100;
@@ -25,7 +26,7 @@ function chooseVideo(info, item) {
   if (!video) {
     throw linkFault('noVideo');
   }
-  return video;
+  return { video, isFirst: video === entries.find(isVideo) };
 }
 
 function originalFormats(video) {
@@ -41,23 +42,29 @@ function originalFormats(video) {
   return undubbed.filter(format => originality(format) === best);
 }
 
+// PostgreSQL cannot read JSON that holds a null or half a character.
+function firstLine(text) {
+  const [line] = text.toWellFormed().replaceAll('\0', '').split('\n');
+  return [...line.trim()].slice(0, LONGEST_TITLE).join('');
+}
+
 function titleOf(video, link) {
   // Instagram has no titles, and yt-dlp makes one from the author's name.
   const caption =
     /^(Video|Post) by /.test(video.title) && video.description?.trim();
-  const [line] = (caption || video.title || link.id).split('\n');
-  return [...line.trim()].slice(0, LONGEST_TITLE).join('');
+  return firstLine(caption || video.title || link.id);
 }
 
 /**
  * The video that `link` means, with only the formats that carry its original
- * sound, as `{video, title, durationSec}`. Throws why it cannot be transcribed.
+ * sound, as `{video, title, channel, terms, durationSec}`. Throws why it cannot
+ * be transcribed.
  */
 export function describeVideo(info, link) {
   if (info.is_live || UNFINISHED.includes(info.live_status)) {
     throw linkFault('live');
   }
-  const video = chooseVideo(info, link.item);
+  const { video, isFirst } = chooseVideo(info, link.item);
   if (video.duration > MAX_AUDIO_SEC) {
     throw linkFault('tooLong');
   }
@@ -65,7 +72,11 @@ export function describeVideo(info, link) {
   // starting again on the same output. The rest is large and of no use here.
   const { id, title, duration, extractor, extractor_key, http_headers } = video;
   const formats = originalFormats(video);
+  const channel = video.channel ?? video.uploader ?? info.channel ?? null;
   return {
+    // A post's first video has one address, whichever item the link named.
+    ...(link.item &&
+      isFirst && { url: link.url.split('?')[0], item: undefined }),
     video: {
       id,
       title,
@@ -76,6 +87,8 @@ export function describeVideo(info, link) {
       formats,
     },
     title: titleOf(video, link),
+    channel: channel && firstLine(channel),
+    terms: videoTerms({ ...info, ...video, channel }),
     durationSec: duration || null,
   };
 }

@@ -48,10 +48,14 @@ export function linkFault(kind, cause) {
   return new ApiError(status, code, message, { retryAfterSec, cause });
 }
 
-export function setupFault(problem) {
-  const message = `Links are not working on this server for now: ${problem}`;
-  return new ApiError(503, 'platform_fault', message, { retryAfterSec: 60 });
-}
+// The problem may name paths, so only the operator's log has it.
+export const setupFault = problem =>
+  new ApiError(
+    503,
+    'platform_fault',
+    'Links are not working on this server for now. Upload the file, or tell its operator.',
+    { retryAfterSec: 60, cause: problem },
+  );
 
 // The order matters: YouTube's rate-limit text also starts "Video unavailable".
 const TEXTS = [
@@ -61,16 +65,19 @@ const TEXTS = [
     'passing',
     /unable to download|file is empty|format is not available|failed to extract|HTTP Error 5\d\d|timed out/i,
   ],
-  ['live', /live event will begin|premieres in|premiere will begin/i],
+  [
+    'live',
+    /live event (will begin|has ended)|premieres in|premiere will begin|processing this video|still being processed|stream is offline/i,
+  ],
   [
     'forbidden',
-    /private video|video is private|registered users who follow|(confirm|verify) your age|restricted video|members-only|channel's members|requires payment|premium members|\bDRM\b|in your country|from your location/i,
+    /private video|video is private|registered users who follow|(confirm|verify) your age|restricted video|members-only|channel's members|requires payment|premium members|\bDRM\b|in your country|from your location|copyright|available to (this )?channel|inappropriate|certain audiences|age-restricted|YouTube Premium|(log|sign) in to (access|view|watch)|playback on other websites/i,
   ],
-  ['gone', /removed|terminated/i],
+  ['gone', /removed|terminated|deleted|closed their|does not exist/i],
   ['noVideo', /there is no video in this post/i],
   [
     'gone',
-    /empty media response|this content isn't available|video (is )?unavailable|video is (not|no longer) available/i,
+    /empty media response|this content isn't available|video (is )?unavailable|(video|recording) is (not|no longer) available/i,
   ],
   [
     'cut',

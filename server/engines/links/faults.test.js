@@ -25,6 +25,8 @@ const TEXTS = {
   '422 video_live': [
     'This live event will begin in 3 hours.',
     'Premieres in 20 minutes',
+    'This live event has ended.',
+    "We're processing this video. Check back later.",
   ],
   '422 no_video_in_post': ['There is no video in this post'],
   '403 video_inaccessible': [
@@ -36,6 +38,9 @@ const TEXTS = {
     'Join this channel to get access to members-only content like this video',
     'This video requires payment to watch',
     'This video is DRM protected',
+    'This video contains content from Label, who has blocked it on copyright grounds',
+    "This content may be inappropriate: It's unavailable for certain audiences.",
+    'You need to log in to access this content',
     'The uploader has not made this video available in your country',
   ],
   '404 video_inaccessible': [
@@ -44,6 +49,7 @@ const TEXTS = {
     'Instagram sent an empty media response. Check if this post is accessible in your browser',
     'This content isn’t available to everyone',
     'Video unavailable',
+    'This live stream recording is not available.',
   ],
 };
 

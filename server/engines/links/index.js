@@ -4,12 +4,13 @@
  *   start()  installs yt-dlp if need be and checks the tools; it never rejects.
  *   stop()   ends every running fetch.
  *   status() → {ready, model: 'yt-dlp VERSION', skipped, problem?}
- *   probe(link, {signal}) → {platform, id, url, item?, title, durationSec}, for a
- *     result of parseLink. `durationSec` is null when the platform gives none.
+ *   probe(link, {signal, unpaid}) → {platform, id, url, item?, title, channel, terms,
+ *     durationSec}, for a result of parseLink. `durationSec` is null when the
+ *     platform gives none. `unpaid` look-ups have a line of their own.
  *   audio(probed, {signal}) → an async iterable of Buffers: mono 16 kHz s16le
  *     from the start. It downloads only as fast as it is read, and throws after
  *     the last Buffer if the sound is not whole.
- *   media(link, {signal}) → {probed, read, samples}, for playing a link:
+ *   media(link, {signal, unpaid}) → {probed, read, samples}, for playing a link:
  *     read({range, signal}) → {status, headers, body}
  *     samples({startSec, durationSec, signal}) → PCM as above
  *
@@ -30,6 +31,7 @@ import { createYtDlp } from './ytDlp.js';
 
 // Each is a Python process of about 100 MB.
 const EXTRACTIONS_AT_ONCE = 4;
+const UNPAID_EXTRACTIONS_AT_ONCE = 2;
 const EXTRACTION_KEPT_MS = 5 * 60_000;
 const SCRATCH_KEPT_MS = 24 * 60 * 60_000;
 
@@ -76,6 +78,9 @@ export function createLinkSource(
     signal: stopping.signal,
   });
   const extractions = new PQueue({ concurrency: EXTRACTIONS_AT_ONCE });
+  const unpaidExtractions = new PQueue({
+    concurrency: UNPAID_EXTRACTIONS_AT_ONCE,
+  });
   const justProbed = new Map();
 
   const untilStopped = signal =>
@@ -91,7 +96,7 @@ export function createLinkSource(
     throw error;
   }
 
-  async function extract(pasted, signal) {
+  async function extract(pasted, signal, unpaid) {
     const problem = await health.problemFor(pasted.platform);
     if (problem) {
       throw setupFault(problem);
@@ -99,7 +104,8 @@ export function createLinkSource(
     const link = pasted.id
       ? pasted
       : await resolveShareLink(pasted, { fetchPlatform, signal });
-    const info = await extractions.add(() => ytDlp.extract(link, signal), {
+    const line = unpaid ? unpaidExtractions : extractions;
+    const info = await line.add(() => ytDlp.extract(link, signal), {
       signal,
     });
     health.sawVersion(info._version?.version);
@@ -107,10 +113,12 @@ export function createLinkSource(
     return { video, probed: { ...link, ...facts } };
   }
 
-  async function probe(link, { signal } = {}) {
-    const { video, probed } = await extract(link, untilStopped(signal)).catch(
-      logged,
-    );
+  async function probe(link, { signal, unpaid } = {}) {
+    const { video, probed } = await extract(
+      link,
+      untilStopped(signal),
+      unpaid,
+    ).catch(logged);
     justProbed.set(probed.url, video);
     setTimeout(() => justProbed.delete(probed.url), EXTRACTION_KEPT_MS).unref();
     return probed;
@@ -130,10 +138,12 @@ export function createLinkSource(
     }
   }
 
-  async function media(link, { signal } = {}) {
-    const { video, probed } = await extract(link, untilStopped(signal)).catch(
-      logged,
-    );
+  async function media(link, { signal, unpaid } = {}) {
+    const { video, probed } = await extract(
+      link,
+      untilStopped(signal),
+      unpaid,
+    ).catch(logged);
     return {
       probed,
       ...openMedia(playableFormat(video), { fetchPlatform, ffmpeg }),

@@ -11,10 +11,11 @@ const PACKAGE = 'yt-dlp[default,curl-cffi]';
 const PYTHONS = [
   'python3',
   'python',
-  ...[14, 13, 12, 11, 10].map(n => `python3.${n}`),
+  ...[14, 13, 12, 11].map(n => `python3.${n}`),
 ];
+// On an older one, pip would keep to an old yt-dlp without a word.
 const PYTHON_CHECK =
-  'import sys, venv, ensurepip; assert sys.version_info >= (3, 10)';
+  'import sys, venv, ensurepip; assert sys.version_info >= (3, 11)';
 const GET_PYTHON = {
   darwin: 'brew install python',
   win32: 'winget install Python.Python.3.13',
@@ -41,15 +42,17 @@ const succeeds = promise =>
     () => false,
   );
 
+const isRecent = python => succeeds(run(python, ['-c', PYTHON_CHECK]));
+
 async function findPython() {
   for (const python of PYTHONS) {
-    if (await succeeds(run(python, ['-c', PYTHON_CHECK]))) {
+    if (await isRecent(python)) {
       return python;
     }
   }
   const line =
     GET_PYTHON[process.platform] ?? 'sudo apt install python3 python3-venv';
-  throw new Error(`yt-dlp needs Python 3.10 or later, with venv. Run: ${line}`);
+  throw new Error(`yt-dlp needs Python 3.11 or later, with venv. Run: ${line}`);
 }
 
 const pipInstall = (home, signal) =>
@@ -63,6 +66,28 @@ export async function ytDlpVersion(settings, { signal } = {}) {
   const [program, ...args] = ytDlpCommand(settings);
   const { stdout } = await run(program, [...args, '--version'], { signal });
   return stdout.trim();
+}
+
+// Built aside and moved, so that an interrupted install is never used.
+async function build(settings, python, signal) {
+  const home = homeOf(settings.toolsDir);
+  await mkdir(settings.toolsDir, { recursive: true });
+  const draft = await mkdtemp(`${home}-`);
+  try {
+    await run(python, ['-m', 'venv', draft], { signal });
+    await pipInstall(draft, signal);
+    // A rename replaces no folder, and so none that another process just installed.
+    const isInPlace =
+      (await succeeds(rename(draft, home))) ||
+      ((await succeeds(ytDlpVersion(settings))) &&
+        (await isRecent(pythonIn(home))));
+    if (!isInPlace) {
+      await rm(home, { recursive: true, force: true });
+      await rename(draft, home);
+    }
+  } finally {
+    await rm(draft, { recursive: true, force: true });
+  }
 }
 
 /**
@@ -79,36 +104,23 @@ export async function installYtDlp(
   }
   signal?.throwIfAborted();
   onInstall?.();
-  const python = pythonPath ?? (await findPython());
-  const home = homeOf(settings.toolsDir);
-  await mkdir(settings.toolsDir, { recursive: true });
-  // Built aside and moved, so that an interrupted install is never used.
-  const draft = await mkdtemp(`${home}-`);
-  try {
-    await run(python, ['-m', 'venv', draft], { signal });
-    await pipInstall(draft, signal);
-    // A rename replaces no folder, and so none that another process just installed.
-    const isInPlace =
-      (await succeeds(rename(draft, home))) ||
-      (await succeeds(ytDlpVersion(settings)));
-    if (!isInPlace) {
-      await rm(home, { recursive: true, force: true });
-      await rename(draft, home);
-    }
-  } finally {
-    await rm(draft, { recursive: true, force: true });
-  }
+  await build(settings, pythonPath ?? (await findPython()), signal);
   return ytDlpVersion(settings);
 }
 
 /** Resolves to the version after the update. A running server needs no restart. */
-export async function updateYtDlp(settings) {
+export async function updateYtDlp(settings, { pythonPath } = {}) {
   if (settings.ytDlp) {
     throw new Error(
       `YT_DLP names your own yt-dlp (${settings.ytDlp}). Update it the way you installed it.`,
     );
   }
-  await installYtDlp(settings);
-  await pipInstall(homeOf(settings.toolsDir));
+  const home = homeOf(settings.toolsDir);
+  const canUpgrade =
+    (await succeeds(ytDlpVersion(settings))) &&
+    (await isRecent(pythonIn(home)));
+  await (canUpgrade
+    ? pipInstall(home)
+    : build(settings, pythonPath ?? (await findPython())));
   return ytDlpVersion(settings);
 }

@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { installYtDlp } from './install.js';
+import { installYtDlp, updateYtDlp } from './install.js';
 
 const PYTHON = `#!/bin/sh
 case "$2" in
@@ -20,6 +20,7 @@ async function setUp(t) {
   const toolsDir = join(folder, 'tools');
   return {
     toolsDir,
+    update: () => updateYtDlp({ toolsDir }, { pythonPath }),
     install: () => installYtDlp({ toolsDir }, { pythonPath }),
   };
 }
@@ -37,4 +38,14 @@ test('a broken copy is replaced', async t => {
   const { toolsDir, install } = await setUp(t);
   await mkdir(join(toolsDir, 'yt-dlp', 'bin'), { recursive: true });
   assert.equal(await install(), '2030.01.01');
+});
+
+test('an update leaves a Python that is too old for new releases', async t => {
+  const { toolsDir, install, update } = await setUp(t);
+  const bin = join(toolsDir, 'yt-dlp', 'bin');
+  const old = '#!/bin/sh\n[ "$1" = -m ] && echo 2026.10.21\n';
+  await mkdir(bin, { recursive: true });
+  await writeFile(join(bin, 'python'), old, { mode: 0o755 });
+  assert.equal(await install(), '2026.10.21');
+  assert.equal(await update(), '2030.01.01');
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { parseLink } from '../../../core/links.js';
+import { parseLink, videoKey } from '../../../core/links.js';
 import { startLinkHarness } from './testing/harness.js';
 
 const { folder, platform, makeMedia, newSource } = await startLinkHarness();
@@ -20,13 +20,21 @@ async function probe(video, text = `youtu.be/${ID}`, from = source) {
 
 test('a video inside a playlist gives that video, its title and its length', async () => {
   const text = `https://www.youtube.com/watch?v=${ID}&list=PLx7Kq2Vn9Rt4&index=3`;
-  assert.deepEqual(await probe({ file, title: '煲湯入門 EP2 🍲' }, text), {
-    platform: 'youtube',
-    id: ID,
-    url: `https://www.youtube.com/watch?v=${ID}`,
-    title: '煲湯入門 EP2 🍲',
-    durationSec: 3,
-  });
+  assert.deepEqual(
+    await probe(
+      { file, title: '煲湯入門 EP2 🍲', channel: '阿明廚房', tags: ['粟米'] },
+      text,
+    ),
+    {
+      platform: 'youtube',
+      id: ID,
+      url: `https://www.youtube.com/watch?v=${ID}`,
+      title: '煲湯入門 EP2 🍲',
+      channel: '阿明廚房',
+      terms: ['煲湯入門', '阿明廚房', '粟米'],
+      durationSec: 3,
+    },
+  );
   assert.deepEqual(platform.extractions, [ID]);
   assert.match(source.status().model, /^yt-dlp \d{4}\./);
   assert.equal(source.status().problem, undefined);
@@ -74,7 +82,11 @@ test('a carousel gives the item named, or else its first video', async () => {
   };
   const text = `instagram.com/p/${ID}/`;
   assert.equal((await probe(post, `${text}?img_index=3`)).title, 'Third');
-  assert.equal((await probe(post, text)).title, 'Second');
+  const first = await probe(post, `${text}?img_index=2`);
+  assert.deepEqual(
+    [first.title, videoKey(first)],
+    ['Second', `instagram:${ID}`],
+  );
   await assert.rejects(probe({ entries: [{}, {}] }, text), {
     code: 'no_video_in_post',
   });
@@ -152,7 +164,7 @@ test('a missing program is named', async () => {
     const broken = newSource({ [setting]: join(folder, 'absent') });
     await assert.rejects(probe({ file }, undefined, broken), {
       status: 503,
-      message: name,
+      cause: name,
     });
     assert.equal(broken.status().ready, false);
   }
