@@ -80,11 +80,12 @@ export const mapClauses = (text, change) =>
     change(wordsOf(clause), endingOf(text[at + clause.length])),
   );
 
-const WRITTEN_ONLY = /[的是了們這那不沒他她它在麼之於]/;
-const MOSTLY_CANTONESE = /^(?:畀|餸|晒|呢個|依個|就係|都係|真係)$/;
-// Legal Chinese has 係 too, but not after these.
-const SPOKEN_COPULA =
-  /(?:^|[我你，！？])係(?!數)|係[呀啊咪]|[我你]仲|[我你][食飲做講聽行玩等返]緊/;
+const WRITTEN_ONLY =
+  /[的是了們這那不沒他她它在麼之於便及與很吧嗎也說看吃給還些]/;
+const MOSTLY_CANTONESE = /^(?:畀|晒|仲|嘈|唧)$/;
+// Legal Chinese has 係 too, before such words as 指.
+const SPOKEN_PHRASE =
+  /(?<![關聯維干確實])係(?![數指由為屬依根因以])|[我你][食飲做講聽行玩等返]緊|[一二三四五六七八九十百千萬幾兩\d]蚊|[未點]呀|[食飲揀返]啦/;
 
 // A word that could be cut another way shows nothing: 而家長 may be 而 and 家長.
 function isSpokenWord({ text }, at, words) {
@@ -110,7 +111,7 @@ export function isCantonese(text) {
       (!soundsWritten &&
         (MOSTLY_CANTONESE.test(word.text) || isSpokenWord(word, at, words))));
   return (
-    (SPOKEN_COPULA.test(text) && !soundsWritten) ||
+    (SPOKEN_PHRASE.test(text) && !soundsWritten) ||
     (text.match(CLAUSE) ?? []).some(clause => wordsOf(clause).some(showsIt))
   );
 }

@@ -14,6 +14,9 @@ const SPELLINGS = Object.fromEntries(
 const SPELLING = new RegExp(`${Object.keys(SPELLINGS).join('|')}`, 'g');
 // 呢 marks a topic, which writing joins to what is said of it.
 const TOPIC_PAUSE = /(?<!嘅話|時候|之後)呢，(?=就|都|亦|係[^呀啊，])/g;
+const TOPIC_JIU =
+  /(?<!如果[^。！？]{0,60}|嘅話|時候|之後)呢，?就(?![係嚟快算])/g;
+const NEEDLESS_IF = /(?<=如果[^。！？]{1,60})嘅話/g;
 const TOPIC_MARK = /呢(?=[，。…⋯！就]|$)/g;
 // What follows a final particle is another clause, though no pause was written.
 const RUN_ON =
@@ -41,7 +44,9 @@ export function toWritten(text) {
     return text;
   }
   const plain = withoutFillers(spelt)
+    .replace(TOPIC_JIU, '')
     .replace(TOPIC_PAUSE, '')
+    .replace(NEEDLESS_IF, '')
     .replace(TOPIC_MARK, '')
     .replace(MA_THAT_ASKS_NOTHING, '嘛')
     .replace(RUN_ON, '$1，');
