@@ -111,6 +111,75 @@ test('a choice that is no reading of its character is ignored', () => {
   assert.equal(readingsOf('銀行', wrong), 'ngan4 hong4');
 });
 
+const chosenIn = (text, choices, language = 'yue') => {
+  const { spoken, tokens, applied } = describeReading(text, {
+    language,
+    choices,
+  });
+  const said = character =>
+    tokens.filter(one => one.text === character).map(one => one.reading);
+  return { spoken, tokens, applied, said };
+};
+
+test('a name is one word, so correcting 單 in it leaves 埋單 and 張單', () => {
+  const text = '單志明埋單，張單好貴';
+  const { word, at, options } = chosenIn(text).tokens[0];
+  assert.equal(word, '單志明');
+  assert.match(options.find(one => one.reading === 'daan1').example.word, /單/);
+  assert.deepEqual(chosenIn(text, [{ word, at, reading: 'sin4' }]).said('單'), [
+    'sin4',
+    'daan1',
+    'daan1',
+  ]);
+});
+
+test('"only here" holds for one place, and survives edits to other sentences', () => {
+  const { word, at, here } = chosenIn('好重，好重。').tokens[3];
+  const choices = [{ word, at, here, reading: 'zung6' }];
+  assert.deepEqual(chosenIn('好重。好重，好重。', choices).said('重'), [
+    'cung5',
+    'cung5',
+    'zung6',
+  ]);
+});
+
+test('a figure can be a date, fraction, quantity or digits', () => {
+  const as = (figure, kind, text = figure, language) =>
+    chosenIn(text, [{ figure, as: kind }], language).spoken;
+  assert.equal(as('8/10', 'date'), '十月八號。');
+  assert.equal(as('8/10', 'fraction', '8/10 停水'), '十分之八停水。');
+  assert.equal(as('101', 'quantity', '搭101'), '搭一百零一。');
+  assert.equal(as('2000-3000', 'digits'), '二零零零、三零零零。');
+  assert.equal(as('101', 'digits', '101人，$101'), '一零一人，一百零一蚊。');
+  assert.equal(as('3/4', 'date', 'Add 3/4', 'en'), 'Add the third of April.');
+
+  const { figure } = chosenIn('有101人，101人').tokens.at(-2);
+  assert.deepEqual([figure.text, figure.as], ['101', 'quantity']);
+  const choices = [{ figure: '101', as: 'digits', here: figure.here }];
+  assert.equal(
+    chosenIn('有101人，101人', choices).spoken,
+    '有一百零一人，一零一人。',
+  );
+});
+
+test('only the choices that change a text are applied', () => {
+  const changing = { word: '銀行', at: 1, reading: 'hong2' };
+  const { here } = chosenIn('銀行30間銀行').tokens[1];
+  const holdingBack = { ...changing, reading: 'hong4', here };
+  const choices = [
+    { word: '音樂', at: 1, reading: 'lok6' },
+    { word: '銀行', at: 0, reading: 'ngan4' },
+    { figure: '30', as: 'quantity' },
+    holdingBack,
+    changing,
+  ];
+  assert.deepEqual(chosenIn('銀行30間銀行', choices).applied, [
+    holdingBack,
+    changing,
+  ]);
+  assert.deepEqual(chosenIn('你好', choices).applied, []);
+});
+
 test('every reading on offer can be chosen', () => {
   const text = '我哋平平哋講下，一點兒也不好，慢慢地睡着了，和東西嘅垃圾吓';
   for (const language of ['yue', 'cmn', 'cmn-TW']) {

@@ -80,8 +80,12 @@ const STEPS = [
     /@[._]@|=[._ ]=|>[._]<|\^[oO]\^|(?<![A-Za-z])(?:[Oo]rz|QAQ|T_+T)(?![A-Za-z])/g,
     part,
   ],
-  // One asterisk between figures is a times sign.
-  [/\*{2,}|(?<!\d ?)\*|\*(?! ?\d)|~~+|`+|\\(?=[!-/:-@[-`{-~])/g, silence],
+  [/(?<![\d*])(\*{1,2})([^*\n]{0,200}5)(\1)/g, keepInside],
+  // One asterisk between figures is a times sign, and 5** is a grade.
+  [
+    /(?<!(?<![\d.])5\*?)(?:\*{2,}|(?<!\d ?)\*|\*(?! ?\d))|~~+|`+|\\(?=[!-/:-@[-`{-~])/g,
+    silence,
+  ],
   [/(?<![A-Za-z\d_])_+|(?<!_)_+(?![A-Za-z\d_])/g, silence],
   [/\|/g, part],
 

@@ -35,12 +35,14 @@ export const fullDateRules = say => [
 ];
 
 const CLOCK = String.raw`(?:[01]?\d|2[0-4])`;
-const HALF_DAY = String.raw` ?[AaPp]\.?[Mm](?![A-Za-z])(?:(?<=\.[Mm])\.)?`;
+const HALF_DAY = String.raw` ?(?:[AaPp]\.?[Mm]|(?<=12(?:[:.]\d\d)? ?)(?:nn|NN|noon|mn|MN|midnight))(?![A-Za-z])(?:(?<=\.[Mm])\.)?`;
 const TIME = String.raw`${CLOCK}(?:(?:[:.][0-5]\d)?${HALF_DAY}|:[0-5]\d(?::[0-5]\d)?(?!\d))`;
 
 function parseTime(written) {
   const [hour, minute = 0, second = 0] = written.match(/\d+/g).map(Number);
-  const halfDay = written.match(/[ap]/i)?.[0].toLowerCase();
+  const mark = written.match(/[a-z]/i)?.[0].toLowerCase();
+  // Noon and midnight.
+  const halfDay = { n: 'p', m: 'a' }[mark] ?? mark;
   return { hour, minute, second, halfDay };
 }
 
@@ -113,7 +115,7 @@ export const LATIN_RULES = [
     sign === '#' ? 'C sharp' : 'C plus plus',
   ),
   rule(
-    /(?<!\p{Script=Greek})[α-ωΑ-ΡΣ-Ω](?!\p{Script=Greek})/u,
+    /(?<!\p{Script=Greek})(?!μ(?:[gmLl]|mol)\d?\b)[α-ωΑ-ΡΣ-Ω](?!\p{Script=Greek})/u,
     ([letter]) => ` ${GREEK[letter.toLowerCase().charCodeAt(0) - 0x3b1]} `,
   ),
 ];

@@ -1,3 +1,4 @@
+import { normalised } from '../../../../core/normalised.js';
 import { BREAK, SILENT } from './markup.js';
 
 // Simplified radicals that text copied from a PDF holds in place of characters.
@@ -22,9 +23,9 @@ export const toPlainForms = masked =>
     .replace(/(?<=\d)[⁰¹²³⁴-⁹]+/g, power => `^${power}`)
     .replace(/[⺀-⻿]/g, found => CHARACTERS[RADICALS.indexOf(found)] ?? found)
     .replace(/[’´]/g, "'")
-    .replace(/[^ -~，。！？；：、…一-鿿]+/g, run => run.normalize('NFKC'))
+    .replace(/[^ -~，。！？；：、…一-鿿]+/g, run => normalised(run, 'NFKC'))
     .replace(/[A-Za-z\u00c0-\u024f\u1e00-\u1eff]\p{M}*/gu, letter =>
-      letter.normalize('NFD').replace(/\p{M}/gu, ''),
+      normalised(letter, 'NFD').replace(/\p{M}/gu, ''),
     )
     .replace(/(?<=\d)[：∶](?=\d)/g, ':')
     .replace(/[−‐‑‒–]|(?<=\d)—(?=\d)/g, '-')

@@ -16,24 +16,54 @@ export const anyOf = words =>
     .map(word => word.replace(/[$()*+./?[\\\]^{|}]/g, '\\$&'))
     .join('|')})`;
 
+/** Origins after `edits`: new text comes from the first figure in what it replaced. */
+function follow(origins, edits) {
+  const followed = [];
+  let from = 0;
+  for (const [at, end, length] of [...edits, [origins.length, 0, 0]]) {
+    while (from < at) {
+      followed.push(origins[from++]);
+    }
+    const figure = origins.slice(at, end).find(one => one !== undefined);
+    for (let i = 0; i < length; i++) {
+      followed.push(figure);
+    }
+    from = end;
+  }
+  return followed;
+}
+
 /**
  * `say(match, context)` gives the words for a match, or nothing to leave it
  * for later rules. The context holds the text just `before` and `after`.
+ * `trace.origins` is kept in step: the number of the figure that each unit came from.
  */
 export function rule(expression, say) {
   const everywhere = new RegExp(expression.source, `${expression.flags}g`);
-  return (text, style) =>
-    text.replace(everywhere, (...found) => {
+  return (text, { language, dayFirst, trace }) => {
+    // Most rules match nothing, and a test is far cheaper than a replacement.
+    if (!expression.test(text)) {
+      return text;
+    }
+    const edits = [];
+    const said = text.replace(everywhere, (...found) => {
       const at = found.at(-2);
       const end = at + found[0].length;
-      return (
-        say(found, {
-          ...style,
-          before: text.slice(Math.max(0, at - CONTEXT), at),
-          after: text.slice(end, end + CONTEXT),
-        }) ?? found[0]
+      const before = text.slice(Math.max(0, at - CONTEXT), at);
+      const after = text.slice(end, end + CONTEXT);
+      const words = String(
+        say(found, { language, dayFirst, before, after }) ?? found[0],
       );
+      if (words !== found[0]) {
+        edits.push([at, end, words.length]);
+      }
+      return words;
     });
+    if (edits.length) {
+      trace.origins = follow(trace.origins, edits);
+    }
+    return said;
+  };
 }
 
 export const applyRules = (rules, text, style) =>

@@ -6,16 +6,16 @@ const SHORTEST_CUT = 8;
 
 const CLOSERS = `"'”’」』）)】》\\]${SILENT}${BREAK}`;
 const END = new RegExp(
-  `(?:[。｡！？!?‼⁇⁈⁉]+|\\.+(?=[${CLOSERS}]*(?:[\\s\\p{Script=Han}]|$)))[${CLOSERS}]*|\\n`,
+  `(?:[。｡！？!?‼⁇⁈⁉]+|(?<!\\.)\\.+(?=[${CLOSERS}]*(?:[\\s\\p{Script=Han}]|$)))[${CLOSERS}]*|\\n`,
   'gu',
 );
 const CLAUSE_END =
   /[，；;、…]+|[,:：](?!\d)|(?<=\p{Script=Han}) (?=\p{Script=Han})/gu;
 
 const NEVER_FINAL =
-  /\b(?:Mrs?|Ms|Dr|Prof|Rev|Mt|Capt|Sgt|Hon|vs|approx|Tel|e\.g|i\.e|cf|(?<![.\d°'/])[A-HJ-Z])$/;
+  /\b(?:Mrs?|Ms|Dr|Prof|Rev|Mt|Capt|Sgt|Hon|vs|approx|Tel|Blk|Twr|Flr|Rm|e\.g|i\.e|cf|(?<![.\d°'/])[A-HJ-Z])$/;
 const SOMETIMES_FINAL =
-  /(?:\b(?:[Nn]o|St|Rd|Ave|Jr|Sr|Ltd|Inc|Co|Corp|Dept|Fig|Vol|Rm|etc|ext|pp?|ft|lbs?|oz|min|hrs?|Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec|Mon|Tue|Wed|Thu|Fri|Sat|Sun)|[A-Za-z]\.[A-Za-z])$/;
+  /(?:\b(?:[Nn]o|St|Rd|Ave|Jr|Sr|Ltd|Inc|Co|Corp|Dept|Fig|Vol|Bldg|etc|ext|pp?|ft|lbs?|oz|min|hrs?|Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec|Mon|Tue|Wed|Thu|Fri|Sat|Sun)|[A-Za-z]\.[A-Za-z])$/;
 const LIST_NUMBER = /(?:^|[\n：:；;，。])[\0 ]*(?:\d{1,2}|[a-z])$/;
 
 function isAbbreviation(text, stopAt) {

@@ -68,22 +68,30 @@ function pauseFor(mark, before, after) {
 
 /**
  * Tokens of a sentence that is already written out. `syllables` has an entry for
- * each code point that the voice can say as Chinese. Whatever is neither said nor
- * plainly soundless is added to `unsayable`.
+ * each code point that the voice can say as Chinese, and `origins` the figure that each unit
+ * came from. Whatever is neither said nor plainly soundless is added to `unsayable`.
  */
-export function tokenise(said, syllables, unsayable) {
+export function tokenise(said, { syllables, origins }, unsayable) {
   const isShouting =
-    !/[a-z]/.test(said) && /(?:[A-Z]{2,}\W+){2}[A-Z]{2}/.test(said);
+    !/[a-z]/.test(said) && /[A-Z]{2}\W+[A-Z]{2,}\W+[A-Z]{2}/.test(said);
   const tokens = [];
+  const add = (token, index) =>
+    tokens.push(
+      origins[index] === undefined
+        ? token
+        : { ...token, figure: origins[index] },
+    );
   let position = 0;
   for (const { 0: piece, 1: han, 2: word, index } of said.matchAll(PIECE)) {
     const before = said.slice(Math.max(0, index - 2), index);
     const after = said.slice(index + piece.length, index + piece.length + 2);
     const pause = !han && !word && pauseFor(piece, before, after);
     if (han && syllables[position]) {
-      tokens.push(syllables[position]);
+      add(syllables[position], index);
     } else if (word) {
-      tokens.push(...englishTokens(word, { isShouting, after }));
+      englishTokens(word, { isShouting, after }).forEach(one =>
+        add(one, index),
+      );
     } else if (pause) {
       if (tokens.at(-1)?.kind === 'pause' && tokens.at(-1).text === ' ') {
         tokens.pop();

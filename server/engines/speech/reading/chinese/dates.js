@@ -6,8 +6,11 @@ const SPAN_BEFORE = pattern`${words('有 超過 長達 歷時 距今 足足 將�
 const SPAN_AFTER = pattern`^[嘅的]?${words('歷史 文化 文明 之久 咁耐 咁多 那麼久')}`;
 const YEAR_AFTER = pattern`^(?:\d\d?月|[一二三四五六七八九十]+月|${words('出世 出生 回歸 畢業 度 尾 底 初 頭 嗰陣 嗰年 那年')})`;
 const DATE_BEFORE = pattern`${words('日期 喺 於 在 由 從 到 至 截至 截止 生日 定 改 今日 今天 聽日 明天 限期')}[係是為为:：]?$`;
-const DATE_AFTER = pattern`^(?: ?\(?${words('星期 禮拜 週 周')}|\([一二三四五六日]\)| ?\d\d?:| ?${words('截止 前 之前 起 開始 至 到 號 日 當日 當天 嗰日 那天 朝早 上晝 下晝 夜晚 早上 上午 下午 晚 放假 開 見 出發 生效 國慶 聖誕 元旦 除夕 開學 開幕 到期 交 出世 出生 生日 回歸 假期 舉行 發售 上映 公布 休息')})`;
-const PORTION_AFTER = pattern`^[嘅的]?${words('分 杯 茶匙 湯匙 匙 碗 個 人 斤 磅 吋 寸 以上 以下 左右')}`;
+const DATE_AFTER = pattern`^(?: ?\(?${words('星期 禮拜 週 周')}|\([一二三四五六日]\)| ?\d\d?:| ?${words('截止 前 之前 起 開始 至 到 號 日 當日 當天 嗰日 那天 朝早 上晝 下晝 夜晚 早上 上午 下午 晚 放假 開 見 出發 生效 國慶 聖誕 元旦 除夕 開學 開幕 到期 交 出世 出生 生日 回歸 假期 舉行 發售 上映 公布 休息 停 暫停 上堂 上課 考試 測驗 交功課 返 面試 覆診 搬 入伙 結婚 請假 得唔得 得閒 約 去 飛 出糧 派 收 正式 全日 中午 凌晨 當晚 嗰晚 之後 或之前 止 啟用 復課 補課 維修 送貨 取貨')})`;
+const COMMON_FRACTION = /^(?:1\/[2-58]|2\/[35]|3\/[458]|4\/5)$/;
+const HAS_HAN = /\p{Script=Han}/u;
+const PORTION_BEFORE = pattern`${words('佔 約 有 得 剩 剩返 剩低 咗 了 減 加 超過 等於 不足 不到 唔夠 只 近 達 逾 的 嘅 分 評分 進度 機會 機率 = + × 畀 給 攞')}[係是為为:： ]?$`;
+const PORTION_AFTER = pattern`^[嘅的]?${words('分 杯 茶匙 湯匙 匙 碗 個 人 斤 磅 吋 寸 以上 以下 左右 份 包 粒 片 隻 條 塊 支 罐 市民 學生 受訪 機會 面積 價 拍')}`;
 const SCORE_BEFORE = pattern`${words('比分 比數 比例 比率 贏 輸 勝 負 賽果')}[係是為为咗了 :：]?$`;
 const SCORE_AFTER = pattern`^[嘅的]?${words('比例 比分 比數 贏 輸 勝 擊敗 戰勝 險勝 不敵 領先 落後')}`;
 const DAY_PERIOD = pattern`${words('朝早 上晝 下晝 晏晝 晚 晚黑 凌晨 半夜 早上 上午 中午 下午 晚上 朝')}$`;
@@ -63,7 +66,7 @@ function sayTimes([from, to], style) {
   return first + rangeWord(style) + second.slice(isSamePeriod ? 2 : 0);
 }
 
-const sayDay = ({ month, day }, style) =>
+export const sayDay = ({ month, day }, style) =>
   `${cardinal(month, style)}月${cardinal(day, style)}` +
   (/^[日號号]/.test(style.after) ? '' : style.language === 'yue' ? '號' : '日');
 
@@ -81,7 +84,19 @@ function isCalendarYear(figure, { before, after }) {
   return figure.length === 4 && figure > '1000' && figure < '2200' && !isSpan;
 }
 
+const HOURS_BEFORE = pattern`(?:${words('時間 時段 營業 開放 辦公 服務 返 更 每日 每天 假期 平日')}|(?:星期|[週周至])[一二三四五六日])[:： )]{0,2}$`;
+const FOUR_DIGIT_TIME = String.raw`([01]\d|2[0-4])([0-5][05]|[25]9)`;
+
 export const DATE_RULES = [
+  rule(
+    pattern`(?<![\d$-])${FOUR_DIGIT_TIME}(${DASH}|至|到)${FOUR_DIGIT_TIME}(?![\d年蚊元人呎個-])`,
+    ([found, hour, minute, joint, toHour, toMinute], { before }) =>
+      HOURS_BEFORE.test(before) ||
+      found.startsWith('0') ||
+      (hour < 19 && `${minute}${toMinute}`.includes('30'))
+        ? `${hour}:${minute}${joint}${toHour}:${toMinute}`
+        : null,
+  ),
   rule(/(?<=[\d日號号]) ?\(([一二三四五六日])\)/, ([, weekday], { before }) =>
     /[月/.-]\d\d?[日號号]?$/.test(before) ? ` 星期${weekday}` : null,
   ),
@@ -133,13 +148,28 @@ export const DATE_RULES = [
       );
     },
   ),
+  rule(
+    pattern`(?<![\d/.])\d\d?\/\d\d?(?:(?:${words('、 ， , 及 同 和 或 & 至 到')}) ?\d\d?\/\d\d?(?![\d/])){1,30}`,
+    ([list], style) => {
+      const dates = list.match(/\d+\/\d+/g);
+      const dateOf = one => dayAndMonth(...one.split('/'), style.dayFirst);
+      return dates.every(dateOf) &&
+        !dates.every(one => COMMON_FRACTION.test(one))
+        ? list.replace(/\d+\/\d+/g, one => sayDay(dateOf(one), style))
+        : null;
+    },
+  ),
   rule(/(?<![\d/.])(\d\d?)\/(\d\d?)(?![\d/])/, ([found, a, b], style) => {
     const isDate =
       DATE_BEFORE.test(style.before) ||
       DATE_AFTER.test(style.after) ||
       /^0|\/0/.test(found) ||
       ((Number(a) > 12 || Number(a) >= b) && found !== '24/7') ||
-      (!style.dayFirst && Number(b) > 20);
+      (!style.dayFirst && Number(b) > 20) ||
+      (!COMMON_FRACTION.test(found) &&
+        found !== '24/7' &&
+        !PORTION_BEFORE.test(style.before) &&
+        HAS_HAN.test(style.before + style.after));
     const date = dayAndMonth(a, b, style.dayFirst);
     return isDate && date && !PORTION_AFTER.test(style.after)
       ? sayDay(date, style)

@@ -1,5 +1,6 @@
 import { currencyName, moneyRules } from '../currencies.js';
-import { NUMBER, pattern, rule, valueOf } from '../rules.js';
+import { DASH, NUMBER, pattern, rule, valueOf } from '../rules.js';
+import { UNIT, unitName } from '../units.js';
 import {
   MEASURE,
   cardinal,
@@ -68,15 +69,34 @@ function sayMoney({ sign, amounts, typed }, style) {
 }
 
 const PER = words(
-  '人 位 個 件 份 張 次 程 晚 日 天 週 周 月 年 小時 鐘 分鐘 堂 斤 磅 公斤 呎 尺 坪 平方米 杯 盒 包 碗 隻 碟 支 枝 樽 瓶 罐 袋 箱 打 條 粒 對 雙 套 房 本 部 台 間 節 季 克 噸 升 公里',
+  '人 位 個 件 份 張 次 程 晚 日 天 週 周 月 年 小時 鐘 分鐘 堂 斤 磅 公斤 呎 尺 坪 平方米 杯 盒 包 碗 隻 碟 支 枝 樽 瓶 罐 袋 箱 打 條 粒 對 雙 套 房 本 部 台 間 節 季 克 噸 升 公里 公升 毫升 米 平方呎 立方米 両 兩 安士 片 串 籠 底 客 席 圍 枱 場 局 課 期 戶 股 手 度 秒 個月 星期 個鐘 頁 字 名 組 隊 車 架 卷 排',
 );
+
+const ONE_PRICE = String.raw`[A-Z]{0,3}[$¥€£]${NUMBER}[萬万kK]?`;
+const PRICE = String.raw`${ONE_PRICE}(?:${DASH}(?:${ONE_PRICE}|${NUMBER}))?(?:起|蚊|元)?`;
+const AMOUNT = String.raw`(?:${NUMBER}${DASH})?${NUMBER}(?:[萬万]?${MEASURE}| ?${UNIT})`;
+const IS_PRICE = /[$¥€£蚊元]/;
+const IS_ONE_UNIT = /(?:km\/hr?|m\/s)$/i;
 
 export const MONEY_RULES = [
   rule(/(?<![\w萬万千蚊元] ?)-(?=[A-Z]{0,3}[$¥€£]\d)/, () => '負'),
   rule(pattern`(?<=\d)w(?![A-Za-z]|${words('快充 充電 燈')})`, () => '萬'),
+  // A rate is said from its end: 每位八十蚊.
   rule(
-    pattern`((?:[A-Z]{0,3}[$¥€£])${NUMBER}[萬万kK]?|${NUMBER}[萬万]?${MEASURE}) ?\/ ?(${PER})`,
-    ([, price, per]) => `每${per}${price}`,
+    pattern`(${PRICE}|${AMOUNT}) ?\/ ?(?:(${NUMBER} ?|半)?(${PER})|(${NUMBER} ?)?(${UNIT}))`,
+    ([found, amount, many = '', per, manyUnits = '', unit], style) => {
+      // 60km/h is one unit, and 5kg/11lb one weight twice.
+      if (
+        IS_ONE_UNIT.test(found) ||
+        (manyUnits && !/^10*\b/.test(manyUnits) && !IS_PRICE.test(amount))
+      ) {
+        return null;
+      }
+      const name = per ?? unitName(unit, style.language).replace('#', '');
+      const lead = style.before.endsWith('每') ? '' : '每';
+      const each = (many || manyUnits).trim().replace(/^1$/, '');
+      return `${lead}${/\d/.test(each) ? count(each, style) : each}${name}${amount}`;
+    },
   ),
   ...moneyRules(
     {

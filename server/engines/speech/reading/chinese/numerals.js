@@ -30,6 +30,9 @@ export function cardinal(figure, { language }) {
 export const count = (figure, style) =>
   String(figure) === '2' ? '兩' : cardinal(figure, style);
 
+export const fraction = (top, bottom, style) =>
+  `${cardinal(bottom, style).replace(/^一(?=[百千萬]$)/, '')}分之${cardinal(top, style)}`;
+
 export const rangeWord = ({ language }) => (language === 'yue' ? '至' : '到');
 
 const TYPED_ALREADY = {

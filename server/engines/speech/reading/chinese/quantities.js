@@ -5,15 +5,16 @@ import {
   cardinal,
   count,
   digits,
+  fraction,
   rangeWord,
   withName,
   words,
 } from './numerals.js';
 
 const MINUS = String.raw`(?<![A-Za-z\d%°)])-`;
-const ORDINAL_BEFORE = pattern`(?:${words('第 星期 禮拜 週 周 初 其')}|[\d一二三四五六七八九十]點|第\d+[-~至到、]|[A-Z萬万千百])$`;
-// 2座 and 2期 with nothing counted after them are part of an address.
-const ORDINAL_AFTER = pattern`^[座期](?!${HAN})|^[座期段棟栋幢][\d一二三四五六七八九十]|^(?:[-~至到、]\d+)?${words('單元 季度 年級 年班 班房 班同學 級地震 級警 期工程 手 分之 星級 次元 次方 人世界 大爺 號 月 樓')}`;
+const ORDINAL_BEFORE = pattern`(?:${words('第 星期 禮拜 週 周 初 其')}|[\d一二三四五六七八九十]點|第\d+[-~至到、]|[A-Z萬万千百]|(?<![其當当之集抽估打加最])[小中])$`;
+// 2座 and 2期 are part of an address, unless what they count follows.
+const ORDINAL_AFTER = pattern`^座(?!${words('山 高山 橋 大橋 天橋 大廈 大樓 樓高 住宅 城 建築 塔 島 獎 新 工廈 商廈 廟 雕')})|^期(?!${HAN})|^期${words('住戶 居民 業主 商場 單位 停車場 會所 項目')}|^[座期段棟栋幢][\d一二三四五六七八九十]|^(?:[-~至到、]\d+)?${words('單元 季度 年級 年班 班房 班同學 級地震 級警 期工程 手 分之 星級 次元 次方 人世界 大爺 號 月 樓')}`;
 const COUNT_AFTER = pattern`^(?:(?:${DASH}|[至到或、])\d+)?[多幾几]?${MEASURE}`;
 const AMOUNT_BEFORE = pattern`${words('價 價格 價錢 費 薪 租 共 賣 減 滿')}[係是為为:：]?$`;
 // Narrower, since 2026台北 and 2026屆 are years.
@@ -112,7 +113,7 @@ export const QUANTITY_RULES = [
     ([, whole, top, bottom], style) =>
       Number(top) < Number(bottom)
         ? (whole ? `${cardinal(whole, style)}又` : '') +
-          `${cardinal(bottom, style).replace(/^一(?=[百千萬]$)/, '')}分之${cardinal(top, style)}`
+          fraction(top, bottom, style)
         : null,
   ),
   rule(pattern`${NUMBER}(?::${NUMBER})+`, ([ratio], style) =>

@@ -14,10 +14,23 @@ const TITLES = {
   St: 'Saint',
 };
 const STREETS = { St: 'Street', Dr: 'Drive', Rd: 'Road', Ave: 'Avenue' };
+const IN_ADDRESSES = Object.fromEntries(
+  `Rm:Room Blk:Block Twr:Tower Flr:Floor Flt:Flat Bldg:Building Ctr:Centre Apt:Apartment Gdn:Garden Gdns:Gardens
+  Hse:House Blvd:Boulevard Hwy:Highway Stn:Station Kln:Kowloon Ind:Industrial Comm:Commercial Ste:Suite`
+    .split(/\s+/)
+    .map(pair => pair.split(':'))
+    .flatMap(([short, full]) =>
+      /^(?:Rm|Blk|Twr|Flr)$/.test(short)
+        ? [short, short.toUpperCase(), short.toLowerCase()].map(form => [
+            form,
+            full,
+          ])
+        : [[short, full]],
+    ),
+);
 const BEFORE_FIGURES = {
   No: 'number',
   no: 'number',
-  Rm: 'room',
   Fig: 'figure',
   Vol: 'volume',
   ext: 'extension',
@@ -65,11 +78,19 @@ export const SHORT_FORM_RULE = rule(
   ([, short]) => OTHERS[short],
 );
 
-export const ABBREVIATION_RULES = [
+export const ADDRESS_RULES = [
   rule(
-    pattern`(?<=\b[A-Z][a-z']+ |\d(?:st|nd|rd|th) )(${keys(STREETS)})\b\.?(?! ?[A-Z])`,
+    pattern`(?<=\b[A-Z][a-z']{1,20} |\d(?:st|nd|rd|th) )(${keys(STREETS)})\b\.?(?! ?[A-Z])`,
     ([, street]) => STREETS[street],
   ),
+  rule(
+    pattern`\b(${keys(IN_ADDRESSES)})(?![A-Za-z])\.?(?: ?(?=\d))?`,
+    ([, short]) => `${IN_ADDRESSES[short]} `,
+  ),
+];
+
+export const ABBREVIATION_RULES = [
+  ...ADDRESS_RULES,
   TITLE_RULE,
   rule(
     pattern`\b(${keys(BEFORE_FIGURES)})\. ?(?=\d)`,
@@ -78,7 +99,7 @@ export const ABBREVIATION_RULES = [
   SHORT_FORM_RULE,
   rule(/\bw\/ /, () => 'with '),
   rule(
-    /(?<=\b[A-Z][a-z]+ )(?:I{2,3}|IV|VI{1,3}|IX|XI{1,2})\b/,
+    /(?<=\b[A-Z][a-z]{1,20} )(?:I{2,3}|IV|VI{1,3}|IX|XI{1,2})\b/,
     ([numeral], { before }) => {
       const value = ROMAN.indexOf(numeral) + 1;
       return RULERS.test(before) ? `the ${ordinal(value)}` : cardinal(value);

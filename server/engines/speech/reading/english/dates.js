@@ -25,7 +25,7 @@ export const COUNTED =
 
 const dayOfMonth = (days, month, { before }) =>
   `${/\bthe $/i.test(before) ? '' : ' the '}${days} of ${month} `;
-const sayDay = ({ day, month }, context) =>
+export const sayDay = ({ day, month }, context) =>
   dayOfMonth(ordinal(day), MONTHS[month - 1], context);
 const days = (from, to) => [from, to].filter(Boolean).map(ordinal).join(' to ');
 

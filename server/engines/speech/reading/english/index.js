@@ -12,7 +12,13 @@ import {
 import { DASH, NUMBER, applyRules, pattern, rule, valueOf } from '../rules.js';
 import { UNIT, unitName } from '../units.js';
 import { ABBREVIATION_RULES } from './abbreviations.js';
-import { COUNTED, DATE_RULES, NAME_RANGE_RULES, YEAR_RULE } from './dates.js';
+import {
+  COUNTED,
+  DATE_RULES,
+  NAME_RANGE_RULES,
+  YEAR_RULE,
+  sayDay,
+} from './dates.js';
 import { ORDINAL_RULE, cardinal, digits, ordinal } from './numerals.js';
 
 const SCALES = { k: 'thousand', m: 'million', b: 'billion', bn: 'billion' };
@@ -99,6 +105,7 @@ const QUANTITY_RULES = [
   rule(/(?<=\d)m\b/, (_, { after }) => (COUNTED.test(after) ? 'M' : null)),
   rule(/(?<=\b\d\d?)p\b/, () => ' pence'),
   rule(/(?<=\d) ?- ?(?=\d+ ?=)/, () => ' minus '),
+  rule(/(?<=5)\*\*?(?!\*| ?\d)/, ([stars]) => ' star'.repeat(stars.length)),
   rule(/(?<=\d) ?[*x×] ?(?=\d)|(?<=\d)[x×](?![A-Za-z])/, () => ' times '),
   rule(/(?<=\d)\^(\d+)/, ([, power]) =>
     power === '2' ? ' squared ' : ` to the power of ${power}`,
@@ -193,7 +200,7 @@ const SIGN_RULES = [
 ];
 
 /** Writes a sentence's figures, signs and abbreviations out in English. */
-export const writeOutEnglish = sentence =>
+export const writeOutEnglish = (sentence, style) =>
   applyRules(
     [
       ...LATIN_RULES,
@@ -203,5 +210,17 @@ export const writeOutEnglish = sentence =>
       ...SIGN_RULES,
     ],
     sentence,
-    { dayFirst: true },
+    style,
   );
+
+export const ENGLISH_WORDING = {
+  date: sayDay,
+  fraction,
+  quantity: cardinal,
+  digits: figure =>
+    figure
+      .replace(/[^\d.]/g, ', ')
+      .replaceAll('.', ' point ')
+      .replace(/\d+/g, digits),
+  to: () => ' to ',
+};

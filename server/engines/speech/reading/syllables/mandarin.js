@@ -3,6 +3,7 @@ import { addDict, convert, pinyin, polyphonic } from 'pinyin-pro';
 import { remembered } from '../remembered.js';
 import { toSimplified } from '../script.js';
 import { correctMandarin } from './mandarinCorrections.js';
+import { readNames } from './names.js';
 
 // The dictionary takes a third of a second and 80 MB, so only a process that reads Mandarin loads it.
 let hasDictionary = false;
@@ -57,7 +58,7 @@ export function simplifyEach(characters) {
 }
 
 /** Readings before 一 and 不 change tone. */
-export function citationReadings(characters, simplified) {
+function citationReadings(characters, simplified) {
   loadDictionary();
   const readings = pinyin(simplified.join(''), {
     type: 'array',
@@ -101,7 +102,7 @@ function toneOfYi(characters, readings, i, { word, at }) {
   return next.endsWith('4') || after.startsWith('个') ? 2 : 4;
 }
 
-export function changeYiAndBu(characters, readings, places) {
+function changeYiAndBu(characters, readings, places) {
   for (let i = characters.length - 1; i >= 0; i--) {
     if (characters[i] === '一') {
       readings[i] = `yi${toneOfYi(characters, readings, i, places[i])}`;
@@ -111,7 +112,6 @@ export function changeYiAndBu(characters, readings, places) {
       readings[i] = beforeFourth ? 'bu2' : 'bu4';
     }
   }
-  return readings;
 }
 
 const OTHER_READINGS = { 一: ['yi2', 'yi4'], 不: ['bu2', 'bu5'], 儿: ['r5'] };
@@ -126,13 +126,32 @@ function alternatives(character) {
   ].filter(Boolean);
 }
 
+const segmenter = new Intl.Segmenter('zh', { granularity: 'word' });
+// ICU's time grows faster than its text.
+const STRETCH = /[^]{1,200}/gu;
+
+/** `inAccent(readings, simplified)` turns the mainland's citation readings into those wanted. */
+export function readMandarin(characters, inAccent) {
+  const simplified = simplifyEach(characters);
+  const words = characters
+    .join('')
+    .match(STRETCH)
+    .flatMap(text => Array.from(segmenter.segment(text), one => one.segment));
+  const readings = inAccent(
+    citationReadings(characters, simplified),
+    simplified,
+  );
+  const places = words.flatMap(word =>
+    Array.from(word, (_, at) => ({ word, at })),
+  );
+  changeYiAndBu(simplified, readings, places);
+  return { readings, lengths: readNames(words, readings, 'cmn') };
+}
+
 export const mandarin = {
   alternatives,
-  read(characters, places) {
-    const simplified = simplifyEach(characters);
-    const readings = citationReadings(characters, simplified).map(reading =>
-      reading === 'er5' ? 'r5' : reading,
-    );
-    return changeYiAndBu(simplified, readings, places);
-  },
+  read: characters =>
+    readMandarin(characters, readings =>
+      readings.map(reading => (reading === 'er5' ? 'r5' : reading)),
+    ),
 };

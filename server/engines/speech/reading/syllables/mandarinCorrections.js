@@ -4,7 +4,6 @@ import { corrections, where, wordList } from './corrections.js';
 
 const FIGURE = '[一二两三四五六七八九十百千万几]';
 const PRONOUN = '[我你您他她它们咱]';
-const TITLE = '(?:先生|小姐|太太|女士|医生|老师|教授|经理|律师|校长|主任|同学)';
 const DEBT = '(?:钱|款|债|书|给|清|贷|回)';
 
 const GRAMMAR = [
@@ -71,25 +70,6 @@ const GRAMMAR = [
   where('(?<!名)媛', 'yuan2'),
   // The suffix of 点儿 and 玩儿, as against the child of 女儿.
   where('(?<=[点会这那哪玩事块孩味空活门劲花鸟])儿(?![子童女科歌时])', 'er5'),
-
-  ...Object.entries({
-    曾: 'zeng1',
-    单: 'shan4',
-    区: 'ou1',
-    仇: 'qiu2',
-    任: 'ren2',
-    华: 'hua4',
-    查: 'zha1',
-    解: 'xie4',
-    朴: 'piao2',
-    肖: 'xiao1',
-    盖: 'ge3',
-  }).map(([name, reading]) =>
-    where(
-      `(?<=姓)${name}|(?<![地社小校分主担责信调检了理见中菜订名简未]|${FIGURE})${name}(?=${TITLE})`,
-      reading,
-    ),
-  ),
 ];
 
 const WORDS = wordList(`

@@ -1,13 +1,7 @@
 import { pinyin } from 'pinyin-pro';
 import { remembered } from '../remembered.js';
 import { corrections, wordList } from './corrections.js';
-import {
-  changeYiAndBu,
-  citationReadings,
-  mandarin,
-  numbered,
-  simplifyEach,
-} from './mandarin.js';
+import { mandarin, numbered, readMandarin, simplifyEach } from './mandarin.js';
 
 // Where Taiwan's standard differs from the mainland's: character, mainland reading, Taiwan's.
 const CHANGES = `
@@ -97,12 +91,12 @@ export const taiwanese = {
     ].filter(reading => reading !== 'r5');
   },
 
-  read(characters, places) {
-    const simplified = simplifyEach(characters);
-    const readings = citationReadings(characters, simplified).map(
-      (reading, i) => inTaiwan(reading, simplified[i], simplified[i - 1]),
-    );
-    correctWords(simplified, readings);
-    return changeYiAndBu(simplified, readings, places);
-  },
+  read: characters =>
+    readMandarin(characters, (mainland, simplified) => {
+      const readings = mainland.map((reading, i) =>
+        inTaiwan(reading, simplified[i], simplified[i - 1]),
+      );
+      correctWords(simplified, readings);
+      return readings;
+    }),
 };
