@@ -41,7 +41,7 @@ async function checkFfmpeg({ ffmpeg }) {
   return [stdout.split(' Copyright')[0]];
 }
 
-// Runs the part's own self-check.
+// Loads the part, and gives the figures of its trial.
 async function checkPart(part) {
   await part.start();
   const status = part.status();
@@ -49,7 +49,10 @@ async function checkPart(part) {
   if (!status.ready || status.problem) {
     throw new Error(describeStatus(status).join('; '));
   }
-  return describeStatus(status);
+  const figures = Object.entries(status.trial ?? {}).map(
+    ([label, value]) => `${label}: ${value}`,
+  );
+  return [...describeStatus(status), ...figures];
 }
 
 export async function checkInstallation(settings) {

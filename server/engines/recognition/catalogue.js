@@ -1,5 +1,8 @@
 import { fileURLToPath } from 'node:url';
 
+/** The code of the error for speech that another recogniser must hear. */
+export const OTHER_LANGUAGE = 'other_language';
+
 const file = (path, bytes, sha256) => ({ path, bytes, sha256 });
 
 export const SENSE_VOICE = {
@@ -93,7 +96,7 @@ export const WHISPER_SMALL = {
   ],
 };
 
-/** For tests only. */
+/** Tells SenseVoice when speech is in none of its languages. */
 export const WHISPER_TINY = {
   id: 'openai/whisper-tiny',
   kind: 'whisper',

@@ -12,7 +12,13 @@ import { SILERO } from '../audio/catalogue.js';
 import { createEngineHost } from '../host/index.js';
 import { createHostedModel, createModelStore } from '../models/index.js';
 import { CAM_PLUS, ENCODER_VOICES } from '../speakers/catalogue.js';
-import { SENSE_VOICE, WHISPER_TURBO } from './catalogue.js';
+import {
+  OTHER_LANGUAGE,
+  SENSE_VOICE,
+  WHISPER_TINY,
+  WHISPER_TURBO,
+} from './catalogue.js';
+import { tryRecogniser } from './trial.js';
 
 const IDLE_MS = 2 * 60 * 1000;
 // One glibc heap, from which even the encoder's largest buffers are reused
@@ -36,15 +42,8 @@ export function createRecognitionEngine(
   { candidates = [SENSE_VOICE, WHISPER_TURBO] } = {},
 ) {
   const store = createModelStore(settings, log);
-  let detectorFolder;
-  const recognising = {
-    name: 'recognition',
-    settings,
-    log,
-    module: new URL('./worker.js', import.meta.url),
-    env: FRUGAL_MEMORY,
-    trial: call => call('checkTranscription'),
-  };
+  const folders = new Map();
+  const fetched = model => ({ model, folder: folders.get(model) });
 
   // A bad model ends its process, so it is tried in one of its own, and then runs in the recogniser's.
   const voices = createHostedModel({
@@ -54,25 +53,42 @@ export function createRecognitionEngine(
     candidates: [CAM_PLUS, { ...WHISPER_TURBO, module: null }],
     pin: settings.speakerModel,
     module: new URL('../speakers/trialWorker.js', import.meta.url),
-    idleMs: 1,
-    onReplaced: () => main.rest(),
+    options: () => ({ ffmpeg: settings.ffmpeg }),
+    trial: call => call('trial'),
+    onReplaced: () => [main, polyglot, voices].forEach(part => part.rest()),
   });
+
+  const recognising = {
+    name: 'recognition',
+    settings,
+    log,
+    module: new URL('./worker.js', import.meta.url),
+    env: FRUGAL_MEMORY,
+    async prepare(model, onProgress) {
+      const helpers = model === SENSE_VOICE ? [SILERO, WHISPER_TINY] : [SILERO];
+      for (const helper of helpers) {
+        folders.set(helper, await store.ensure(helper, { onProgress }));
+      }
+      await voices.choose(onProgress);
+      voices.rest();
+    },
+    options: () => ({
+      detectorFolder: folders.get(SILERO),
+      scout: fetched(WHISPER_TINY),
+      ...speakerOptions(voices.chosen()),
+    }),
+    trial: tryRecogniser,
+  };
 
   const main = createHostedModel({
     ...recognising,
     candidates,
     pin: settings.recogniser,
-    async prepare(_, onProgress) {
-      detectorFolder = await store.ensure(SILERO, { onProgress });
-      await voices.choose(onProgress);
-    },
-    options: () => ({ detectorFolder, ...speakerOptions(voices.chosen()) }),
   });
 
   const polyglot = createHostedModel({
     ...recognising,
     candidates: [WHISPER_TURBO],
-    options: () => ({ detectorFolder }),
     idleMs: IDLE_MS,
   });
 
@@ -91,11 +107,24 @@ export function createRecognitionEngine(
       : polyglot.choose(onProgress);
   }
 
+  async function transcribe(request, options) {
+    try {
+      return await main.call('transcribe', request, options);
+    } catch (error) {
+      if (error.code !== OTHER_LANGUAGE) {
+        throw error;
+      }
+      return polyglot.call('transcribe', request, options);
+    }
+  }
+
   function status() {
-    const { model, skipped } = voices.status();
+    const { model, skipped, progress, trial } = voices.status();
     const state = main.status();
     return {
       ...state,
+      progress: state.progress ?? progress,
+      trial: state.trial && { ...state.trial, ...trial },
       skipped: [...state.skipped, ...skipped],
       speakerModel: model === WHISPER_TURBO.id ? ENCODER_VOICES.id : model,
       slots: 1,
@@ -106,8 +135,8 @@ export function createRecognitionEngine(
   return {
     start: main.start,
     status,
-    fetchModels: main.choose,
-    transcribe: (request, options) => main.call('transcribe', request, options),
+    fetchModels: whisper,
+    transcribe,
     async hear(request, options) {
       return (await whisper()).call('hear', request, options);
     },

@@ -1,16 +1,13 @@
 // The real sherpa-onnx on a graph that has SenseVoice's inputs and metadata but
-// always gives the same scores. It tests our calls, and nothing of the model.
+// says the same for any sound. It tests our calls, and nothing of the model.
 import assert from 'node:assert/strict';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
+import { after, test } from 'node:test';
 import onnxProto from 'onnx-proto';
-import { GraphWriter } from '../onnx/graphWriter.js';
-import { hearRecording } from './hear.js';
-import { openSenseVoice } from './senseVoice.js';
-import { openVoiceActivity } from '../audio/voiceActivity.js';
+import { FLOAT, GraphWriter } from '../onnx/graphWriter.js';
+import { openSenseVoice, turnsOfResult } from './senseVoice.js';
 
 const { ModelProto, TensorProto } = onnxProto.onnx;
 const FEATURES = 560;
@@ -53,8 +50,16 @@ async function writeModel(folder) {
   SAID.forEach(
     (_, i) => (data[(i < 4 ? i : 4 * (i - 2)) * TOKENS.length + i + 1] = 1),
   );
+  // The last token is said only when a language is given.
+  const last = new Float32Array(data.length);
+  const at = data.lastIndexOf(1);
+  [data[at], last[at]] = [-1, 1];
+  const [always, whenTold] = [data, last].map(scores =>
+    graph.constant({ data: scores, shape: [1, FRAMES, TOKENS.length] }),
+  );
+  const told = graph.op('Cast', ['language'], { to: FLOAT });
   graph.finish({
-    logits: graph.constant({ data, shape: [1, FRAMES, TOKENS.length] }),
+    logits: graph.op('Add', [always, graph.op('Mul', [whenTold, told])]),
   });
   const model = ModelProto.decode(await readFile(path));
   model.metadataProps = Object.entries(METADATA).map(([key, value]) => ({
@@ -68,20 +73,41 @@ async function writeModel(folder) {
   );
 }
 
-test("SenseVoice's tokens come through sherpa-onnx as Hong Kong text", async t => {
-  const folder = await mkdtemp(join(tmpdir(), 'sensevoice-'));
-  t.after(() => rm(folder, { recursive: true }));
-  await writeModel(folder);
-  const parts = {
-    findSpeech: await openVoiceActivity(),
-    recogniser: await openSenseVoice({ folder, threads: 1 }),
-  };
-  const audioPath = fileURLToPath(new URL('./selfCheck.wav', import.meta.url));
-  assert.deepEqual(
-    await hearRecording(parts, { audioPath, task: 'transcribe' }),
-    {
-      text: '呢隻貓唔係我嘅，sorry。',
-      language: 'yue',
-    },
-  );
+const folder = await mkdtemp(join(tmpdir(), 'sensevoice-'));
+after(() => rm(folder, { recursive: true }));
+await writeModel(folder);
+const samples = new Float32Array(4 * 16000);
+
+const wording = turns =>
+  turns.map(({ language, pieces }) => [
+    language,
+    pieces.map(({ text }) => text).join(''),
+  ]);
+
+test('the language setting reaches the model', async () => {
+  const { recognise } = await openSenseVoice({ folder, threads: 1 });
+  for (const [language, text] of [
+    ['auto', '呢只猫唔系我嘅，'],
+    ['yue', '呢只猫唔系我嘅， sorry'],
+    ['mixed', '呢只猫唔系我嘅， sorry'],
+  ]) {
+    const { turns } = await recognise({ samples, spans: [] }, { language });
+    assert.deepEqual(wording(turns), [['yue', text]]);
+  }
+});
+
+test('the wording decides the language, whatever the tag', () => {
+  for (const [lang, text, language] of [
+    ['<|zh|>', '唔好郁', 'yue'],
+    ['<|ja|>', '今日开会', 'yue'],
+    ['<|yue|>', '他们没来', 'cmn'],
+    ['<|zh|>', 'ごはんを食べます', 'ja'],
+    ['<|ko|>', '안녕', 'ko'],
+  ]) {
+    const tokens = [...text];
+    const timestamps = tokens.map((_, i) => i / 4);
+    assert.deepEqual(wording(turnsOfResult({ lang, tokens, timestamps }, 3)), [
+      [language, text],
+    ]);
+  }
 });

@@ -1,15 +1,15 @@
 import path from 'node:path';
-import { cosine, SAME_SPEAKER_COSINE } from '../../../core/speakers.js';
+import { SAME_SPEAKER_COSINE } from '../../../core/speakers.js';
 import { SPEECH_RATE } from '../../../core/wav.js';
-import { decodeClip } from '../trialClips/clips.js';
 import { sampleAt } from '../audio/samples.js';
 import { CAM_PLUS } from './catalogue.js';
 
-// Shorter audio is repeated to this length, since the model pools over time.
-const LEAST_SEC = 1;
+// The model pools over blocks of 2 s, and sherpa-onnx's runtime weighs a partial block wrongly
+// (sherpa-onnx #4201). So a phrase is repeated to fill whole blocks, or loses a little of its end.
+const BLOCK = sampleAt(2);
+const SPARE_BLOCK = 0.15;
 const MARGIN_SEC = 0.05;
 const SAME_COSINE = 0.72;
-const CHECK_CLIPS = ['zh-HK_22240976', 'zh-HK_22240775', 'en_84613'];
 
 function unit(vector) {
   const length = Math.hypot(...vector) || 1;
@@ -26,25 +26,14 @@ function cut(samples, { start, end }) {
     Math.max(0, sampleAt(start - MARGIN_SEC)),
     sampleAt(end + MARGIN_SEC),
   );
+  const blocks = Math.max(1, Math.ceil(part.length / BLOCK - SPARE_BLOCK));
   return Float32Array.from(
-    { length: Math.max(part.length, sampleAt(LEAST_SEC)) },
+    { length: blocks * BLOCK },
     (_, i) => part[i % part.length] ?? 0,
   );
 }
 
-async function selfCheck(embedSamples) {
-  const [first, again, other] = await Promise.all(
-    CHECK_CLIPS.map(async name => {
-      const folder = path.join(import.meta.dirname, '../trialClips');
-      return embedSamples(await decodeClip(path.join(folder, `${name}.mp3`)));
-    }),
-  );
-  if (!(cosine(first, again) > cosine(first, other) + 0.2)) {
-    throw new Error('CAM++ cannot tell two shipped voices apart.');
-  }
-}
-
-/** Voiceprints from 3D-Speaker's CAM++. Throws if the model fails its self-check. */
+/** Voiceprints from 3D-Speaker's CAM++. */
 export async function openCampPlus(folder, threads) {
   const { default: sherpa } = await import('sherpa-onnx-node');
   const extractor = new sherpa.SpeakerEmbeddingExtractor({
@@ -59,7 +48,6 @@ export async function openCampPlus(folder, threads) {
     return unit(extractor.compute(stream));
   }
 
-  await selfCheck(embedSamples);
   return {
     id: CAM_PLUS.id,
     pointOf: ({ samples }, phrase) => embedSamples(cut(samples, phrase)),
