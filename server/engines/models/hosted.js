@@ -51,9 +51,7 @@ export function createHostedModel({
       await host.load();
       const figures =
         trial && model.files.length > 0
-          ? await cachedTrial({ name, model, folder, threads }, () =>
-              trial(host.call, model),
-            )
+          ? await cachedTrial(trial, host.call, { name, model, folder })
           : undefined;
       return { host, figures };
     } catch (error) {

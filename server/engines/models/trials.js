@@ -6,7 +6,7 @@ import project from '../../../package.json' with { type: 'json' };
 import { isReadOnly, readNote, writeNote } from './disk.js';
 
 // A result holds for these weights, this release's code and libraries, and this kind of processor.
-const keyOf = (model, threads) =>
+const keyOf = (model, trial) =>
   createHash('sha256')
     .update(
       JSON.stringify([
@@ -15,20 +15,20 @@ const keyOf = (model, threads) =>
         project.dependencies,
         project.optionalDependencies,
         cpus()[0]?.model,
-        threads,
+        String(trial),
       ]),
     )
     .digest('hex')
     .slice(0, 16);
 
-/** The figures of `trial()`, which runs only if the model has not passed it here before. */
-export async function cachedTrial({ name, model, folder, threads }, trial) {
-  const path = join(folder, 'trials', `${name}.${keyOf(model, threads)}.json`);
+/** The figures of `trial`, which runs only if the model has not passed it here before. */
+export async function cachedTrial(trial, call, { name, model, folder }) {
+  const path = join(folder, 'trials', `${name}.${keyOf(model, trial)}.json`);
   const passed = await readNote(path);
   if (passed) {
     return passed.figures;
   }
-  const figures = await trial();
+  const figures = await trial(call, model);
   try {
     await mkdir(dirname(path), { recursive: true });
     await writeNote(path, { figures });
