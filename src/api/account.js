@@ -21,9 +21,13 @@ export const revokeToken = () =>
 export const fetchCredits = params =>
   body(http.get(endpoints.credits, { params }));
 
+export const fetchReceipts = params =>
+  body(http.get(endpoints.receipts, { params }));
+
 export const fetchPacks = () => body(http.get(endpoints.packs));
 
-export const fetchPurchases = () => body(http.get(endpoints.purchases));
+export const fetchPurchases = signal =>
+  body(http.get(endpoints.purchases, { signal }));
 
-export const postPurchase = purchase =>
-  body(http.post(endpoints.purchases, purchase));
+export const postPurchase = (purchase, signal) =>
+  body(http.post(endpoints.purchases, purchase, { signal }));

@@ -1,5 +1,6 @@
 import { createParser } from 'eventsource-parser';
 import { Failure } from '../../core/failures';
+import { after } from '../utils/clock';
 import { endpoints } from './endpoints';
 import { http } from './http';
 
@@ -9,8 +10,9 @@ const SILENCE_MS = 25000;
 const MOST_CHARACTERS = 1e6;
 
 /**
- * Yields `{job, segments, cursor}` for each whole batch after `cursor`. Ends
- * when the stream does, and throws when it breaks or goes silent.
+ * Yields `{job, segments, cursor}` for each whole batch after `cursor`, and
+ * `{draft}` between them. Ends when the stream does, and throws when it breaks
+ * or goes silent.
  */
 export async function* streamChanges(jobId, cursor, signal) {
   const request = new AbortController();
@@ -19,7 +21,7 @@ export async function* streamChanges(jobId, cursor, signal) {
   let segments = [];
   let read = 0;
   let ending = null;
-  let watchdog;
+  let endWatch = () => {};
   let wake = () => {};
   const end = error => {
     ending ??= { error };
@@ -30,6 +32,8 @@ export async function* streamChanges(jobId, cursor, signal) {
     onEvent({ event, id, data }) {
       if (event === 'segment') {
         segments.push(JSON.parse(data));
+      } else if (event === 'draft') {
+        batches.push({ draft: JSON.parse(data) });
       } else if (event === 'job') {
         batches.push({ job: JSON.parse(data), segments, cursor: Number(id) });
         segments = [];
@@ -37,11 +41,11 @@ export async function* streamChanges(jobId, cursor, signal) {
     },
   });
   const take = text => {
-    clearTimeout(watchdog);
+    endWatch();
     if (ending) {
       return;
     }
-    watchdog = setTimeout(() => end(new Failure('unreachable')), SILENCE_MS);
+    endWatch = after(SILENCE_MS, () => end(new Failure('unreachable')));
     parser.feed(text.slice(read));
     read = Math.max(read, text.length);
     if (read > MOST_CHARACTERS && batches.length > 0) {
@@ -76,7 +80,7 @@ export async function* streamChanges(jobId, cursor, signal) {
     }
   } finally {
     end();
-    clearTimeout(watchdog);
+    endWatch();
     signal.removeEventListener('abort', close);
     close();
   }

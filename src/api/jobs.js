@@ -12,25 +12,22 @@ export const postLinkJob = async (request, signal) =>
     })
   ).data.job;
 
-export const postSegment = async (form, signal) =>
-  (
-    await http.post(endpoints.segments, form, {
-      signal,
-      timeout: PATIENT_MS,
-      headers: {
-        'Content-Type': 'multipart/form-data',
-        Prefer: 'respond-async',
-      },
-    })
-  ).data.segment;
+export const postSegment = (form, signal) =>
+  http.post(endpoints.segments, form, {
+    signal,
+    timeout: PATIENT_MS,
+    headers: { 'Content-Type': 'multipart/form-data', Prefer: 'respond-async' },
+  });
 
 export const fetchChanges = async (jobId, after, signal) =>
   (await http.get(endpoints.jobSegments(jobId), { params: { after }, signal }))
     .data;
 
-export const postRetry = (jobId, indexes) =>
-  http.post(endpoints.jobRetry(jobId), { indexes });
+export const postRetry = (jobId, indexes, signal) =>
+  http.post(endpoints.jobRetry(jobId), { indexes }, { signal });
 
-export const postStop = jobId => http.post(endpoints.jobStop(jobId), {});
+export const postStop = (jobId, signal) =>
+  http.post(endpoints.jobStop(jobId), {}, { signal });
 
-export const deleteServerJob = jobId => http.delete(endpoints.job(jobId));
+export const deleteServerJob = (jobId, signal) =>
+  http.delete(endpoints.job(jobId), { signal });

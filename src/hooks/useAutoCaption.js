@@ -1,35 +1,39 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Failure } from '../../core/failures';
 import { jobPrice } from '../../core/prices';
-import { captionLayer } from '../../core/studio/captionEdits';
-import { newId } from '../services/device/ids';
+import { translate } from '../i18n';
+import { inBackground } from '../services/runner';
+import {
+  captionsKind,
+  fillCaptions,
+  forgetCaptions,
+  readWantedCaptions,
+  wantCaptions,
+} from '../services/studio/autoCaptions';
 import {
   assertCanTranscribe,
   findTranscript,
   startTranscript,
-  transcriptWords,
 } from '../services/studio/transcripts';
 import { confirm } from '../stores/dialogs';
-import {
-  awaitCaptions,
-  editIfOpen,
-  layerOrFirst,
-  useEditor,
-} from '../stores/editor';
+import { layerOrFirst, useEditor } from '../stores/editor';
+import { useAction } from './useAction';
 import { useJob } from './useJob';
-import { useProjectLink } from './useProjects';
+import { useLocalQuery } from './useLocalQuery';
+import { useWork } from './useWork';
+
+const mayReplace = layer =>
+  layer.lines.length === 0 ||
+  confirm({
+    title: translate('studio:replaceLines'),
+    message: translate('studio:replaceLinesDetail'),
+    confirmLabel: translate('studio:replace'),
+  });
 
 async function request(t) {
   const { project, layerId } = useEditor.getState();
   const layer = layerOrFirst(project, layerId);
-  const replace = {
-    title: t('replaceLines'),
-    message: t('replaceLinesDetail'),
-    confirmLabel: t('replace'),
-  };
-  if (layer.lines.length > 0 && !(await confirm(replace))) {
+  if (!(await mayReplace(layer))) {
     return;
   }
   if (!(await findTranscript(project))) {
@@ -45,20 +49,17 @@ async function request(t) {
     }
     await startTranscript(project);
   }
-  awaitCaptions(project.id, layer.id);
+  await wantCaptions(project.id, layer);
 }
 
-async function fillLayer(jobId) {
-  const { project, captioningLayerId } = useEditor.getState();
-  awaitCaptions(project.id, null);
-  const words = await transcriptWords(jobId);
-  if (words.length === 0) {
-    throw new Failure('studio_no_speech');
-  }
-  editIfOpen(project.id, current => {
-    const layer = layerOrFirst(current, captioningLayerId);
-    return captionLayer(current, layer.id, words, newId);
-  });
+/** Lines were typed while the transcript was on its way. */
+async function askAgain() {
+  const { project } = useEditor.getState();
+  const { layerId } = await readWantedCaptions(project.id);
+  const layer = layerOrFirst(project, layerId);
+  await ((await mayReplace(layer))
+    ? wantCaptions(project.id, layer)
+    : forgetCaptions(project.id));
 }
 
 /**
@@ -67,24 +68,25 @@ async function fillLayer(jobId) {
  */
 export function useAutoCaption(projectId) {
   const { t } = useTranslation('studio');
-  const isWaiting = useEditor(state => state.captioningLayerId !== null);
-  const job = useJob(useProjectLink(projectId)?.jobId);
-  const asking = useMutation({ mutationFn: () => request(t) });
-  const { mutate: fill, ...filling } = useMutation({ mutationFn: fillLayer });
-  const readyId = isWaiting && job?.status === 'done' ? job.id : null;
+  const wish = useLocalQuery({
+    key: ['wantedCaptions', projectId],
+    tables: ['projects', 'jobs'],
+    read: () => readWantedCaptions(projectId),
+  }).data;
+  const job = useJob(wish?.jobId);
+  const filling = useWork(captionsKind.name, projectId);
+  const asking = useAction(() => request(t));
+  const mustAsk = filling?.error?.code === 'lines_changed';
   useEffect(() => {
-    if (readyId) {
-      fill(readyId);
+    if (mustAsk) {
+      inBackground(askAgain);
     }
-  }, [readyId, fill]);
+  }, [mustAsk]);
   return {
-    start() {
-      filling.reset();
-      asking.mutate();
-    },
-    takeWhatIsReady: () => fill(job.id),
-    job: isWaiting && !readyId ? job : null,
-    busy: asking.isPending || filling.isPending,
-    error: asking.error ?? filling.error,
+    start: () => asking.run(),
+    takeWhatIsReady: () => inBackground(() => fillCaptions(projectId)),
+    job: wish && job?.status !== 'done' ? job : null,
+    busy: asking.busy || filling?.state === 'running',
+    error: asking.error ?? (mustAsk ? null : filling?.error),
   };
 }

@@ -1,8 +1,8 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import {
   readBalance,
+  readEntries,
   readReceipts,
-  toReceipts,
 } from '../services/account/credits';
 import { useSignedIn } from '../stores/session';
 import { usePreference } from './usePreference';
@@ -20,11 +20,21 @@ export function useBalance(options) {
   return signedIn ? balance : null;
 }
 
-export const useReceipts = () =>
+const joinPages = ({ pages }) => ({
+  rows: pages.flatMap(page => page.rows),
+  staleBecause: pages[0].staleBecause,
+});
+
+const usePages = (key, read) =>
   useInfiniteQuery({
-    queryKey: ['credits', 'receipts'],
-    queryFn: ({ pageParam }) => readReceipts(pageParam),
+    queryKey: ['credits', ...key],
+    queryFn: ({ pageParam }) => read(pageParam),
     initialPageParam: null,
     getNextPageParam: page => page.next,
-    select: toReceipts,
+    select: joinPages,
   });
+
+export const useReceipts = () => usePages(['receipts'], readReceipts);
+
+export const useEntries = group =>
+  usePages(['entries', group], before => readEntries(group, before));

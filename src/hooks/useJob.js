@@ -1,11 +1,11 @@
 import { readJobProgress } from '../services/jobs';
 import { useLocalQuery } from './useLocalQuery';
 
-/** The job's row with `counts` and `troubled`; undefined while loading, null once deleted. */
+/** What `readJobProgress` gives; undefined while loading, null once deleted. */
 export const useJob = jobId =>
   useLocalQuery({
     key: ['job', jobId],
-    tables: ['jobs'],
+    tables: ['jobs', 'work'],
     read: () => readJobProgress(jobId),
     enabled: Boolean(jobId),
   }).data;

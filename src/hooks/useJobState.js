@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { Failure } from '../../core/failures';
-import { useLostContact } from '../stores/lostContact';
 import { useOnline, useSignedIn } from '../stores/session';
 
 const PACE_SAMPLES = 20;
@@ -26,31 +25,22 @@ function useSecondsLeft(done, total, running) {
   );
 }
 
-/** What an unfinished job is doing, or what it waits for. */
+/** How a running job is getting on: its `blocker`, or the work that is in `trouble`. */
 export function useJobState(job) {
   const signedIn = useSignedIn();
   const online = useOnline();
-  const lostContact = useLostContact(jobs => jobs[job.id]);
-  const { counts, status, source } = job;
-  const isLink = source === 'link';
-  const unsent =
-    counts.pending + counts.uploading > 0 || job.segmentCount === null;
-  const working = isLink
-    ? Boolean(job.active) || (!job.accepted && !job.error)
-    : counts.transcribing > 0 || (unsent && !job.stopped && !job.needsCredit);
-  const unfinished = status !== 'done';
   const blocker =
     (!signedIn && new Failure('sign_in_needed')) ||
     (!online && new Failure('offline')) ||
     null;
-  const running = unfinished && working && !blocker;
+  const trouble = [job.command, job.work].find(work => work?.retryAt);
   return {
-    running,
-    blocker: unfinished && working ? blocker : null,
-    lostContact,
-    canStop: running && !job.stopped && (!isLink || Boolean(job.accepted)),
+    blocker,
+    trouble,
     retryAt:
-      job.retryAt ?? job.troubled.find(segment => segment.retryAt)?.retryAt,
-    secondsLeft: useSecondsLeft(counts.done, job.segmentCount, running),
+      (trouble?.state === 'retrying' && trouble.retryAt) ||
+      job.retryAt ||
+      job.troubled.find(segment => segment.retryAt)?.retryAt,
+    secondsLeft: useSecondsLeft(job.counts.done, job.segmentCount, !blocker),
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { openMedia } from '../services/device/files';
-import { inBackground } from '../services/resume';
+import { inBackground } from '../services/runner';
 import { workspace } from '../services/workspace';
 
 /** A stored file's address for `MediaView`; null until it is ready. */

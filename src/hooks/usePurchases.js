@@ -1,35 +1,26 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { PurchaseService } from '../services/account/PurchaseService';
-import { refreshCredits } from '../services/queryClient';
+import {
+  NEXT_ORDER,
+  PurchaseService,
+} from '../services/account/PurchaseService';
 import { useAction } from './useAction';
 import { useBalance } from './useCredits';
+import { useWork } from './useWork';
 
-const WATCH_MS = 3000;
-
-/** While on screen it keeps asking, since the operator may confirm at any moment. */
 export function usePurchases() {
-  const refetchInterval = useIsFocused() && WATCH_MS;
   const { data: purchases = [] } = useQuery({
     queryKey: ['credits', 'purchases'],
-    queryFn: PurchaseService.listPurchases,
-    refetchInterval,
+    queryFn: ({ signal }) => PurchaseService.listPurchases(signal),
   });
-  const paidCount = purchases.filter(({ status }) => status === 'paid').length;
-  // Someone who sees Paid may leave before the balance is next asked for.
-  useEffect(() => {
-    if (paidCount > 0) {
-      refreshCredits();
-    }
-  }, [paidCount]);
+  const order = useWork(NEXT_ORDER.kind, NEXT_ORDER.id);
   return {
-    balance: useBalance({ refetchInterval }),
+    balance: useBalance(),
     offer: useQuery({
-      queryKey: ['credits', 'packs'],
+      queryKey: ['packs'],
       queryFn: () => PurchaseService.listPacks(),
     }),
     purchases,
     buy: useAction(PurchaseService.buy),
+    isOrdering: Boolean(order) && order.state !== 'failed',
   };
 }

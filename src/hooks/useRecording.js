@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { translate } from '../i18n';
@@ -18,6 +18,7 @@ import {
   stopRecording,
 } from '../services/record';
 import { toast } from '../stores/dialogs';
+import { useAction } from './useAction';
 import { useLocalQuery } from './useLocalQuery';
 
 const ACCESS = ['microphone'];
@@ -56,14 +57,16 @@ const handOver = (jobId, onSaved) =>
 
 /** The recorder's buttons. `onSaved(jobId)` follows a stop. */
 export function useRecordingControls(onSaved) {
-  const { mutate, error } = useMutation({ mutationFn: action => action() });
+  const { run, error } = useAction(action => action());
   return {
     error,
-    start: () => mutate(askAndStart),
-    pause: () => mutate(pauseRecording),
-    resume: () => mutate(resumeRecording),
+    start: () => run(askAndStart),
+    pause: () => run(pauseRecording),
+    resume: () => run(resumeRecording),
     stop: () =>
-      mutate(stopRecording, { onSuccess: jobId => handOver(jobId, onSaved) }),
+      run(async () => {
+        handOver(await stopRecording(), onSaved);
+      }),
   };
 }
 
@@ -71,19 +74,19 @@ export function useRecordingControls(onSaved) {
 export function useRecovery({ jobId, onSaved = () => {} }) {
   const { data } = useLocalQuery({
     key: ['unstoppedRecordings'],
-    tables: ['jobs'],
+    tables: ['jobs', 'work'],
     read: readUnstoppedRecordings,
   });
   const recording = data?.find(({ id }) => !jobId || id === jobId);
-  const { mutate, error, isPending } = useMutation({
-    mutationFn: action => action(recording.id),
-  });
+  const { run, error, busy } = useAction(action => action(recording.id));
   return {
     recording,
     error,
-    busy: isPending,
+    busy,
     recover: () =>
-      mutate(async id => handOver((await recoverRecording(id)) && id, onSaved)),
-    discard: () => mutate(deleteJob),
+      run(async id => {
+        handOver((await recoverRecording(id)) && id, onSaved);
+      }),
+    discard: () => run(deleteJob),
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
-import { inBackground } from '../services/resume';
+import { inBackground } from '../services/runner';
 
 /** Text sent from another app, which arrives as `cantonese://share?text=…`. */
 export function useSharedText(onText) {

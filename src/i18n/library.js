@@ -3,7 +3,12 @@ export const en = {
   empty: 'Nothing yet. Paste a link or record.',
   goHome: 'Start on Home',
   noMatch: 'Nothing matches. Try other words, or All.',
-  deleted: 'Deleted',
+  deleted: {
+    item: 'Deleted “{{title}}”',
+    summary: 'Deleted a summary of “{{title}}”',
+    withSummaries_one: 'Deleted “{{title}}” and its summary',
+    withSummaries_other: 'Deleted “{{title}}” and its {{count}} summaries',
+  },
   groups: {
     all: 'All',
     job: 'Transcripts',
@@ -21,11 +26,9 @@ export const en = {
   },
   states: {
     recording: 'Live',
-    draft: 'Starting',
-    queued: 'Waiting',
     needsCredit: 'Needs credit',
     stopped: 'Stopped',
-    processing: 'Working',
+    running: 'Working',
     partial: 'Partial',
     done: 'Done',
     failed: 'Failed',
@@ -37,7 +40,11 @@ export const zhHant = {
   empty: '尚未有內容。貼上連結或開始錄音吧。',
   goHome: '前往主頁',
   noMatch: '找不到結果。請試其他字詞，或選「全部」。',
-  deleted: '已刪除',
+  deleted: {
+    item: '已刪除「{{title}}」',
+    summary: '已刪除「{{title}}」的一份摘要',
+    withSummaries_other: '已刪除「{{title}}」及其 {{count}} 份摘要',
+  },
   groups: {
     all: '全部',
     job: '逐字稿',
@@ -55,11 +62,9 @@ export const zhHant = {
   },
   states: {
     recording: '錄音中',
-    draft: '準備中',
-    queued: '等候中',
     needsCredit: '點數不足',
     stopped: '已停止',
-    processing: '處理中',
+    running: '處理中',
     partial: '部分完成',
     done: '已完成',
     failed: '失敗',

@@ -9,7 +9,6 @@ export const en = {
   unanswered:
     'The server has not answered. This carries on by itself, and you never pay twice.',
   stop: 'Stop',
-  stopRecording: 'Stop recording',
   stopping: 'Stopping…',
   resuming: 'Resuming…',
   stopped: 'Stopped. The rest has not been charged.',
@@ -29,6 +28,7 @@ export const en = {
   chargedOf: '{{charged, number}} of {{price}} charged',
   waiting: {
     title: 'Waiting for credits',
+    ready: 'Ready to resume',
     resumeAll: 'Resume all · {{price}}',
     short: 'These need {{price}}, and you have {{balance, number}}.',
     setAside: 'Leave out {{title}}',
@@ -45,7 +45,6 @@ export const zhHant = {
   reconnecting: '正在重新連線…',
   unanswered: '伺服器尚未回應。稍後會自動繼續，不會重複扣點。',
   stop: '停止',
-  stopRecording: '停止錄音',
   stopping: '正在停止…',
   resuming: '正在繼續…',
   stopped: '已停止，餘下部分沒有扣點。',
@@ -60,6 +59,7 @@ export const zhHant = {
   chargedOf: '已扣 {{charged, number}}／{{price}}',
   waiting: {
     title: '等候增值',
+    ready: '可以繼續',
     resumeAll: '全部繼續 · {{price}}',
     short: '合共需要 {{price}}，你現有 {{balance, number}} 點。',
     setAside: '略過「{{title}}」',

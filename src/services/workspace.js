@@ -34,12 +34,16 @@ export function setWorkspace(next) {
   current = next;
 }
 
-/** `task` finishes before another account's data is opened, as to save a recording. */
 export const beforeWorkspaceChange = task => leavingTasks.push(task);
+
+/** They finish in order before another account's data is opened, as to save a recording. */
+export const setLeavingTasks = tasks => leavingTasks.push(...tasks);
 
 export async function leaveWorkspace() {
   if (current) {
-    await Promise.allSettled(leavingTasks.map(async task => task()));
+    for (const task of leavingTasks) {
+      await Promise.allSettled([task()]);
+    }
     await current.close();
   }
 }

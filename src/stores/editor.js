@@ -13,7 +13,6 @@ const fresh = (project, db) => ({
   stored: { db, project },
   saveError: null,
   layerId: null,
-  captioningLayerId: null,
   time: 0,
   seeks: 0,
   playing: false,
@@ -82,13 +81,6 @@ export const undo = () => advance(history.undo);
 export const redo = () => advance(history.redo);
 
 export const selectLayer = layerId => setState({ layerId });
-
-/** The layer to fill when the transcript is ready, or null. */
-export function awaitCaptions(projectId, captioningLayerId) {
-  if (isOpen(projectId)) {
-    setState({ captioningLayerId });
-  }
-}
 
 export const seek = time =>
   setState(({ project, seeks }) => ({

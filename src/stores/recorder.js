@@ -17,3 +17,9 @@ export const IDLE_RECORDER = {
 };
 
 export const useRecorder = create(() => IDLE_RECORDER);
+
+/** A selector: whether the microphone is feeding this job. */
+export const isRecording =
+  id =>
+  ({ jobId, phase }) =>
+    jobId === id && phase === 'recording';

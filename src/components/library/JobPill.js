@@ -1,28 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { useRecorder } from '../../stores/recorder';
+import { isRecording, useRecorder } from '../../stores/recorder';
 import { Pill } from '../common';
 
 const TONES = {
   recording: 'danger',
-  draft: 'waiting',
-  queued: 'waiting',
+  running: 'info',
   needsCredit: 'waiting',
   stopped: 'neutral',
-  processing: 'info',
-  partial: 'info',
+  partial: 'waiting',
   done: 'success',
   failed: 'danger',
 };
 
 export function JobPill({ job }) {
   const { t } = useTranslation('library');
-  const isRecording = useRecorder(
-    ({ jobId, phase }) => jobId === job.id && phase === 'recording',
-  );
-  const pause = ['needsCredit', 'stopped'].find(flag => job[flag]);
-  const state =
-    (isRecording && 'recording') ||
-    (job.status !== 'done' && pause) ||
-    job.status;
+  const isLive = useRecorder(isRecording(job.id));
+  const state = isLive ? 'recording' : job.state;
   return <Pill title={t(`states.${state}`)} tone={TONES[state]} />;
 }

@@ -55,7 +55,7 @@ export function LibraryRow({ item, ignorePress, ...rest }) {
       title={item.title}
       excerpt={item.found?.runs}
       detail={dotted(details)}
-      state={item.status && item.status !== 'done' && <JobPill job={item} />}
+      state={item.state && item.state !== 'done' && <JobPill job={item} />}
       onPress={() =>
         !ignorePress?.() &&
         navigation.navigate(...route(item, item.found?.query))

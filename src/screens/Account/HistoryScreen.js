@@ -16,7 +16,7 @@ import {
   Touchable,
   Working,
 } from '../../components/common';
-import { useReceipts } from '../../hooks/useCredits';
+import { useEntries, useReceipts } from '../../hooks/useCredits';
 import { themedStyles, useTheme } from '../../theme';
 import { formatMoment } from '../../utils/format';
 
@@ -28,7 +28,7 @@ export function HistoryScreen() {
   const styles = useStyles();
   const history = useReceipts();
   const [openId, setOpenId] = useState(null);
-  const receipts = history.data?.receipts;
+  const receipts = history.data?.rows;
   const error = history.error ?? history.data?.staleBecause;
   return (
     <Page title={t('history')} scroll={false}>
@@ -53,16 +53,7 @@ export function HistoryScreen() {
             !error && <EmptyCard icon={ReceiptText} message={t('noHistory')} />
           )
         }
-        ListFooterComponent={
-          history.hasNextPage ? (
-            <Button
-              kind="quiet"
-              title={t('earlier')}
-              busy={history.isFetchingNextPage}
-              onPress={() => history.fetchNextPage()}
-            />
-          ) : null
-        }
+        ListFooterComponent={<Earlier pages={history} />}
       />
     </Page>
   );
@@ -85,27 +76,54 @@ function Receipt({ receipt, open, onPress }) {
               {formatMoment(receipt.createdAt, i18n.language)}
             </Label>
           </View>
-          <Label kind="title" color={receipt.total > 0 ? 'success' : 'text'}>
-            {signed(receipt.total)}
+          <Label kind="title" color={receipt.delta > 0 ? 'success' : 'text'}>
+            {signed(receipt.delta)}
           </Label>
           <Chevron size={18} color={color.muted} />
         </Row>
       </Touchable>
-      {open &&
-        receipt.entries.map(entry => (
-          <Row key={entry.id}>
-            <View style={styles.words}>
-              <Label kind="small">{t(`reasons.${entry.reason}`)}</Label>
-              <Label kind="small" color="muted" selectable>
-                {entry.refKey}
-              </Label>
-            </View>
-            <Label color={entry.delta > 0 ? 'success' : 'text'}>
-              {signed(entry.delta)}
-            </Label>
-          </Row>
-        ))}
+      {open && <Entries group={receipt.group} />}
     </Card>
+  );
+}
+
+function Entries({ group }) {
+  const { t } = useTranslation('account');
+  const styles = useStyles();
+  const entries = useEntries(group);
+  return (
+    <>
+      {entries.isPending && <Working message={t('loading')} />}
+      <ErrorNotice error={entries.error} onRetry={entries.refetch} />
+      {entries.data?.rows.map(entry => (
+        <Row key={entry.id}>
+          <View style={styles.words}>
+            <Label kind="small">{t(`reasons.${entry.reason}`)}</Label>
+            <Label kind="small" color="muted" selectable>
+              {entry.refKey}
+            </Label>
+          </View>
+          <Label color={entry.delta > 0 ? 'success' : 'text'}>
+            {signed(entry.delta)}
+          </Label>
+        </Row>
+      ))}
+      <Earlier pages={entries} />
+    </>
+  );
+}
+
+function Earlier({ pages }) {
+  const { t } = useTranslation('account');
+  return (
+    pages.hasNextPage && (
+      <Button
+        kind="quiet"
+        title={t('earlier')}
+        busy={pages.isFetchingNextPage}
+        onPress={() => pages.fetchNextPage()}
+      />
+    )
   );
 }
 

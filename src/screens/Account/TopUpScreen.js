@@ -10,8 +10,11 @@ import {
   Pill,
   Row,
   Working,
+  WorkNotice,
 } from '../../components/common';
+import { WaitingWork } from '../../components/library/WaitingWork';
 import { usePurchases } from '../../hooks/usePurchases';
+import { NEXT_ORDER } from '../../services/account/PurchaseService';
 import { confirm } from '../../stores/dialogs';
 import { formatMoment, formatMoney } from '../../utils/format';
 import { BalanceCard } from './BalanceCard';
@@ -25,7 +28,7 @@ const TONES = {
 
 export function TopUpScreen() {
   const { t, i18n } = useTranslation('account');
-  const { balance, offer, purchases, buy } = usePurchases();
+  const { balance, offer, purchases, buy, isOrdering } = usePurchases();
   const describe = ({ credits, amountMinor, currency }) => ({
     credits: t('credits', { count: credits }),
     price: amountMinor ? formatMoney(amountMinor, currency) : t('free'),
@@ -45,9 +48,11 @@ export function TopUpScreen() {
       <BalanceCard balance={balance} caption={t('prices')} />
       <ErrorNotice error={offer.error} onRetry={offer.refetch} />
       <ErrorNotice error={buy.error} />
+      <WorkNotice {...NEXT_ORDER} />
       {purchases.some(({ status }) => status === 'pending') && (
         <Notice message={t('awaitingPayment')} />
       )}
+      <WaitingWork />
       {offer.isLoading && <Working message={t('loading')} />}
       {offer.data && (
         <Card title={t('packs')}>
@@ -58,7 +63,7 @@ export function TopUpScreen() {
                 kind="outline"
                 title={describe(pack).price}
                 aria-label={t('orderTitle', describe(pack))}
-                disabled={buy.busy}
+                disabled={buy.busy || isOrdering}
                 style={styles.price}
                 onPress={() => order(pack)}
               />

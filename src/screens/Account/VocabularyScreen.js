@@ -15,7 +15,7 @@ import {
 import { useAction } from '../../hooks/useAction';
 import { useVocabulary } from '../../hooks/useVocabulary';
 import { describeError } from '../../i18n';
-import { inBackground } from '../../services/resume';
+import { inBackground } from '../../services/runner';
 import { addTerms, removeTerm } from '../../services/vocabulary';
 import { themedStyles } from '../../theme';
 

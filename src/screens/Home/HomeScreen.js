@@ -16,6 +16,7 @@ import {
   Touchable,
 } from '../../components/common';
 import { LibraryRow } from '../../components/library/LibraryRow';
+import { WaitingWork } from '../../components/library/WaitingWork';
 import { useBalance } from '../../hooks/useCredits';
 import { useHealth } from '../../hooks/useHealth';
 import { useLibrary } from '../../hooks/useLibrary';
@@ -85,6 +86,7 @@ export function HomeScreen({ navigation }) {
           </View>
         </>
         <View style={styles.recent}>
+          <WaitingWork offersTopUp />
           <Label kind="heading" role="heading">
             {t('recent')}
           </Label>

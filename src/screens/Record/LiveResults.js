@@ -1,12 +1,14 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { SEGMENT_SEC } from '../../../core/segmentGrid';
 import { GapMark } from '../../components/capture/GapMark';
 import { Card, Label, Pill } from '../../components/common';
 import { useGaps } from '../../hooks/useGaps';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useLines } from '../../hooks/useLines';
 import { useSegments } from '../../hooks/useSegments';
+import { useDrafts } from '../../stores/drafts';
 import { themedStyles } from '../../theme';
 import { formatClock } from '../../utils/format';
 
@@ -15,7 +17,7 @@ const LATEST_LINES = 40;
 
 const CHIPS = {
   pending: { status: 'pending', tone: 'waiting' },
-  uploading: { status: 'sent', tone: 'info' },
+  uploading: { status: 'pending', tone: 'waiting' },
   transcribing: { status: 'sent', tone: 'info' },
   done: { status: 'done', tone: 'success' },
   failed: { status: 'failed', tone: 'danger' },
@@ -67,19 +69,29 @@ export function LiveResults({ jobId }) {
   const maxHeight = useWindowDimensions().height * (useIsTablet() ? 0.6 : 0.3);
   const lines = useLines(jobId);
   const gaps = useGaps(jobId).map(gap => ({ start: gap.atSec, gap }));
-  const rows = [...gaps, ...lines.slice(-LATEST_LINES)]
+  const drafts = Object.entries(useDrafts(jobs => jobs[jobId]) ?? {}).map(
+    ([index, text]) => ({
+      id: index,
+      start: index * SEGMENT_SEC,
+      text,
+      isDraft: true,
+    }),
+  );
+  const rows = [...gaps, ...lines.slice(-LATEST_LINES), ...drafts]
     .sort((a, b) => a.start - b.start)
     .slice(-LATEST_LINES);
   return (
     <Card title={t('liveText')}>
       <SegmentChips jobId={jobId} />
-      {lines.length === 0 && <Label color="muted">{t('noTextYet')}</Label>}
+      {lines.length + drafts.length === 0 && (
+        <Label color="muted">{t('noTextYet')}</Label>
+      )}
       {rows.length > 0 && (
         <ScrollToNewest
           style={{ maxHeight }}
           contentContainerStyle={styles.spaced}
         >
-          {rows.map(({ id, start, text, gap }) =>
+          {rows.map(({ id, start, text, gap, isDraft }) =>
             gap ? (
               <GapMark key={`${gap.reason}${start}`} gap={gap} />
             ) : (
@@ -87,7 +99,9 @@ export function LiveResults({ jobId }) {
                 <Label kind="small" color="muted">
                   {formatClock(start)}
                 </Label>
-                <Label kind="reading">{text}</Label>
+                <Label kind="reading" color={isDraft ? 'muted' : 'text'}>
+                  {text}
+                </Label>
               </View>
             ),
           )}

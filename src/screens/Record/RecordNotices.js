@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '../../components/common';
+import { Button, Notice, WorkNotice } from '../../components/common';
 import { useJob } from '../../hooks/useJob';
 import { useMicrophoneAccess } from '../../hooks/useRecording';
 import { useRecorder } from '../../stores/recorder';
 import { useOnline, useSignedIn } from '../../stores/session';
 import { FailedSegment } from '../Transcript/FailedSegment';
-import { JobProgress } from '../Transcript/JobProgress';
 
 export function MicrophoneNotice() {
   const { t } = useTranslation('record', { keyPrefix: 'microphone' });
@@ -56,8 +55,8 @@ export function SendingNotice({ jobId }) {
       <Notice message={t(online ? 'waiting.signedOut' : 'waiting.offline')} />
     );
   }
-  if (job?.needsCredit || job?.stopped) {
-    return <JobProgress job={job} />;
+  if (job?.work?.error) {
+    return <WorkNotice kind="job" id={jobId} />;
   }
   const failed = job?.troubled.find(({ status }) => status === 'failed');
   return failed ? <FailedSegment segment={failed} /> : null;

@@ -12,8 +12,6 @@ import { WITH_QUERIES } from '../../testing/queries';
 import { AudioManager, phone } from 'react-native-audio-api';
 import { MicrophoneNotice } from './RecordNotices';
 
-jest.mock('../Transcript/JobProgress', () => ({}));
-
 const DENIED = 'The microphone is turned off for this app';
 
 async function show(permission) {

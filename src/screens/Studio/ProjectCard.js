@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Card, IconButton, Label, Touchable } from '../../components/common';
 import { usePoster } from '../../hooks/useProjects';
-import { inBackground } from '../../services/resume';
+import { inBackground } from '../../services/runner';
 import { deleteProject } from '../../services/studio/projectStore';
 import { confirm } from '../../stores/dialogs';
 import { themedStyles, useTheme } from '../../theme';

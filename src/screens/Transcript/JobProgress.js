@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SEGMENT_SEC } from '../../../core/segmentGrid';
 import {
   Button,
   ErrorNotice,
@@ -9,77 +9,35 @@ import {
   Notice,
   ProgressBar,
   Row,
+  WorkNotice,
 } from '../../components/common';
 import { useAction } from '../../hooks/useAction';
 import { useCountdown } from '../../hooks/useCountdown';
-import { useBalance } from '../../hooks/useCredits';
 import { useJobState } from '../../hooks/useJobState';
 import { useRecovery } from '../../hooks/useRecording';
+import { useWork } from '../../hooks/useWork';
 import { retryJob, stopJob } from '../../services/jobs';
+import { stopRecordingOf } from '../../services/record';
+import { isRecording, useRecorder } from '../../stores/recorder';
 import { themedStyles } from '../../theme';
 import { UploadSheet } from '../Home/UploadSheet';
 
 /** Progress while a job runs, and the way forward when it waits. */
 export function JobProgress({ job }) {
-  const { t } = useTranslation('transcript');
-  const state = useJobState(job);
-  const resume = useAction(() => retryJob(job.id));
-  const stop = useAction(() => stopJob(job.id));
-  const [uploading, setUploading] = useState(false);
   const recovery = useRecovery({ jobId: job.id });
-  if (job.status === 'done') {
+  if (job.state === 'done') {
     return null;
   }
   if (recovery.recording) {
     return <CutOff {...recovery} />;
   }
-  const carryOn = (title, kind) => (
-    <Button
-      title={title}
-      kind={kind}
-      busy={resume.busy}
-      onPress={() => resume.run()}
-    />
-  );
-  const waiting = () => {
-    if (job.needsCredit) {
-      return <OutOfCredit carryOn={carryOn} />;
-    }
-    if (job.error) {
-      return (
-        <ErrorNotice error={job.error}>
-          <>
-            {carryOn(t('retry'), 'outline')}
-            {job.source === 'link' && (
-              <Button
-                kind="outline"
-                title={t('uploadInstead')}
-                onPress={() => setUploading(true)}
-              />
-            )}
-          </>
-        </ErrorNotice>
-      );
-    }
-    return job.counts.failed > 0 && !job.stopped ? (
-      <Notice
-        tone="danger"
-        message={t('someFailed', { count: job.counts.failed })}
-      >
-        {carryOn(t('retryAll'))}
-      </Notice>
-    ) : (
-      <Notice tone="neutral" message={t('stopped')}>
-        {carryOn(t('resume'))}
-      </Notice>
-    );
-  };
+  const isRunning = job.state === 'running';
+  const isRefused = job.command?.state === 'failed';
   return (
     <>
-      <ErrorNotice error={state.blocker ?? resume.error ?? stop.error} />
-      {state.running && <Running job={job} state={state} stop={stop} />}
-      {!state.running && !state.blocker && waiting()}
-      <UploadSheet visible={uploading} onClose={() => setUploading(false)} />
+      {isRefused && <WorkNotice kind="linkCommand" id={job.id} />}
+      {isRunning && <Running job={job} />}
+      {!isRunning && !isRefused && <Waiting job={job} />}
     </>
   );
 }
@@ -96,58 +54,113 @@ function CutOff({ recording, recover, busy, error }) {
   );
 }
 
-function OutOfCredit({ carryOn }) {
-  const { t } = useTranslation('transcript');
-  const navigation = useNavigation();
-  return useBalance() > 0 ? (
-    <Notice tone="success" message={t('creditArrived')}>
+function Waiting({ job }) {
+  const { t } = useTranslation('work');
+  const resume = useAction(() => retryJob(job.id));
+  const extraction = useWork('extraction', job.id);
+  const carryOn = title => (
+    <Button title={title} busy={resume.busy} onPress={() => resume.run()} />
+  );
+  const otherWay = job.source === 'link' && <UploadInstead />;
+  if (extraction?.state === 'failed') {
+    return <WorkNotice kind="extraction" id={job.id} />;
+  }
+  if (job.state === 'needsCredit' || job.work?.state === 'failed') {
+    return (
+      <WorkNotice kind="job" id={job.id}>
+        {otherWay}
+      </WorkNotice>
+    );
+  }
+  if (resume.error || job.error) {
+    return (
+      <ErrorNotice error={resume.error ?? job.error} onRetry={resume.run}>
+        {otherWay}
+      </ErrorNotice>
+    );
+  }
+  return job.state === 'stopped' ? (
+    <Notice tone="neutral" message={t('stopped')}>
       {carryOn(t('resume'))}
     </Notice>
   ) : (
-    <Notice tone="waiting" message={t('outOfCredit')}>
-      <Button title={t('topUp')} onPress={() => navigation.navigate('TopUp')} />
+    <Notice
+      tone="danger"
+      message={t('someFailed', { count: job.counts.failed })}
+    >
+      {carryOn(t('retryAll'))}
     </Notice>
   );
 }
 
-function Running({ job, state, stop }) {
-  const { t } = useTranslation('transcript');
+function UploadInstead() {
+  const { t } = useTranslation('work');
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        kind="outline"
+        title={t('uploadInstead')}
+        onPress={() => setOpen(true)}
+      />
+      <UploadSheet visible={isOpen} onClose={() => setOpen(false)} />
+    </>
+  );
+}
+
+const minutesOf = segments => (segments * SEGMENT_SEC) / 60;
+
+function Running({ job }) {
+  const { t } = useTranslation('work');
   const styles = useStyles();
-  const seconds = useCountdown(state.retryAt);
-  const { done } = job.counts;
+  const { blocker, trouble, retryAt, secondsLeft } = useJobState(job);
+  const seconds = useCountdown(retryAt);
+  const isLive = useRecorder(isRecording(job.id));
+  const stop = useAction(() => (isLive ? stopRecordingOf : stopJob)(job.id));
+  const order = job.command?.state !== 'failed' && job.command?.input;
+  const isStopping = order ? order.stop : job.stopped;
+  const isChecking = job.source === 'link' && !job.accepted;
   const total = job.segmentCount;
+  const done = minutesOf(job.counts.done);
   const headline =
-    (job.stopped && t('stopping')) ||
-    (job.source === 'link' && !job.accepted && t('checkingLink')) ||
+    (isStopping && t('stopping')) ||
+    (order && t('resuming')) ||
+    (isChecking && t('checkingLink')) ||
     (total
-      ? t('progress', { done, total })
-      : t('progressOpen', { count: done }));
+      ? t('progress', { done, total: Math.ceil(minutesOf(total)) })
+      : t('progressOpen', { done }));
   const detail =
     (seconds > 0 && t('retryingIn', { seconds })) ||
-    (state.lostContact && t('reconnecting')) ||
-    (state.secondsLeft !== null &&
-      t('minutesLeft', {
-        count: Math.max(1, Math.round(state.secondsLeft / 60)),
-      })) ||
+    (trouble && t(trouble.state === 'lost' ? 'unanswered' : 'reconnecting')) ||
+    (secondsLeft !== null &&
+      t('minutesLeft', { count: Math.max(1, Math.round(secondsLeft / 60)) })) ||
     t('mayLeave');
   return (
-    <Row>
-      <View style={styles.progress}>
-        <Label kind="strong">{headline}</Label>
-        <ProgressBar label={headline} share={total ? done / total : 0} />
-        <Label kind="small" color="muted">
-          {detail}
-        </Label>
-      </View>
-      {state.canStop && (
-        <Button
-          kind="quiet"
-          title={t('stop')}
-          busy={stop.busy}
-          onPress={() => stop.run()}
-        />
-      )}
-    </Row>
+    <>
+      <ErrorNotice error={blocker ?? stop.error} />
+      <Row>
+        <View style={styles.progress}>
+          <Label kind="strong">{headline}</Label>
+          <ProgressBar
+            label={headline}
+            share={total ? job.counts.done / total : 0}
+          />
+          {!blocker && (
+            <Label kind="small" color="muted">
+              {detail}
+            </Label>
+          )}
+        </View>
+        {!isStopping && !isChecking && (
+          <Button
+            kind="quiet"
+            title={t('stop')}
+            busy={stop.busy}
+            onPress={() => stop.run()}
+          />
+        )}
+      </Row>
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { Failure, isWaiting, isPassing } from '../../../core/failures';
-import { fetchCredits } from '../../api/account';
+import { fetchCredits, fetchReceipts } from '../../api/account';
 import { setPreference } from '../../stores/preferences';
 import { workspace } from '../workspace';
 
@@ -13,61 +13,67 @@ export async function readBalance({ signal }) {
   return balance;
 }
 
-async function mirror(db, entries) {
-  await db.run(
-    `INSERT OR IGNORE INTO creditEntries
-     SELECT value ->> 'id', value ->> 'createdAt', value FROM json_each(?)`,
-    [JSON.stringify(entries)],
-  );
-}
-
-const mirrored = async db =>
-  (await db.all('SELECT entry FROM creditEntries ORDER BY createdAt DESC')).map(
-    row => JSON.parse(row.entry),
-  );
-
-/** A page of the ledger with its jobs' titles; offline, all that has been seen. */
-export async function readReceipts(before) {
+/**
+ * Fetches a page and keeps a copy of its rows in `table`. When a first page cannot
+ * be had, the copies stand in, with `staleBecause`.
+ */
+async function readMirrored({
+  table,
+  column,
+  before,
+  fetchPage,
+  where = 'true',
+  values,
+}) {
   const { db } = workspace();
-  let page;
   try {
-    page = await fetchCredits({ before });
-    await mirror(db, page.entries);
+    const { rows, next } = await fetchPage();
+    await db.run(
+      `INSERT OR REPLACE INTO ${table}
+       SELECT value ->> 'id', value ->> 'createdAt', value FROM json_each(?)`,
+      [JSON.stringify(rows)],
+    );
+    return { rows, next };
   } catch (error) {
     if (before || !(isWaiting(error) || isPassing(error))) {
       throw error;
     }
-    page = { entries: await mirrored(db), next: null, staleBecause: error };
+    const stored = await db.all(
+      `SELECT ${column} AS json FROM ${table} WHERE ${where} ORDER BY createdAt DESC`,
+      values,
+    );
+    const rows = stored.map(row => JSON.parse(row.json));
+    return { rows, next: null, staleBecause: error };
   }
-  const titles = await db.all(
-    'SELECT id, title FROM jobs WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(page.entries.map(entry => entry.jobId))],
-  );
-  return { ...page, titles };
 }
 
-/** Entries of one job or one request make a receipt, newest first. */
-export function toReceipts({ pages }) {
-  const titles = new Map(
-    pages.flatMap(page => page.titles).map(job => [job.id, job.title]),
-  );
-  const receipts = new Map();
-  for (const entry of pages.flatMap(page => page.entries)) {
-    const receipt = receipts.get(entry.group) ?? {
-      id: entry.group,
-      title: titles.get(entry.jobId),
-      createdAt: entry.createdAt,
-      total: 0,
-      entries: [],
-    };
-    receipt.total += entry.delta;
-    receipt.entries.push(entry);
-    // The oldest entry says what the receipt is for.
-    receipt.reason = entry.reason;
-    receipts.set(entry.group, receipt);
-  }
-  return {
-    receipts: [...receipts.values()],
-    staleBecause: pages[0].staleBecause,
-  };
+/** A page of whole receipts, one for each job or request, with the jobs' titles. */
+export async function readReceipts(before) {
+  const page = await readMirrored({
+    table: 'receipts',
+    column: 'receipt',
+    before,
+    async fetchPage() {
+      const { receipts, next } = await fetchReceipts({ before });
+      return { rows: receipts.map(row => ({ ...row, id: row.group })), next };
+    },
+  });
+  const jobs = await workspace().db.all('SELECT id, title FROM jobs');
+  const titles = new Map(jobs.map(job => [job.id, job.title]));
+  const rows = page.rows.map(row => ({ ...row, title: titles.get(row.jobId) }));
+  return { ...page, rows };
 }
+
+/** A page of one receipt's entries, newest first. */
+export const readEntries = (group, before) =>
+  readMirrored({
+    table: 'creditEntries',
+    column: 'entry',
+    before,
+    where: "entry ->> 'group' = ?",
+    values: [group],
+    async fetchPage() {
+      const { entries, next } = await fetchCredits({ group, before });
+      return { rows: entries, next };
+    },
+  });

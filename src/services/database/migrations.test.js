@@ -1,7 +1,7 @@
 // Each fixture was made through the screens of that release, and never changes.
 import fs from 'node:fs';
 import { Dirs } from 'react-native-file-access';
-import { readReceipts, toReceipts } from '../account/credits';
+import { readReceipts } from '../account/credits';
 import { readJob, transcriptText } from '../jobs';
 import { readLibrary } from '../library';
 import { readProject } from '../studio/projectStore';
@@ -47,8 +47,8 @@ test('what version 0.1.0 stored opens whole', async () => {
   expect((await readProject(project.id)).layers[0].lines).toHaveLength(2);
   expect(await readVocabulary()).toEqual(['阿明']);
   expect(await readLibrary({ query: '粟米' })).toHaveLength(2);
-  const { receipts } = toReceipts({ pages: [await readReceipts(null)] });
-  expect(receipts.map(receipt => receipt.total)).toEqual([-1, -1, -2, 20]);
+  const { rows } = await readReceipts(null);
+  expect(rows.map(receipt => receipt.delta)).toEqual([-1, -1, -2, 20]);
 });
 
 test('a migrated database has the same tables as a new one', async () => {

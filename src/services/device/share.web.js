@@ -8,3 +8,6 @@ export async function shareFile({ path, name, type }) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
 }
+
+// A browser keeps no copy but the download, which is the person's.
+export async function forgetSharedFile() {}

@@ -1,9 +1,9 @@
 export {
   addLocalSegment,
-  beforeJobDeletion,
   createLinkJob,
   createLocalJob,
   deleteJob,
+  eraseJob,
   findLinkJob,
   renameJob,
   retryJob,

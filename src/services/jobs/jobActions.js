@@ -1,11 +1,17 @@
+import { parseLink, videoKey } from '../../../core/links';
 import { segmentStartSec } from '../../../core/segmentGrid';
-import { postRetry, postStop } from '../../api/jobs';
 import { getPreference } from '../../stores/preferences';
 import { removeFile } from '../device/files';
 import { newId } from '../device/ids';
-import { inBackground } from '../resume';
+import {
+  cancelWork,
+  continueWork,
+  deleteNow,
+  isLeaving,
+  readWork,
+  startWork,
+} from '../runner';
 import { workspace } from '../workspace';
-import { pollJob } from './followJob';
 import {
   changeJob,
   insertJob,
@@ -13,17 +19,18 @@ import {
   readJob,
   updateJob,
 } from './jobStore';
-import { haltJob, sendDeletions, syncJob } from './sync';
 
 const spokenLanguage = () => getPreference('spokenLanguage');
 
-/** The newest job for the same video, if there is one. */
-export const findLinkJob = ({ url }) =>
-  workspace().db.get(
-    `SELECT id, title, accepted FROM jobs WHERE sourceUrl = ?
-     ORDER BY createdAt DESC LIMIT 1`,
-    [url],
+/** The newest job for the same video, whichever form its link had. */
+export async function findLinkJob(link) {
+  const jobs = await workspace().db.all(
+    `SELECT id, title, accepted, sourceUrl FROM jobs
+     WHERE source = 'link' AND NOT ${isLeaving('id')} ORDER BY createdAt DESC`,
   );
+  const wanted = videoKey(link);
+  return jobs.find(job => videoKey(parseLink(job.sourceUrl)) === wanted);
+}
 
 /** `link` comes from `parseLink`. The id is saved before anything is sent. */
 export async function createLinkJob(link) {
@@ -35,11 +42,11 @@ export async function createLinkJob(link) {
     title: link.url,
     language: spokenLanguage(),
   });
-  syncJob(id);
+  await startWork('job', id);
   return id;
 }
 
-/** `{id?, source: 'upload' | 'record', title, sourcePath?, durationSec?}` */
+/** `{id?, source: 'upload' | 'record', title, sourcePath?, durationSec?, fingerprint?}` */
 export async function createLocalJob({ id = newId(), ...job }) {
   await insertJob(workspace().db, { id, language: spokenLanguage(), ...job });
   return id;
@@ -66,62 +73,52 @@ export async function addLocalSegment(jobId, { index, path, endSec, last }) {
       last ? { segmentCount: index + 1, durationSec: endSec } : {},
     );
   });
-  syncJob(jobId);
+  await continueWork('job', jobId);
 }
 
-/** Runs failed segments (all, or `indexes`), and resumes after Stop or a top-up. */
-export async function retryJob(jobId, indexes) {
-  const account = workspace();
-  const job = await readJob(jobId);
+/** Resumes a job. With `indexes` it runs only those failed segments, and buys no others. */
+export async function retryJob(jobId, indexes = null) {
+  const { db } = workspace();
+  const job = await readJob(jobId, db);
   if (job.source === 'link' && job.accepted) {
-    await postRetry(jobId, indexes);
-    await pollJob(account, jobId);
-  } else {
-    await account.db.transaction(async tx => {
-      await tx.run(
-        `UPDATE segments SET status = 'pending', attempts = 0, error = NULL
-         WHERE jobId = ?1 AND status = 'failed'
-         AND (?2 IS NULL OR "index" IN (SELECT value FROM json_each(?2)))`,
-        [jobId, indexes && JSON.stringify(indexes)],
-      );
-      await updateJob(tx, jobId, {
-        needsCredit: false,
-        stopped: false,
-        attempts: 0,
-        error: null,
-      });
-    });
+    const isBusy = job.needsCredit || (await readWork('linkCommand', jobId));
+    if (!indexes || !isBusy) {
+      await startWork('linkCommand', jobId, { input: { indexes } });
+    }
+    return;
   }
-  syncJob(jobId);
+  await db.transaction(async tx => {
+    await tx.run(
+      `UPDATE segments SET status = 'pending', attempts = 0, error = NULL
+       WHERE jobId = ?1 AND status = 'failed'
+       AND (?2 IS NULL OR "index" IN (SELECT value FROM json_each(?2)))`,
+      [jobId, indexes && JSON.stringify(indexes)],
+    );
+    await updateJob(tx, jobId, indexes ? {} : { stopped: false });
+  });
+  await (indexes ? continueWork : startWork)('job', jobId);
 }
 
 export async function stopJob(jobId) {
-  const account = workspace();
   if ((await readJob(jobId)).source === 'link') {
-    await postStop(jobId);
-    await pollJob(account, jobId);
+    await startWork('linkCommand', jobId, { input: { stop: true } });
   } else {
-    await changeJob(account.db, jobId, { stopped: true });
+    await changeJob(workspace().db, jobId, { stopped: true });
+    await startWork('job', jobId);
   }
 }
 
 export const renameJob = (jobId, title) =>
   workspace().db.update('jobs', { id: jobId }, { title: title.trim() });
 
-const deletionTasks = [];
+export const deleteJob = jobId => deleteNow('job', jobId);
 
-/** `task(jobId)` finishes before a job is erased, as to end its recording. */
-export const beforeJobDeletion = task => deletionTasks.push(task);
-
-/** Works offline: the server is told when it can be. */
-export async function deleteJob(jobId) {
-  const { db, path } = workspace();
-  await Promise.all(deletionTasks.map(task => task(jobId)));
-  haltJob(jobId);
-  await db.transaction(async tx => {
-    await tx.insert('deletedJobs', { id: jobId }, { unlessPresent: true });
-    await tx.run('DELETE FROM jobs WHERE id = ?', [jobId]);
-  });
-  await removeFile(path(jobFolder(jobId)));
-  inBackground(sendDeletions);
+/** The device's half of a deletion; enough for a job that was never sent. */
+export async function eraseJob(id, { db, path }) {
+  const summaries = await db.all('SELECT id FROM summaries WHERE jobId = ?', [
+    id,
+  ]);
+  await Promise.all(summaries.map(summary => cancelWork(summary.id)));
+  await db.run('DELETE FROM jobs WHERE id = ?', [id]);
+  await removeFile(path(jobFolder(id)));
 }

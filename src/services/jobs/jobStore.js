@@ -1,4 +1,5 @@
 import { jobStatus } from '../../../core/statuses';
+import { readWork } from '../runner';
 import { workspace } from '../workspace';
 
 export const jobFolder = jobId => `jobs/${jobId}`;
@@ -33,17 +34,51 @@ export async function countSegments(db, jobId) {
   return rows.reduce((all, row) => ({ ...all, [row.status]: row.count }), none);
 }
 
-/** The job, with `counts` and the segments that are failing or have failed. */
+const hasWork = condition =>
+  `EXISTS (SELECT 1 FROM work WHERE work.id = jobs.id AND ${condition})`;
+const hasSegments = statuses =>
+  `EXISTS (SELECT 1 FROM segments WHERE jobId = jobs.id AND segments.status IN (${statuses}))`;
+const ENDED_EARLY = "iif(jobs.status = 'partial', 'partial', 'failed')";
+
+/**
+ * SQL for a row of `jobs`, as a person sees it: done, running, needsCredit,
+ * stopped, partial or failed. Nothing is called stopped while it may still charge.
+ */
+export const JOB_STATE = `CASE
+  WHEN jobs.status = 'done' THEN 'done'
+  WHEN ${hasWork("kind = 'linkCommand' AND state != 'failed'")} THEN 'running'
+  WHEN ${hasWork("state = 'needsCredit'")} THEN 'needsCredit'
+  WHEN ${hasWork("kind IN ('job', 'extraction') AND state = 'failed'")} THEN ${ENDED_EARLY}
+  WHEN iif(source = 'link', active OR NOT accepted,
+    ${hasSegments("'uploading', 'transcribing'")} OR
+    (NOT stopped AND (segmentCount IS NULL OR ${hasSegments("'pending'")}))) THEN 'running'
+  WHEN jobs.needsCredit THEN 'needsCredit'
+  WHEN stopped THEN 'stopped'
+  ELSE ${ENDED_EARLY} END`;
+
+/** The job, with its `state`, `counts`, the `troubled` segments, and any `work` and `command` on their way. */
 export async function readJobProgress(jobId) {
-  const { db } = workspace();
-  const job = await readJob(jobId, db);
-  const troubled = await db.all(
-    `SELECT * FROM segments WHERE jobId = ? AND status != 'done'
-     AND (status = 'failed' OR retryAt IS NOT NULL) ORDER BY "index"`,
-    [jobId],
-  );
-  const counts = await countSegments(db, jobId);
-  return job && { ...job, counts, troubled: troubled.map(withError) };
+  return workspace().db.transaction(async tx => {
+    const job = withError(
+      await tx.get(`SELECT *, ${JOB_STATE} AS state FROM jobs WHERE id = ?`, [
+        jobId,
+      ]),
+    );
+    const troubled = await tx.all(
+      `SELECT * FROM segments WHERE jobId = ? AND status != 'done'
+       AND (status = 'failed' OR retryAt IS NOT NULL) ORDER BY "index"`,
+      [jobId],
+    );
+    return (
+      job && {
+        ...job,
+        counts: await countSegments(tx, jobId),
+        troubled: troubled.map(withError),
+        work: await readWork('job', jobId, tx),
+        command: await readWork('linkCommand', jobId, tx),
+      }
+    );
+  });
 }
 
 /** Writes `changes` and works the status out again. Call inside a transaction. */

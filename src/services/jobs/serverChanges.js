@@ -1,23 +1,24 @@
+import { dropDrafts } from '../../stores/drafts';
 import { refreshCredits } from '../queryClient';
-import { storedError, updateJob } from './jobStore';
+import { storedError } from '../runner';
 import { storeLines } from '../transcript/lineStore';
+import { updateJob } from './jobStore';
 
 const SETTLED = ['done', 'failed'];
 const timeOf = date => (date ? Date.parse(date) : null);
 
-/** Call inside a transaction. `isAnswer`: this is the reply to our own upload. */
-export async function storeSegment(tx, jobId, segment, isAnswer = false) {
+async function storeSegment(tx, jobId, segment) {
   const key = { jobId, index: segment.index };
   const stored = await tx.get(
     'SELECT status, audioPath FROM segments WHERE jobId = ? AND "index" = ?',
     [jobId, segment.index],
   );
   const isUploaded = Boolean(stored?.audioPath);
-  const awaitsUpload = isUploaded && stored.status !== 'transcribing';
+  const awaitsUpload = isUploaded && stored.status === 'pending';
   // A replay must not undo an edit, nor old news a retry that is still to be sent.
   if (
     stored?.status === 'done' ||
-    (awaitsUpload && !isAnswer && segment.status !== 'done')
+    (awaitsUpload && segment.status !== 'done')
   ) {
     return;
   }
@@ -41,35 +42,43 @@ export async function storeSegment(tx, jobId, segment, isAnswer = false) {
 
 const linkColumns = (job, stored) => ({
   accepted: true,
-  // The first answer brings the title; after that it is the person's to change.
-  title: stored.accepted ? stored.title : job.title || stored.title,
+  // The link stands in for a title until the server or the person gives one.
+  title: (stored.title === stored.sourceUrl && job.title) || stored.title,
+  channel: job.channel,
   sourceUrl: job.url ?? stored.sourceUrl,
   durationSec: job.durationSec,
   segmentCount: job.segmentCount,
   active: job.active,
   needsCredit: job.needsCredit,
   stopped: job.stopped,
-  attempts: 0,
   retryAt: timeOf(job.retryAt),
   error: storedError(job.error),
 });
 
 /** Saves what the server said together with its cursor, so neither is ever ahead. */
 export async function storeChanges(db, jobId, { job, segments, cursor }) {
-  await db.transaction(async tx => {
+  const isCharged = await db.transaction(async tx => {
     const stored = await tx.get('SELECT * FROM jobs WHERE id = ?', [jobId]);
     if (!stored || cursor < stored.cursor) {
-      return;
+      return false;
     }
     for (const segment of segments) {
       await storeSegment(tx, jobId, segment);
     }
     await updateJob(tx, jobId, {
       cursor,
+      charged: job.charged,
       ...(stored.source === 'link' && linkColumns(job, stored)),
     });
+    return job.charged !== stored.charged;
   });
-  if (segments.length > 0) {
+  dropDrafts(
+    jobId,
+    segments
+      .filter(({ status }) => SETTLED.includes(status))
+      .map(({ index }) => index),
+  );
+  if (isCharged) {
     refreshCredits();
   }
 }

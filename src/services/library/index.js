@@ -1,21 +1,19 @@
 import { excerptOf, searchPattern } from '../../../core/searchPattern';
-import { deleteJob } from '../jobs';
-import { deleteProject } from '../studio/projectStore';
-import { deleteSummary } from '../summaries/summaryStore';
-import { deleteClip } from '../voice/clipStore';
+import { JOB_STATE } from '../jobs/jobStore';
+import { isLeaving } from '../runner';
 import { workspace } from '../workspace';
 
-// Each gives: kind, format, id, jobId, title, status, durationSec, time, and the text that matches ?1.
+// Each gives: kind, format, id, jobId, title, state, durationSec, time, and the text that matches ?1.
 const SOURCES = {
-  job: `SELECT source AS kind, NULL AS format, id, id AS jobId, title, status, needsCredit, stopped, durationSec, createdAt AS time,
+  job: `SELECT source AS kind, NULL AS format, id, id AS jobId, title, ${JOB_STATE} AS state, durationSec, createdAt AS time,
     CASE WHEN ?1 IS NOT NULL THEN (SELECT text FROM searchTexts
       WHERE jobId = jobs.id AND text GLOB ?1 LIMIT 1) END AS found FROM jobs`,
-  summary: `SELECT 'summary', format, summaries.id, jobId, title, NULL, 0, 0, NULL, summaries.createdAt,
+  summary: `SELECT 'summary', format, summaries.id, jobId, title, NULL, NULL, summaries.createdAt,
     CASE WHEN text GLOB ?1 THEN text END
-    FROM summaries JOIN jobs ON jobs.id = jobId WHERE text IS NOT NULL`,
-  clip: `SELECT 'clip', NULL, id, NULL, substr(text, 1, 80), NULL, 0, 0, durationSec, createdAt,
+    FROM summaries JOIN jobs ON jobs.id = jobId WHERE text IS NOT NULL AND NOT ${isLeaving('jobId')}`,
+  clip: `SELECT 'clip', NULL, id, NULL, coalesce(title, substr(text, 1, 80)), NULL, durationSec, createdAt,
     CASE WHEN text GLOB ?1 THEN text END FROM clips`,
-  project: `SELECT 'project', NULL, id, jobId, title, NULL, 0, 0, durationSec, updatedAt, NULL FROM projects`,
+  project: `SELECT 'project', NULL, id, jobId, title, NULL, durationSec, updatedAt, NULL FROM projects`,
 };
 
 export const LIBRARY_TABLES = [
@@ -24,6 +22,7 @@ export const LIBRARY_TABLES = [
   'summaries',
   'clips',
   'projects',
+  'work',
 ];
 export const LIBRARY_GROUPS = Object.keys(SOURCES);
 
@@ -37,7 +36,8 @@ export async function readLibrary({ query = '', limit = -1 }) {
   const pattern = searchPattern(query);
   const rows = await workspace().db.all(
     `WITH items AS MATERIALIZED (${Object.values(SOURCES).join(' UNION ALL ')})
-     SELECT * FROM items WHERE ?1 IS NULL OR found IS NOT NULL OR title GLOB ?1
+     SELECT * FROM items WHERE NOT ${isLeaving('id')}
+     AND (?1 IS NULL OR found IS NOT NULL OR title GLOB ?1)
      ORDER BY time DESC LIMIT ?2`,
     [pattern?.glob, limit],
   );
@@ -52,11 +52,12 @@ export async function readLibrary({ query = '', limit = -1 }) {
   }));
 }
 
-const DELETERS = {
-  job: deleteJob,
-  summary: deleteSummary,
-  clip: deleteClip,
-  project: deleteProject,
-};
-
-export const deleteItem = item => DELETERS[groupOf(item)](item.id);
+/** How many summaries go with an item. */
+export const countSummaries = async id =>
+  (
+    await workspace().db.get(
+      `SELECT count(*) AS count FROM summaries
+       WHERE jobId = ? AND text IS NOT NULL AND NOT ${isLeaving('id')}`,
+      [id],
+    )
+  ).count;

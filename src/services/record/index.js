@@ -4,10 +4,9 @@ import { toast } from '../../stores/dialogs';
 import { IDLE_RECORDER, useRecorder } from '../../stores/recorder';
 import { formatMoment } from '../../utils/format';
 import { newId } from '../device/ids';
-import { beforeJobDeletion } from '../jobs';
 import { refreshTables } from '../queryClient';
-import { inBackground } from '../resume';
-import { beforeWorkspaceChange, workspace } from '../workspace';
+import { inBackground, isLeaving } from '../runner';
+import { workspace } from '../workspace';
 import { openSession } from './session';
 import { recoverTake } from './take';
 
@@ -70,7 +69,7 @@ export async function readUnstoppedRecordings() {
   return workspace().db.all(
     `SELECT id, title FROM jobs
      WHERE source = 'record' AND segmentCount IS NULL AND id IS NOT ?
-     ORDER BY createdAt`,
+     AND NOT ${isLeaving('id')} ORDER BY createdAt`,
     [active?.jobId],
   );
 }
@@ -78,14 +77,13 @@ export async function readUnstoppedRecordings() {
 /** Resolves to whether it held any audio. */
 export const recoverRecording = jobId => recoverTake(workspace(), jobId);
 
-beforeWorkspaceChange(async () => {
+export async function leaveRecorder() {
   await stopRecording();
   useRecorder.setState(IDLE_RECORDER);
-});
+}
 
-// A session deletes its own job when it has no audio, and must not wait for itself.
-beforeJobDeletion(async jobId => {
-  if (active?.jobId === jobId && useRecorder.getState().phase === 'recording') {
+export async function stopRecordingOf(jobId) {
+  if (active?.jobId === jobId) {
     await stopRecording();
   }
-});
+}

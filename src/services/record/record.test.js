@@ -5,6 +5,7 @@ import { floatToPcm } from '../../../core/wav';
 import { useDialogs } from '../../stores/dialogs';
 import { useRecorder } from '../../stores/recorder';
 import { capturedAudio } from '../../testing/capturedAudio';
+import '../../testing/unsentJobs';
 import { phone } from 'react-native-audio-api';
 import { readGaps } from '../capture/gaps';
 import { listFolder } from '../device/files';
@@ -23,7 +24,6 @@ import {
   stopRecording,
 } from '.';
 
-jest.mock('../jobs/sync');
 jest.setTimeout(180000);
 
 const BLOCK_MS = 100;

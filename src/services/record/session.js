@@ -2,10 +2,11 @@
 import { floatToPcm } from '../../../core/wav';
 import { translate } from '../../i18n';
 import { useRecorder } from '../../stores/recorder';
+import { fireDueTimers } from '../../utils/clock';
 import { addGap } from '../capture/gaps';
 import { joinBytes } from '../capture/media';
 import { openRecorder } from '../device/recorder';
-import { inBackground } from '../resume';
+import { inBackground } from '../runner';
 import { createInputWatch } from './inputWatch';
 import { startTake } from './take';
 
@@ -83,6 +84,7 @@ export async function openSession(account, job, onFault) {
       // must go on is driven from here.
       onAudio(samples) {
         writer.write(samples);
+        fireDueTimers();
         const level = watch.heard(samples);
         useRecorder.setState(({ levels }) => ({
           seconds: Math.floor(watch.keptSec()),

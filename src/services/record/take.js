@@ -11,7 +11,7 @@ import {
   removeFile,
   writeFile,
 } from '../device/files';
-import { createLocalJob, deleteJob, jobFolder } from '../jobs';
+import { createLocalJob, eraseJob, jobFolder } from '../jobs';
 
 async function openTake(account, jobId) {
   // Two files take turns. The next is written before the last segment is
@@ -25,7 +25,7 @@ async function openTake(account, jobId) {
   /** Resolves to whether anything was recorded; a job without audio is deleted. */
   async function finish() {
     if (cutter.seconds() === 0) {
-      await deleteJob(jobId);
+      await eraseJob(jobId, account);
       return false;
     }
     await cutter.finish();

@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { FileSystem } from 'react-native-file-access';
 import { capturedAudio } from '../../testing/capturedAudio';
+import '../../testing/unsentJobs';
 import { BYTES_PER_SEC } from '../capture/segmentCutter';
 import { newId } from '../device/ids';
 import { readJob } from '../jobs';
 import { openWorkspace, setWorkspace } from '../workspace';
 import { recoverTake, startTake } from './take';
 
-jest.mock('../jobs/sync');
 jest.mock('../../../core/limits', () => ({
   ...jest.requireActual('../../../core/limits'),
   MAX_AUDIO_SEC: 90,

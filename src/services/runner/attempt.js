@@ -44,6 +44,7 @@ export async function attempt(run, work) {
     ...space,
     id,
     input: work.input,
+    hasArrived: run.hasArrived,
     isFinal: error => setback(kind, error, attempts).state === 'failed',
     async advanced() {
       if (trouble) {
@@ -52,7 +53,7 @@ export async function attempt(run, work) {
       }
     },
   };
-  const hasArrived = () => kind.ask?.(task).catch(() => false);
+  run.hasArrived = false;
   try {
     if (work.state === 'blocked') {
       await change({ state: 'running', error: null });
@@ -63,9 +64,9 @@ export async function attempt(run, work) {
     if (space.signal.aborted) {
       return error;
     }
-    if (isPassing(error) && (await hasArrived())) {
+    if (isPassing(error) && (await kind.ask?.(task).catch(() => false))) {
       await task.advanced();
-      run.again = true;
+      Object.assign(run, { again: true, hasArrived: !run.askedAgain });
     } else if (!run.askedAgain) {
       const next = setback(kind, error, attempts);
       await change({ ...next, error: storedError(error) });

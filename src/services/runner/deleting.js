@@ -11,16 +11,18 @@ export const isLeaving = column =>
   `${column} IN (SELECT substr(id, instr(id, ':') + 1) FROM work WHERE kind = 'erasure')`;
 
 /**
- * The two kinds, from `{[sort]: {erase(id, space), eraseAtServer?(id, signal)}}`.
- * Both must be safe to repeat.
+ * The two kinds, from `{[sort]: {end?(id), erase(id, space), eraseAtServer?(id, signal)}}`.
+ * `end` stops what could still give the item work. All must be safe to repeat.
  */
-export const deletionKinds = erasers => [
+export const deletionKinds = (erasers, afterAny) => [
   {
     name: 'erasure',
     async run(task) {
       const [sort, id] = itemOf(task.id);
+      await erasers[sort].end?.(id);
       await cancelWork(id);
       await erasers[sort].erase(id, task);
+      await afterAny(task);
       if (erasers[sort].eraseAtServer) {
         await startWork('deletion', task.id);
       }

@@ -4,6 +4,7 @@ import { describeError } from '../../i18n';
 import { toast } from '../../stores/dialogs';
 import { after } from '../../utils/clock';
 import { readBalance } from '../account/credits';
+import { refreshCredits } from '../queryClient';
 import { workspace } from '../workspace';
 import { attempt, isBlocking } from './attempt';
 import { readWork, saveAsked, UNTROUBLED, waitsForPerson } from './workStore';
@@ -20,7 +21,9 @@ const runs = new Set();
  *
  *   unfinished(db)     rows `{id}` of its own tables that are still to be done
  *   describe(db, id)   paid work only: `{title, credits}` for the waiting list
- *   ask(task)          after a lost reply: learns whether the request arrived
+ *   ask(task)          after a lost reply: learns whether the request arrived; if
+ *                      so it runs again at once, with `task.hasArrived`
+ *   follows            a kind whose end may leave this one something unfinished
  *   resume(id)         replaces `startWork` when the person resumes it
  *   isLive(id)         true while it should carry on by itself after a top-up
  *   neverGivesUp       no screen offers it a Retry
@@ -90,6 +93,7 @@ async function drive(run) {
             kind.name,
             id,
           ]);
+          await startUnfinished(space, other => other.follows === kind.name);
         } else if (outcome && isBlocking(outcome) && !run.again) {
           return outcome;
         }
@@ -120,6 +124,7 @@ function carryOn(name, id, { isAsked = false } = {}) {
   if (run) {
     run.again = true;
     run.askedAgain ||= isAsked;
+    run.hasArrived &&= !isAsked;
     run.rouse?.();
   } else {
     const control = new AbortController();
@@ -182,20 +187,26 @@ export async function cancelWork(id, name = null) {
 /** Ends every run and keeps what is stored, as before another account opens. */
 export const haltAllWork = () => Promise.all([...runs].map(halt));
 
-/** For launch, sign-in, reconnection and coming to the front. It buys nothing that was refused. */
-export async function wakeWork() {
-  const { db, signal } = workspace();
-  for (const kind of kinds.values()) {
-    for (const { id } of (await kind.unfinished?.(db)) ?? []) {
-      await db.insert('work', { kind: kind.name, id }, { unlessPresent: true });
+async function startUnfinished({ db, signal }, which) {
+  const chosen = [...kinds.values()].filter(which);
+  for (const { name, unfinished } of chosen) {
+    for (const { id } of (await unfinished?.(db)) ?? []) {
+      await db.insert('work', { kind: name, id }, { unlessPresent: true });
     }
   }
-  await db.run("UPDATE work SET retryAt = NULL WHERE state = 'lost'");
   for (const { kind, id } of await db.all(
     'SELECT * FROM work ORDER BY rowid',
   )) {
-    if (!signal.aborted && kinds.has(kind)) {
+    if (!signal.aborted && chosen.includes(kinds.get(kind))) {
       carryOn(kind, id);
     }
   }
+}
+
+/** For launch, sign-in, reconnection and coming to the front. It buys nothing that was refused. */
+export async function wakeWork() {
+  const account = workspace();
+  refreshCredits();
+  await account.db.run("UPDATE work SET retryAt = NULL WHERE state = 'lost'");
+  await startUnfinished(account, () => true);
 }

@@ -1,7 +1,9 @@
+import { v5 as nameToId } from 'uuid';
 import { Failure } from '../../../core/failures';
 import { useSession } from '../../stores/session';
 import { fileExists, fileSize, readBytes } from '../device/files';
 import { readTranscript } from '../jobs';
+import { isLeaving } from '../runner';
 import { transcribeFile } from '../upload';
 import { workspace } from '../workspace';
 import { linkProjectToJob, readProjectLink } from './projectStore';
@@ -21,31 +23,37 @@ export async function transcriptWords(jobId) {
   );
 }
 
-async function fingerprint(path) {
+async function fingerprintOf(path) {
   const size = await fileSize(path);
   const middle = await readBytes(path, Math.floor(size / 2), COMPARED_BYTES);
-  return `${size}:${middle}`;
+  return nameToId(`${size}:${middle}`, nameToId.URL);
 }
 
-/** The project's job, or one that was made by uploading the same video. */
-export async function findTranscript(project) {
-  const { db, path } = workspace();
-  const { jobId } = await readProjectLink(project.id);
-  if (jobId) {
-    return jobId;
-  }
-  const wanted = await fingerprint(path(project.videoPath));
-  const uploads = await db.all(
-    "SELECT id, sourcePath FROM jobs WHERE source = 'upload' AND sourcePath IS NOT NULL",
+async function findJobOfVideo({ db, path }, videoPath) {
+  const wanted = await fingerprintOf(path(videoPath));
+  const candidates = await db.all(
+    `SELECT jobs.id, fingerprint, coalesce(sourcePath, videoPath) AS file
+     FROM jobs LEFT JOIN projects ON jobId = jobs.id
+     WHERE source = 'upload' AND NOT ${isLeaving('jobs.id')} ORDER BY status != 'done'`,
   );
-  for (const { id, sourcePath } of uploads) {
-    const file = path(sourcePath);
-    if ((await fileExists(file)) && (await fingerprint(file)) === wanted) {
-      await linkProjectToJob(project.id, id);
+  for (const { id, fingerprint, file } of candidates) {
+    const isThere = file && (await fileExists(path(file)));
+    if (
+      (fingerprint ?? (isThere && (await fingerprintOf(path(file))))) === wanted
+    ) {
       return id;
     }
   }
   return null;
+}
+
+/** The project's job, or one made from the same video by an upload or another project. */
+export async function findTranscript({ id, videoPath }) {
+  const jobId =
+    (await readProjectLink(id)).jobId ??
+    (await findJobOfVideo(workspace(), videoPath));
+  await linkProjectToJob(id, jobId);
+  return jobId;
 }
 
 export function assertCanTranscribe(project) {
@@ -59,6 +67,7 @@ export function assertCanTranscribe(project) {
 }
 
 export async function startTranscript({ id, title, videoPath }) {
-  const jobId = await transcribeFile({ path: videoPath, title });
+  const fingerprint = await fingerprintOf(workspace().path(videoPath));
+  const jobId = await transcribeFile({ path: videoPath, title, fingerprint });
   await linkProjectToJob(id, jobId);
 }

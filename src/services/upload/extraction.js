@@ -4,16 +4,12 @@ import { addGap } from '../capture/gaps';
 import { BYTES_PER_SEC, openSegmentCutter } from '../capture/segmentCutter';
 import { extractAudio } from '../device/audioExtraction';
 import { removeFile } from '../device/files';
-import { beforeJobDeletion, jobFolder, readJob } from '../jobs';
-import { inBackground, onResume } from '../resume';
-import { beforeWorkspaceChange, workspace } from '../workspace';
+import { jobFolder, readJob } from '../jobs';
 
 /** Encoders pad a file, so its stated length may be out by this much. */
 export const PADDING_SEC = 1;
 // Some containers only estimate their length.
 const SHORTFALL_SHARE = 0.1;
-
-const runs = new Map();
 
 /** Resolves to why the audio ended early, or to null. */
 async function cutAll(source, cutter, statedSec, signal) {
@@ -41,8 +37,8 @@ async function cutAll(source, cutter, statedSec, signal) {
   return reachedSec < expectedSec ? 'damaged' : null;
 }
 
-async function extract(account, jobId, signal) {
-  const { db, path } = account;
+async function extract(task) {
+  const { db, path, signal, id: jobId } = task;
   const source = await db.get('SELECT path FROM extractions WHERE jobId = ?', [
     jobId,
   ]);
@@ -51,7 +47,7 @@ async function extract(account, jobId, signal) {
   }
   const job = await readJob(jobId, db);
   if (job.segmentCount === null) {
-    const cutter = await openSegmentCutter(account, jobId);
+    const cutter = await openSegmentCutter(task, jobId);
     const reason = await cutAll(
       path(source.path),
       cutter,
@@ -74,25 +70,8 @@ async function extract(account, jobId, signal) {
   await db.run('DELETE FROM extractions WHERE jobId = ?', [jobId]);
 }
 
-export function startExtraction(jobId) {
-  if (!runs.has(jobId)) {
-    const control = new AbortController();
-    const ended = inBackground(() =>
-      extract(workspace(), jobId, control.signal),
-    ).finally(() => runs.delete(jobId));
-    runs.set(jobId, { control, ended });
-  }
-}
-
-async function stopExtraction(jobId) {
-  const run = runs.get(jobId);
-  run?.control.abort();
-  await run?.ended;
-}
-
-beforeJobDeletion(stopExtraction);
-beforeWorkspaceChange(() => Promise.all([...runs.keys()].map(stopExtraction)));
-onResume(async () => {
-  const unfinished = await workspace().db.all('SELECT jobId FROM extractions');
-  unfinished.forEach(({ jobId }) => startExtraction(jobId));
-});
+export const extractionKind = {
+  name: 'extraction',
+  unfinished: db => db.all('SELECT jobId AS id FROM extractions'),
+  run: extract,
+};

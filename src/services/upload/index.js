@@ -10,16 +10,16 @@ import { fileSize, moveFile, removeFile } from '../device/files';
 import { newId } from '../device/ids';
 import { discardMedia, keepMedia } from '../device/mediaPicker';
 import { createLocalJob, jobFolder } from '../jobs';
-import { onResume } from '../resume';
+import { startWork } from '../runner';
 import { workspace } from '../workspace';
-import { PADDING_SEC, startExtraction } from './extraction';
+import { extractionKind, PADDING_SEC } from './extraction';
 
 // A picked file waits here until it has passed its checks.
 const INCOMING = 'incoming';
 const SAMPLED_SEC = 2;
 
 let incomingCleared = null;
-const clearIncoming = () => (incomingCleared ??= removeFile(INCOMING));
+export const clearIncoming = () => (incomingCleared ??= removeFile(INCOMING));
 
 function assertSize(bytes) {
   if (bytes > MAX_UPLOAD_BYTES) {
@@ -64,15 +64,15 @@ async function inspect(path) {
 async function startJob(db, path, job) {
   const jobId = await createLocalJob({ source: 'upload', ...job });
   await db.insert('extractions', { jobId, path });
-  startExtraction(jobId);
+  await startWork(extractionKind.name, jobId);
   return jobId;
 }
 
 /** Makes a job of a stored file, at a path relative to the workspace. The file stays its owner's. */
-export async function transcribeFile({ path, title }) {
+export async function transcribeFile({ path, ...job }) {
   const account = workspace();
   const { durationSec } = await inspect(account.path(path));
-  return startJob(account.db, path, { title, durationSec });
+  return startJob(account.db, path, { ...job, durationSec });
 }
 
 /** Makes a job of a result of `pickMedia`, and resolves to its id. */
@@ -100,5 +100,3 @@ export async function transcribePicked(picked) {
     await removeFile(incoming);
   }
 }
-
-onResume(clearIncoming);

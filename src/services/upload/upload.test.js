@@ -6,14 +6,14 @@ import { Dirs } from 'react-native-file-access';
 import { MAX_UPLOAD_BYTES } from '../../../core/limits';
 import { parseWav, pcmToFloat, wavHeader } from '../../../core/wav';
 import { capturedAudio } from '../../testing/capturedAudio';
+import { runJob } from '../../testing/unsentJobs';
 import { readGaps } from '../capture/gaps';
 import { readAudioRange, splitFileName } from '../capture/media';
 import { BYTES_PER_SEC } from '../capture/segmentCutter';
 import { copyFile, listFolder } from '../device/files';
 import { newId } from '../device/ids';
 import { deleteJob, jobFolder, readJob, readSegments } from '../jobs';
-import { syncJob } from '../jobs/sync';
-import { resumeWork } from '../resume';
+import { wakeWork } from '../runner';
 import {
   leaveWorkspace,
   openWorkspace,
@@ -22,10 +22,7 @@ import {
 } from '../workspace';
 import { transcribeFile, transcribePicked } from '.';
 
-jest.mock('../jobs/sync');
 jest.setTimeout(180000);
-jest.mock('@react-native-documents/picker', () => ({}));
-jest.mock('react-native-image-picker', () => ({}));
 
 const PICTURE = '-f lavfi -i testsrc=s=64x48:r=5';
 const TONE = '0.4*sin(880*PI*t)';
@@ -66,7 +63,7 @@ const peakOf = (pcm, fromSec, toSec) =>
   );
 
 const nextSegment = () =>
-  new Promise(resolve => syncJob.mockImplementationOnce(resolve));
+  new Promise(resolve => runJob.mockImplementationOnce(resolve));
 
 beforeEach(async () => setWorkspace(await openWorkspace(newId())));
 afterEach(leaveWorkspace);
@@ -146,7 +143,7 @@ test('extraction carries on from where it stopped, to the sample', async () => {
 
   setWorkspace(await openWorkspace(id));
   expect((await readJob(jobId)).segmentCount).toBe(null);
-  resumeWork();
+  await wakeWork();
   const pcm = await extracted(jobId);
   expect(pcm.equals(bytes.subarray(parseWav(bytes).dataOffset))).toBe(true);
 });

@@ -1,4 +1,0 @@
-import { create } from 'zustand';
-
-/** `{[jobId]: true}` while a running job's server does not answer. */
-export const useLostContact = create(() => ({}));
