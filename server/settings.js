@@ -58,7 +58,6 @@ export function readSettings(env = process.env) {
     speakerModel: pin('SPEAKER_MODEL', ['camplusplus', 'whisper']),
     languageModel: pin('LANGUAGE_MODEL', ['qwen3.5-4b', 'smollm3-3b', 'none']),
     summariser: pin('SUMMARISER', ['quoted']),
-    translator: pin('TRANSLATOR', ['whisper']),
     hubUrl: hubUrl.replace(/\/+$/, ''),
     hubOffline: choice('HF_HUB_OFFLINE', ['0', '1']) === '1',
     ffmpeg: text('FFMPEG') ?? 'ffmpeg',

@@ -1,4 +1,3 @@
-import { constants, setPriority } from 'node:os';
 import { Worker } from 'node:worker_threads';
 
 let engine;
@@ -7,10 +6,7 @@ let running;
 const reply = (type, value) => process.send({ type, value });
 
 const handlers = {
-  async open({ module, options, background }) {
-    if (background) {
-      setPriority(constants.priority.PRIORITY_LOW);
-    }
+  async open({ module, options }) {
     const { default: open } = await import(module);
     engine = await open(options);
   },

@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { constants, setPriority } from 'node:os';
 
 const CHILD = new URL('./child.js', import.meta.url);
 const STDERR_KEPT = 2000;
@@ -18,6 +19,10 @@ export function startEngineProcess({
     env: { ...process.env, ...env },
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
   });
+  // At once, since on Linux only threads that start later inherit it.
+  if (background && child.pid) {
+    setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  }
   const ended = Promise.withResolvers();
   let pending = null;
   let alive = true;
@@ -75,7 +80,6 @@ export function startEngineProcess({
     type: 'open',
     module: String(module),
     options,
-    background,
   }).catch(async error => {
     await kill();
     throw error;

@@ -127,3 +127,26 @@ test('a busy engine ends when the server is killed', async () => {
   server.kill('SIGKILL');
   await untilGone(pid);
 });
+
+test('a pool starts a second process only when the first is busy', async t => {
+  const host = startHost(t, { processes: 2 });
+  await host.call('echo');
+  await host.call('echo');
+  assert.equal(host.pids().length, 1);
+  const controller = new AbortController();
+  const busy = host.call('waitForAbort', null, { signal: controller.signal });
+  assert.equal(await host.call('echo', 'beside'), 'beside');
+  assert.equal(host.pids().length, 2);
+  controller.abort();
+  await assert.rejects(busy, { name: 'AbortError' });
+});
+
+test('a rest lets the running call finish, and the next starts afresh', async t => {
+  const host = startHost(t);
+  await host.load();
+  const [pid] = host.pids();
+  const running = host.call('echo', 1);
+  host.rest();
+  assert.deepEqual([await running, await host.call('echo', 2)], [1, 2]);
+  assert.notEqual(host.pids()[0], pid);
+});

@@ -27,18 +27,21 @@
  *   with code `engine_crashed` and the next call starts another. With `idleMs`
  *   it ends when unused for that long. It never outlives the server.
  * - `env` adds to its environment, and `background: true` lowers its CPU priority.
- * - `options` may be a function, which is asked whenever a process starts.
+ * - `options` and `background` may be functions, asked whenever a process starts.
  * - `load()` starts a process ahead of the first call. `rest()` ends each one
  *   once its call is done, and `stop()` is final. `pids()` lists them.
  */
 import { startEngineProcess } from './engineProcess.js';
 import { createTurns } from './turns.js';
 
+const valueOf = given => (typeof given === 'function' ? given() : given);
+
 export function createEngineHost({
   processes = 1,
   idleMs,
   abortGraceMs = 60_000,
   options,
+  background,
   ...engine
 }) {
   const turns = createTurns();
@@ -49,7 +52,8 @@ export function createEngineHost({
     if (!lane.child?.isAlive()) {
       lane.child = startEngineProcess({
         ...engine,
-        options: typeof options === 'function' ? options() : options,
+        options: valueOf(options),
+        background: valueOf(background),
       });
     }
     const { child } = lane;
