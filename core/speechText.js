@@ -9,6 +9,14 @@ export const cleanSpeechText = text =>
 /** Code points, so that 𨋢 is one. */
 export const countCharacters = text => Array.from(cleanSpeechText(text)).length;
 
+/** `text` less the `characters` that are not said, and the punctuation after each. */
+export function withoutCharacters(text, characters) {
+  const unsaid = new Set(characters);
+  return text.replace(/([^\p{P}\s])[\p{P}\s]{0,3}/gu, (found, character) =>
+    unsaid.has(character) ? '' : found,
+  );
+}
+
 // Best first: a line's end, a sentence's, a clause's, a space.
 const BREAKS = [
   /\n/g,

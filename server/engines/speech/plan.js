@@ -97,31 +97,54 @@ function restAfter({ ending }, { paragraphEnd }) {
   return paragraphEnd ? REST_SEC.paragraph : REST_SEC.sentence;
 }
 
-/**
- * Parts: `{utterance, first, last, restSec, seconds, start, end}`. A part says
- * the tokens from `first` up to `last`, then rests. `seconds` is an estimate;
- * `start` and `end` place its sentence in the text.
- */
-export function planParts(sentences) {
-  const parts = [];
-  let elapsed = 0;
-  for (const sentence of sentences) {
-    for (const utterance of utterancesOf(sentence)) {
-      const { tokens } = utterance;
-      for (let first = 0, last; first < tokens.length; first = last) {
-        const allowed = FIRST_PART_SEC + GROWTH * elapsed;
-        last = cutAfter(tokens, first, Math.min(allowed, LONGEST_PART_SEC));
-        const closes = last === tokens.length;
-        const restSec = closes ? restAfter(utterance, sentence) : 0;
-        const seconds =
-          total(tokens.slice(first, last)) + restSec + (closes ? EDGES_SEC : 0);
-        const { start, end } = sentence;
-        parts.push({ utterance, first, last, restSec, seconds, start, end });
-        elapsed += seconds;
-      }
+/** The parts of one sentence, which begins `elapsed` seconds into the speech. */
+function* partsOf(sentence, elapsed, lastRestSec) {
+  const { start, end, voice } = sentence;
+  const utterances = utterancesOf(sentence);
+  for (const utterance of utterances) {
+    const { tokens } = utterance;
+    const rest =
+      (utterance === utterances.at(-1) ? lastRestSec : null) ??
+      restAfter(utterance, sentence);
+    for (let first = 0, last; first < tokens.length; first = last) {
+      const allowed = FIRST_PART_SEC + GROWTH * elapsed;
+      last = cutAfter(tokens, first, Math.min(allowed, LONGEST_PART_SEC));
+      const closes = last === tokens.length;
+      const restSec = closes ? rest : 0;
+      const seconds =
+        total(tokens.slice(first, last)) + restSec + (closes ? EDGES_SEC : 0);
+      yield { utterance, first, last, restSec, seconds, start, end, voice };
+      elapsed += seconds;
     }
   }
-  return parts.map((part, index) =>
-    index === parts.length - 1 ? { ...part, restSec: REST_SEC.end } : part,
-  );
+}
+
+function* silence(seconds, { start, end }) {
+  const count = Math.ceil(seconds / LONGEST_PART_SEC);
+  for (let index = 0; index < count; index++) {
+    yield { seconds: seconds / count, start, end };
+  }
+}
+
+/**
+ * Parts: `{utterance, first, last, restSec, seconds, start, end, voice}`. A part says
+ * the tokens from `first` up to `last`, then rests. `seconds` is an estimate;
+ * `start` and `end` place its sentence in the text. One of `pauses` becomes parts
+ * with no utterance, in place of the rest there.
+ */
+export function planParts(sentences, pauses = []) {
+  const steps = [...sentences, ...pauses].sort((a, b) => a.start - b.start);
+  const parts = [];
+  let elapsed = 0;
+  steps.forEach((step, index) => {
+    const next = steps[index + 1];
+    const lastRestSec = !next ? REST_SEC.end : next.tokens ? null : 0;
+    for (const part of step.tokens
+      ? partsOf(step, elapsed, lastRestSec)
+      : silence(step.seconds, parts.at(-1) ?? sentences[0])) {
+      parts.push(part);
+      elapsed += part.seconds;
+    }
+  });
+  return parts;
 }

@@ -29,9 +29,9 @@ export async function createSpeaker(
   const gain = 10 ** (gainDb / 20);
   let latest = {};
 
-  async function scoreOf(utterance) {
+  async function scoreOf(utterance, semitones) {
     // The parts of one utterance come in turn, and share its score.
-    const key = JSON.stringify(utterance);
+    const key = JSON.stringify([utterance, semitones]);
     if (latest.key !== key) {
       const drawn = utterance.tokens.some(({ kind }) => kind === 'syllable');
       const score = drawn
@@ -39,7 +39,8 @@ export async function createSpeaker(
         : await predictedScore(utterance, kokoro, styleFor);
       const text = await kokoro.encode(score.symbols, score.blends);
       const style = styleFor(drawn ? STEADY_STYLE : score.symbols.length);
-      latest = { key, score: { ...score, text, style } };
+      const pitch = score.pitch.map(hertz => hertz * 2 ** (semitones / 12));
+      latest = { key, score: { ...score, text, style, pitch } };
     }
     return latest.score;
   }
@@ -48,8 +49,9 @@ export async function createSpeaker(
    * → `{samples, words: [{text, start, end}], overhang}`, with times in seconds
    * of `samples`. Give each part the `overhang` of the one before, to fade from.
    */
-  return async function speak({ utterance, first, last, restSec }, overhang) {
-    const score = await scoreOf(utterance);
+  return async function speak(part, overhang) {
+    const { utterance, first, last, restSec, voice } = part;
+    const score = await scoreOf(utterance, voice?.semitones ?? 0);
     const soundsOf = index =>
       score.placed.filter(({ token }) => token === index);
     const closes = last === utterance.tokens.length;

@@ -130,8 +130,8 @@ test('a sentence at 0.5× and 2× lasts twice and half as long, at the same pitc
 
 test('the same text gives the same samples, even after the engine dies', async () => {
   const { samples } = await say('你好');
-  process.kill(engine.pid(), 'SIGKILL');
-  while (engine.pid()) {
+  process.kill(engine.pids()[0], 'SIGKILL');
+  while (engine.pids().length > 0) {
     await new Promise(resolve => setTimeout(resolve, 20));
   }
   assert.deepEqual((await say('你好')).samples, samples);

@@ -8,8 +8,12 @@ export default async function open({ folder, threads }) {
   for (const [voiceId, voice] of Object.entries(CASTING)) {
     speakers[voiceId] = await createSpeaker(kokoro, voice);
   }
+  const openedAt = performance.now();
   return {
     wake: () => true,
-    speak: ({ voiceId, part, overhang }) => speakers[voiceId](part, overhang),
+    speak: async ({ voiceId, part, overhang }) => ({
+      ...(await speakers[voiceId](part, overhang)),
+      openMs: performance.now() - openedAt,
+    }),
   };
 }

@@ -5,16 +5,39 @@ import { join } from 'node:path';
 import { encodeWav, floatToPcm, WAV_HEADER_BYTES } from '../../../core/wav.js';
 import { SAMPLE_RATE } from '../../engines/speech/kokoro/timing.js';
 
+// How much of its weight in the pace a part keeps with each later one.
+const MEMORY = 0.9;
+
 export const partName = index => `${index}.wav`;
 
-/** Writes each part as it is made, and returns their lengths in seconds. */
+export const wavOf = samples => encodeWav(floatToPcm(samples), SAMPLE_RATE);
+
+/** Each part's sound in turn: the engine's, or a pause's silence. */
+export async function* soundOf(speech, { voiceId, parts }, options) {
+  const spoken = parts.filter(({ utterance }) => utterance);
+  const made = speech.speak(voiceId, spoken, options);
+  for (const { utterance, seconds } of parts) {
+    yield utterance
+      ? (await made.next()).value
+      : { samples: new Float32Array(Math.round(seconds * SAMPLE_RATE)) };
+  }
+}
+
+/**
+ * Writes each part as it is made, and returns their lengths in seconds. It reports
+ * the `pace`: the seconds of work that a second of speech has lately taken.
+ */
 export async function writeParts(made, { folder, report }) {
   const seconds = [];
-  for await (const { samples } of made) {
-    const wav = encodeWav(floatToPcm(samples), SAMPLE_RATE);
-    await writeFile(join(folder, partName(seconds.length)), wav);
+  let [work, sound] = [0, 0];
+  for await (const { samples, workSec } of made) {
+    await writeFile(join(folder, partName(seconds.length)), wavOf(samples));
     seconds.push(samples.length / SAMPLE_RATE);
-    await report({ made: seconds.length });
+    if (workSec !== undefined) {
+      work = work * MEMORY + workSec;
+      sound = sound * MEMORY + seconds.at(-1);
+    }
+    await report({ made: seconds.length, pace: sound ? work / sound : null });
   }
   return seconds;
 }

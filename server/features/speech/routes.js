@@ -2,34 +2,31 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import PQueue from 'p-queue';
-import { speechPrice } from '../../../core/prices.js';
-import { VOICES } from '../../../core/voices.js';
+import { MAX_SPEECH_CHARACTERS } from '../../../core/speechText.js';
 import { CLIP_TYPE, encodeClip } from '../../engines/speech/clip.js';
-import { describeReading } from '../../engines/speech/reading/index.js';
 import { ApiError, assertEngineReady } from '../../plumbing/errors.js';
+import { perMinute } from '../../plumbing/http/rateLimit.js';
+import { fields, REF_KEY, WHOLE_NUMBER } from '../../plumbing/http/schemas.js';
+import { addFreeRoutes } from './freeRoutes.js';
 import {
-  fields,
-  NO_TOKEN,
-  REF_KEY,
-  WHOLE_NUMBER,
-} from '../../plumbing/http/schemas.js';
-import { partName, pcmOf, readParts, writeParts } from './partFiles.js';
-import { createPreviews } from './previews.js';
+  partName,
+  pcmOf,
+  readParts,
+  soundOf,
+  writeParts,
+} from './partFiles.js';
 import {
   checkSpeed,
-  checkText,
-  nothingToSay,
-  READING_OPTIONS,
   readSpeechRequest,
   SPEECH_OPTIONS,
   TEXT_FIELDS,
-  voiceOf,
 } from './request.js';
 
 const KEEP_SEC = 60 * 60;
 const HOLD_MS = 20_000;
 const CLIP_NAME = 'clip.m4a';
 const CLIPS_AT_ONCE = 2;
+const PAGE_CHARACTERS = 250;
 // The longest that the router takes in a path.
 const KEY_IN_PATH = { ...REF_KEY, maxLength: 100 };
 
@@ -39,12 +36,24 @@ function closeSignal(reply) {
   return closed.signal;
 }
 
+/** Reading a text is free even where speaking it is not, so it is rationed by length. */
+function rationByLength(app) {
+  const take = perMinute(app, 1200, `${PAGE_CHARACTERS}-character pages read`);
+  return async request => {
+    const length = Math.min(request.body.text.length, MAX_SPEECH_CHARACTERS);
+    const pages = Math.max(1, Math.ceil(length / PAGE_CHARACTERS));
+    for (let page = 0; page < pages; page++) {
+      await take(request);
+    }
+  };
+}
+
 export async function speechRoutes(
   app,
   { paid, engines: { speech }, settings },
 ) {
   const { ffmpeg } = settings;
-  const previewOf = createPreviews(speech, settings);
+  const rationReading = rationByLength(app);
   const encoding = new PQueue({ concurrency: CLIPS_AT_ONCE });
 
   const payment = ({ userId, body: { refKey } }, credits, content) => ({
@@ -77,39 +86,7 @@ export async function speechRoutes(
 
   const askAgain = reply => reply.code(202).send({ status: 'running' });
 
-  app.get('/voices', { schema: { summary: 'List the voices' } }, () => {
-    speech.wake();
-    return { voices: VOICES };
-  });
-
-  app.get(
-    '/voices/:id/preview',
-    { schema: { summary: 'Hear a voice, free', ...NO_TOKEN } },
-    async (request, reply) => {
-      const clip = await previewOf(voiceOf(request.params.id, 404));
-      return reply.type(CLIP_TYPE).send(clip);
-    },
-  );
-
-  app.post(
-    '/tts/reading',
-    {
-      schema: {
-        summary: 'Show how a text will be read, free',
-        body: fields(TEXT_FIELDS, READING_OPTIONS),
-      },
-    },
-    ({ body: { voiceId, choices, ...body } }) => {
-      speech.wake();
-      const { language } = voiceOf(voiceId);
-      const text = checkText(body.text);
-      const reading = describeReading(text, { language, choices });
-      if (!reading.spoken) {
-        throw nothingToSay(reading.unsayable);
-      }
-      return { ...reading, credits: speechPrice(text) };
-    },
-  );
+  addFreeRoutes(app, { speech, ffmpeg, rationReading });
 
   app.post(
     '/tts',
@@ -121,16 +98,15 @@ export async function speechRoutes(
           { speed: { type: 'number' }, ...SPEECH_OPTIONS },
         ),
       },
+      preHandler: rationReading,
     },
     async (request, reply) => {
       const speed = checkSpeed(request.body.speed ?? 1);
-      const { voiceId, parts, credits, content } = readSpeechRequest(
-        request.body,
-      );
+      const { credits, content, ...plan } = readSpeechRequest(request.body);
       const done = await paid.run(
         payment(request, credits, [...content, speed]),
         async ({ signal, folder }) => {
-          const pcm = pcmOf(speech.speak(voiceId, parts, { signal }));
+          const pcm = pcmOf(soundOf(speech, plan, { signal }));
           const clip = await encodeClip(pcm, { ffmpeg, speed, signal });
           await writeFile(join(folder, CLIP_NAME), clip);
           return {};
@@ -147,29 +123,52 @@ export async function speechRoutes(
         summary: 'Start speaking a text, in parts',
         body: fields({ refKey: KEY_IN_PATH, ...TEXT_FIELDS }, SPEECH_OPTIONS),
       },
+      preHandler: rationReading,
     },
     async (request, reply) => {
-      const { voiceId, parts, credits, content } = readSpeechRequest(
-        request.body,
-      );
+      const { credits, content, ...plan } = readSpeechRequest(request.body);
       const { status, result } = await paid.run(
         { ...payment(request, credits, content), waitMs: 0 },
         async ({ signal, ...place }) => ({
           partSeconds: await writeParts(
-            speech.speak(voiceId, parts, { signal }),
+            soundOf(speech, plan, { signal }),
             place,
           ),
         }),
       );
       const made = status === 'done';
-      const plan = parts.map(({ start, end, seconds }, index) => ({
-        start,
-        end,
-        seconds: made ? result.partSeconds[index] : Number(seconds.toFixed(2)),
-      }));
+      const lengths = made
+        ? result.partSeconds
+        : plan.parts.map(({ seconds }) => Number(seconds.toFixed(2)));
+      const parts = lengths.map((seconds, index) => {
+        // What an earlier release made may have been cut into more parts.
+        const { start, end } = plan.parts[index] ?? plan.parts.at(-1);
+        return { start, end, seconds };
+      });
       return reply
         .code(made ? 200 : 202)
-        .send({ speech: { credits, made, parts: plan } });
+        .send({ speech: { credits, made, parts } });
+    },
+  );
+
+  app.get(
+    '/tts/speeches/:refKey',
+    {
+      schema: {
+        summary: 'Learn how fast a speech is being made',
+        params: fields({ refKey: KEY_IN_PATH }),
+        querystring: fields({}, { parts: WHOLE_NUMBER }),
+      },
+    },
+    async (request, reply) => {
+      const count = Number(request.query.parts ?? 1);
+      const state = await awaitParts(request, count, closeSignal(reply));
+      if (!state) {
+        return askAgain(reply);
+      }
+      const { made = state.result.partSeconds.length, pace = 0 } =
+        state.progress ?? {};
+      return { partsMade: made, pace };
     },
   );
 
@@ -206,6 +205,7 @@ export async function speechRoutes(
         params: fields({ refKey: KEY_IN_PATH }),
         querystring: fields({}, { speed: { type: 'string' } }),
       },
+      onRequest: perMinute(app, 120, 'clips'),
     },
     async (request, reply) => {
       const speed = checkSpeed(Number(request.query.speed ?? 1));

@@ -217,6 +217,9 @@ test('bad requests are refused with their cause, free', async () => {
     [{ text: '好'.repeat(5001) }, 'text_too_long'],
     [{ voiceId: 'constructor' }, 'unknown_voice'],
     [{ text: 'Hello 世界', voiceId: 'en-male' }, 'unsayable_text'],
+    [{ text: '（停頓三秒）' }, 'nothing_to_say'],
+    [{ text: '好[pause 9 min]好[pause 61s]' }, 'pauses_too_long'],
+    [{ roles: [{ name: '甲', voiceId: 'nobody' }] }, 'unknown_voice'],
   ];
   for (const route of ['/tts', '/tts/speeches']) {
     for (const [change, code] of refusals) {
@@ -244,4 +247,81 @@ test('a reading is free and has the price, with 𨋢 as one character', async ()
   assert.equal((await read('𨋢'.repeat(500))).credits, 1);
   assert.equal((await read('𨋢'.repeat(501))).credits, 2);
   assert.equal((await read('🎉')).status, 422);
+});
+
+test('a dialogue is one clip at the usual price, in its voices and with its silence', async () => {
+  const user = await newAccount(standIn, 5);
+  const request = {
+    ...BODY,
+    text: '阿明：早晨。（停頓三秒）\nAnn: Hello.',
+    roles: [
+      { name: '阿明', voiceId: 'yue-male' },
+      { name: 'Ann', voiceId: 'en-female' },
+    ],
+  };
+  const { spoken, names } = await user.post('/tts/reading', request);
+  assert.deepEqual([spoken, names], ['早晨。\nHello.', ['阿明', 'Ann']]);
+  const sound = await soundOf(user, 'POST', '/tts', request);
+  const at = (from, to) => sound.subarray(from * SAMPLE_RATE, to * SAMPLE_RATE);
+  assert.ok(at(0.85, 3.65).every(sample => Math.abs(sample) < 0.001));
+  assert.ok(medianPitch(at(3.8, 5)) > 1.2 * medianPitch(at(0, 0.7)));
+  assert.deepEqual(await spending(user), [['tts', -1]]);
+  const recast = await user.post('/tts', { ...request, roles: [] });
+  assert.equal(recast.status, 422);
+});
+
+test('only what is said is paid for, and a voice that can say the rest is named', async () => {
+  const user = await newAccount(standIn, 5);
+  const text = `${'好，'.repeat(600)}OK`;
+  const request = { ...BODY, text, voiceId: 'en-male' };
+  const refusal = await user.post('/tts/speeches', request);
+  assert.deepEqual([refusal.betterVoiceId, refusal.credits], ['yue-male', 1]);
+  await user.post('/tts/speeches', { ...request, skipUnsayable: true });
+  assert.deepEqual(await spending(user), [['tts', -1]]);
+});
+
+test('a speech tells how many parts are made, and at what pace', async () => {
+  const user = await newAccount(standIn, 5);
+  standIn.faults.paceSpeech(0.8);
+  standIn.faults.holdSpeech(2);
+  await user.post('/tts/speeches', BODY);
+  const { partsMade, pace } = await user.get(`${SPEECH}?parts=2`);
+  assert.equal(partsMade, 2);
+  assertNear(pace, 0.8, 0.01);
+  standIn.faults.releaseSpeech();
+  assert.equal((await user.get(`${SPEECH}?parts=99`)).pace, 0);
+});
+
+test('a sample says an example or a figure, free, and never a text', async () => {
+  const user = await newAccount(standIn);
+  const { spoken } = standIn.context.engines.speech;
+  async function tokensOf(sample) {
+    await bytesOf(user, 'POST', '/tts/sample', { ...BODY, ...sample });
+    return spoken.at(-1).parts[0].utterance.tokens;
+  }
+  const example = await tokensOf({ character: '行', reading: 'hong4' });
+  assert.ok(example.length > 1);
+  assert.equal(example.find(({ text }) => text === '行').reading, 'hong4');
+  const date = await tokensOf({ figure: '8/10', as: 'date' });
+  assert.match(date.map(({ text }) => text).join(''), /^十月八/);
+
+  for (const sample of [
+    { character: '你好', reading: 'nei5' },
+    { figure: '1 free text', as: 'digits' },
+    {},
+  ]) {
+    const reply = await user.post('/tts/sample', { ...BODY, ...sample });
+    assert.equal(reply.status, 400);
+  }
+});
+
+test('reading is rationed by its length, for each account', async () => {
+  const [user, other] = [await newAccount(standIn), await newAccount(standIn)];
+  const read = (client, text) =>
+    client.post('/tts/reading', { ...BODY, text, brief: true });
+  for (let count = 0; count < 60; count++) {
+    assert.equal((await read(user, `好${' '.repeat(4999)}`)).status, 200);
+  }
+  assert.equal((await read(user, '好')).code, 'rate_limited');
+  assert.equal((await read(other, '好')).status, 200);
 });

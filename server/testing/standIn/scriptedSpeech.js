@@ -4,6 +4,7 @@
  *   faults.failSpeech(atPart = 0, times = 1)   fails there, and is refunded
  *   faults.holdSpeech(fromPart = 0)            that part and later ones wait; call again to move the line
  *   faults.releaseSpeech()
+ *   faults.paceSpeech(pace)                    says that a second of speech took that long to make
  *   faults.speechDown(on = true)               503 before any charge
  *   spoken                                     `{voiceId, parts}` of each text that it was given
  */
@@ -41,6 +42,7 @@ export function createScriptedSpeech() {
   let failure = null;
   let heldFrom = Infinity;
   let down = false;
+  let pace = 0;
 
   function holdSpeech(fromPart = 0) {
     heldFrom = fromPart;
@@ -57,7 +59,8 @@ export function createScriptedSpeech() {
       if (failure?.atPart === index && failure.times-- > 0) {
         throw new Error('The scripted speech engine failed.');
       }
-      yield play(voiceId, part);
+      const made = play(part.voice?.id ?? voiceId, part);
+      yield { ...made, workSec: pace * part.seconds };
     }
   }
 
@@ -80,6 +83,9 @@ export function createScriptedSpeech() {
       },
       holdSpeech,
       releaseSpeech: () => holdSpeech(Infinity),
+      paceSpeech(next) {
+        pace = next;
+      },
       speechDown(on = true) {
         down = on;
       },
@@ -88,6 +94,7 @@ export function createScriptedSpeech() {
       spoken.length = 0;
       failure = null;
       down = false;
+      pace = 0;
       holdSpeech(Infinity);
     },
   };
