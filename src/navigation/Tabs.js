@@ -11,6 +11,8 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RecordingBar } from '../screens/Record/RecordingBar';
+import { SmallPlayer } from '../screens/Voice/SmallPlayer';
+import { SpeechSound } from '../screens/Voice/SpeechSound';
 import { useTheme } from '../theme';
 import { stacks } from './stacks';
 
@@ -36,6 +38,8 @@ function tabBar(props) {
       {getFocusedRouteNameFromRoute(routes[index]) !== 'Record' && (
         <RecordingBar />
       )}
+      <SpeechSound />
+      <SmallPlayer />
       <BottomTabBar {...props} />
     </>
   );

@@ -1,5 +1,4 @@
 // Makes the sound of one part of a plan (plan.js).
-import { readStyles } from './kokoro/styles.js';
 import { FRAME_SAMPLES, SAMPLE_RATE } from './kokoro/timing.js';
 import { drawnScore } from './prosody/drawnScore.js';
 import { drawnSounds } from './prosody/phrasing.js';
@@ -25,7 +24,7 @@ export async function createSpeaker(
   kokoro,
   { styles, accent, baseHz, gainDb },
 ) {
-  const styleFor = await readStyles(styles);
+  const styleFor = await kokoro.styles(styles);
   const gain = 10 ** (gainDb / 20);
   let latest = {};
 

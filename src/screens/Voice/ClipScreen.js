@@ -9,27 +9,39 @@ import {
   IconButton,
   Label,
   Page,
+  WorkNotice,
 } from '../../components/common';
+import { useAction } from '../../hooks/useAction';
+import { useClip, usePlace, usePlayerOf } from '../../hooks/useSpeech';
+import { deleteNow } from '../../services/runner';
+import { SPEECH } from '../../services/voice/making';
+import { confirm } from '../../stores/dialogs';
+import { themedStyles } from '../../theme';
 import { ClipCard } from './ClipCard';
+import { Listening } from './Listening';
 import { SpeedControl } from './SpeedControl';
 import { SpokenText } from './SpokenText';
 import { TextPanel } from './TextPanel';
-import { Transport } from './Transport';
+import { PlayButton } from './Transport';
 import { useVoiceWords } from './VoicePicker';
-import { useAction } from '../../hooks/useAction';
-import { useClip, usePlayback, usePlaybackState } from '../../hooks/useSpeech';
-import { deleteClip } from '../../services/voice/clipStore';
-import { totalSeconds } from '../../services/voice/timeline';
-import { confirm } from '../../stores/dialogs';
-import { themedStyles } from '../../theme';
+
+function Voices({ clip: { voiceId, roles } }) {
+  const styles = useStyles();
+  const wordsFor = useVoiceWords();
+  const { name, language } = wordsFor(findVoice(voiceId));
+  return (
+    <Label kind="small" color="muted" numberOfLines={1} style={styles.voices}>
+      {roles.map(role => role.name).join(' · ') || `${name} · ${language}`}
+    </Label>
+  );
+}
 
 export function ClipScreen({ route, navigation }) {
   const { t } = useTranslation('voice');
-  const styles = useStyles();
-  const wordsFor = useVoiceWords();
-  const clip = useClip(route.params.clipId);
-  const playback = usePlayback();
-  const error = usePlaybackState(playback, state => state.error);
+  const { clipId } = route.params;
+  const clip = useClip(clipId);
+  const player = usePlayerOf(clipId);
+  const place = usePlace([clip]);
   const [movedSpeed, setSpeed] = useState(null);
   const removal = useAction(async () => {
     const question = {
@@ -39,33 +51,35 @@ export function ClipScreen({ route, navigation }) {
       danger: true,
     };
     if (await confirm(question)) {
-      playback.stop();
-      await deleteClip(clip.id);
+      await deleteNow('clip', clipId);
       navigation.goBack();
     }
   });
+  const title = clip?.title ?? t('clip');
   if (!clip) {
     return (
-      <Page title={t('clip')}>
+      <Page title={title}>
         {clip === null && <EmptyCard message={t('clipGone')} />}
       </Page>
     );
   }
+  if (player.isActive) {
+    return (
+      <Listening
+        title={title}
+        text={clip.text}
+        clip={clip}
+        onSpeed={setSpeed}
+      />
+    );
+  }
 
   const speed = movedSpeed ?? clip.speed;
-  const { name, language } = wordsFor(findVoice(clip.voiceId));
-  const playFrom = part => {
-    const position = totalSeconds(clip.parts.slice(0, part));
-    if (playback.store.getState().status === 'idle') {
-      playback.replay(clip, speed, position);
-    } else {
-      playback.seek(position);
-    }
-  };
+  const play = ({ part }) => player.play([clip], { speed, part });
   return (
     <Page
       wide
-      title={t('clip')}
+      title={title}
       actions={
         <IconButton
           icon={Trash}
@@ -74,31 +88,28 @@ export function ClipScreen({ route, navigation }) {
         />
       }
       footer={
-        <Transport
-          playback={playback}
-          disabled={!clip.filePath}
-          onPlay={() => playFrom(0)}
-        />
+        <>
+          {!clip.filePath && <WorkNotice kind={SPEECH} id={clipId} />}
+          <PlayButton
+            place={place}
+            speed={speed}
+            disabled={!clip.parts}
+            onPlay={play}
+          />
+        </>
       }
     >
-      <ErrorNotice error={error ?? removal.error} />
+      <ErrorNotice error={(clip.filePath && player.error) || removal.error} />
       <Columns>
-        <TextPanel
-          toolbar={
-            <Label kind="small" color="muted" style={styles.voice}>
-              {name} · {language}
-            </Label>
-          }
-        >
+        <TextPanel toolbar={<Voices clip={clip} />}>
           <SpokenText
-            playback={playback}
             text={clip.text}
             parts={clip.parts}
-            onPress={playFrom}
+            onPress={part => play({ part })}
           />
         </TextPanel>
         <>
-          <SpeedControl playback={playback} speed={speed} onChange={setSpeed} />
+          <SpeedControl speed={speed} onChange={setSpeed} />
           <ClipCard clip={clip} speed={speed} />
         </>
       </Columns>
@@ -107,5 +118,5 @@ export function ClipScreen({ route, navigation }) {
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  voice: { marginLeft: space.md },
+  voices: { flex: 1, marginLeft: space.md },
 }));

@@ -1,10 +1,8 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { countCharacters, splitForSpeech } from '../../../core/speechText';
-import { IconButton, Label, Notice } from '../../components/common';
+import { Label, Notice } from '../../components/common';
 import { Speaking } from './Speaking';
 import { TextPanel } from './TextPanel';
 import { useBalance } from '../../hooks/useCredits';
@@ -32,29 +30,6 @@ function Price({ price, length, parts }) {
   );
 }
 
-function Parts({ piece, count, onTurn }) {
-  const { t } = useTranslation('voice');
-  return (
-    <>
-      <IconButton
-        icon={ChevronLeft}
-        label={t('previousPart')}
-        disabled={piece === 0}
-        onPress={() => onTurn(piece - 1)}
-      />
-      <Label kind="small" color="muted" testID="part">
-        {t('partOf', { part: piece + 1, of: count })}
-      </Label>
-      <IconButton
-        icon={ChevronRight}
-        label={t('nextPart')}
-        disabled={piece === count - 1}
-        onPress={() => onTurn(piece + 1)}
-      />
-    </>
-  );
-}
-
 export function ReadAloudScreen({ route }) {
   const { t } = useTranslation('voice');
   const styles = useStyles();
@@ -62,8 +37,13 @@ export function ReadAloudScreen({ route }) {
   const texts = useMemo(() => splitForSpeech(text), [text]);
   const length = useMemo(() => countCharacters(text), [text]);
   return (
-    <Speaking title={t('readAloud')} texts={texts}>
-      {({ spoken, price, piece, turnTo }) => (
+    <Speaking
+      title={t('readAloud')}
+      playerKey={text}
+      subject={title}
+      texts={texts}
+    >
+      {({ price, piece, pieces }) => (
         <>
           <Price price={price} length={length} parts={texts.length} />
           <TextPanel
@@ -77,19 +57,15 @@ export function ReadAloudScreen({ route }) {
                 >
                   {title}
                 </Label>
-                {texts.length > 1 && (
-                  <Parts piece={piece} count={texts.length} onTurn={turnTo} />
-                )}
+                {pieces}
               </>
             }
           >
-            {spoken || (
-              <ScrollView nestedScrollEnabled>
-                <Label kind="large" style={styles.text}>
-                  {texts[piece]}
-                </Label>
-              </ScrollView>
-            )}
+            <ScrollView nestedScrollEnabled>
+              <Label kind="large" style={styles.text}>
+                {texts[piece]}
+              </Label>
+            </ScrollView>
           </TextPanel>
         </>
       )}

@@ -11,53 +11,45 @@ import {
   Card,
   ErrorNotice,
   Label,
-  Notice,
-  OptionSheet,
   Pill,
   RubyText,
   Touchable,
 } from '../../components/common';
+import { ChoiceSheet } from './ChoiceSheet';
+import { CannotSay } from './PlaybackNotice';
 
 // Every character is a button, and thousands at once would stall typing.
 const PAGE_TOKENS = 200;
-const USUAL = 'usual';
 
 const Ruby = memo(RubyText);
 
-const withPunctuation = tokens =>
-  tokens.flatMap(token => [
-    { ...token, marked: token.chosen },
-    ...(token.after.trim() ? [{ text: token.after.trim() }] : []),
-  ]);
-
-function ChoiceSheet({ token, onChoose, onClose }) {
-  const { t } = useTranslation('voice');
-  const { text, word, at, alternatives, reading, chosen } = token;
-  return (
-    <OptionSheet
-      title={t(word === text ? 'readingOf' : 'readingIn', { text, word })}
-      selected={reading}
-      options={[
-        ...alternatives.map(value => ({ value, title: value })),
-        ...(chosen ? [{ value: USUAL, title: t('usualReading') }] : []),
-      ]}
-      onSelect={value =>
-        value !== reading &&
-        onChoose({ word, at, reading: value === USUAL ? null : value })
-      }
-      onClose={onClose}
-    />
-  );
+/** English shows a figure as one token, with what was typed above it. */
+function shownTokens(tokens) {
+  const shown = [];
+  for (const token of tokens) {
+    const { figure, reading, text, after } = token;
+    const last = shown[shown.length - 1];
+    if (figure && !reading && last?.figure?.here === figure.here) {
+      last.text += ` ${text}`;
+    } else {
+      const marked = token.chosen || figure?.chosen;
+      shown.push({ ...token, reading: reading ?? figure?.text, marked });
+    }
+    if (after.trim()) {
+      shown.push({ text: after.trim() });
+    }
+  }
+  return shown;
 }
 
-function Reading({ request, onChoose }) {
+function Reading({ request }) {
   const { t } = useTranslation('voice');
   const { color } = useTheme();
   const { data, error, refetch } = useReading(request);
   const [limit, setLimit] = useState(PAGE_TOKENS);
   const [picked, setPicked] = useState(null);
   const tokens = useMemo(
-    () => withPunctuation(data?.tokens.slice(0, limit) ?? []),
+    () => shownTokens(data?.tokens.slice(0, limit) ?? []),
     [data, limit],
   );
   if (error) {
@@ -68,15 +60,10 @@ function Reading({ request, onChoose }) {
   if (!data) {
     return <ActivityIndicator color={color.text} aria-label={t('loading')} />;
   }
-  const hasReadings = data.tokens.some(({ reading }) => reading);
+  const hasReadings = data.tokens.some(token => token.reading || token.figure);
   return (
     <>
-      {data.unsayable.length > 0 && (
-        <Notice
-          tone="waiting"
-          message={t('cannotSay', { characters: data.unsayable.join(' ') })}
-        />
-      )}
+      {data.unsayable.length > 0 && <CannotSay characters={data.unsayable} />}
       {hasReadings ? (
         <>
           <Label kind="small" color="muted">
@@ -97,7 +84,7 @@ function Reading({ request, onChoose }) {
       {picked && (
         <ChoiceSheet
           token={picked}
-          onChoose={onChoose}
+          voiceId={request.voiceId}
           onClose={() => setPicked(null)}
         />
       )}
@@ -106,7 +93,7 @@ function Reading({ request, onChoose }) {
 }
 
 /** "How it will be read": the spoken form of `request`, with readings that can be changed. */
-export function ReadingCard({ request, onChoose }) {
+export function ReadingCard({ request }) {
   const { t } = useTranslation('voice');
   const styles = useStyles();
   const { color } = useTheme();
@@ -128,7 +115,7 @@ export function ReadingCard({ request, onChoose }) {
       </Touchable>
       {isOpen &&
         (request ? (
-          <Reading request={request} onChoose={onChoose} />
+          <Reading request={request} />
         ) : (
           <Label color="muted">{t('readingEmpty')}</Label>
         ))}

@@ -1,46 +1,115 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { findLabels } from '../../../core/dialogue';
+import { findVoice } from '../../../core/voices';
 import {
-  usePlayback,
-  usePlaybackState,
+  Card,
+  Columns,
+  IconButton,
+  Label,
+  Page,
+} from '../../components/common';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { usePreference } from '../../hooks/usePreference';
+import {
+  useDialogue,
+  usePlace,
+  usePlayerOf,
   useSpeechRequests,
-  useVoiceSettings,
 } from '../../hooks/useSpeech';
-import { wakeVoices } from '../../services/voice/requests';
-import { totalSeconds } from '../../services/voice/timeline';
-import { Card, Columns, Page } from '../../components/common';
+import { wakeVoices } from '../../services/voice/making';
+import { forgetError } from '../../services/voice/playback';
 import { ClipCard } from './ClipCard';
+import { DialogueCard, DialogueOffer } from './Dialogue';
+import { Listening } from './Listening';
 import { PlaybackNotice } from './PlaybackNotice';
 import { ReadingCard } from './ReadingCard';
 import { SpeedControl } from './SpeedControl';
-import { SpokenText } from './SpokenText';
-import { Transport } from './Transport';
+import { PlayButton } from './Transport';
 import { VoiceList, VoicePicker } from './VoicePicker';
 
-/**
- * The page of the Voice tab and of Read aloud: voice, speed and player for `texts`,
- * each of which becomes a clip. `children({spoken, price, piece, turnTo})` draws the text's
- * panel, where `spoken` is the highlighted text while there is sound.
- */
-export function Speaking({ title, texts, children }) {
+function Pieces({ piece, count, onTurn }) {
+  const { t } = useTranslation('voice');
+  return (
+    <>
+      <IconButton
+        icon={ChevronLeft}
+        label={t('previousPart')}
+        disabled={piece === 0}
+        onPress={() => onTurn(piece - 1)}
+      />
+      <Label kind="small" color="muted" testID="part">
+        {t('partOf', { part: piece + 1, of: count })}
+      </Label>
+      <IconButton
+        icon={ChevronRight}
+        label={t('nextPart')}
+        disabled={piece === count - 1}
+        onPress={() => onTurn(piece + 1)}
+      />
+    </>
+  );
+}
+
+function Voices({ text, voice, dialogue, onSelect }) {
   const { t } = useTranslation('voice');
   const isTablet = useIsTablet();
-  const settings = useVoiceSettings();
-  const { voice, setVoiceId, speed, setSpeed, choose } = settings;
-  const { requests, clips, price } = useSpeechRequests(texts, settings);
-  const playback = usePlayback();
-  const isIdle = usePlaybackState(playback, ({ status }) => status === 'idle');
-  const [firstPiece, setFirstPiece] = useState(0);
-  const piece = usePlaybackState(playback, state =>
-    state.status === 'idle' ? firstPiece : state.piece,
+  if (dialogue.roles.length > 0) {
+    const [first] = findLabels(text);
+    const opensWithName =
+      first?.start === 0 && dialogue.names.includes(first.name);
+    return (
+      <DialogueCard dialogue={dialogue}>
+        {!opensWithName && (
+          <VoicePicker
+            speaker={t('opening')}
+            voice={voice}
+            onSelect={onSelect}
+          />
+        )}
+      </DialogueCard>
+    );
+  }
+  return isTablet ? (
+    <Card title={t('voices')}>
+      <VoiceList voice={voice} onSelect={onSelect} />
+    </Card>
+  ) : (
+    <VoicePicker voice={voice} onSelect={onSelect} />
   );
-  const parts = usePlaybackState(playback, state => state.parts);
-  const hasFailed = usePlaybackState(playback, ({ error }) => error !== null);
+}
+
+/**
+ * The page of the Voice tab and of Read aloud: voices, speed and player for `texts`,
+ * each of which becomes a clip. `playerKey` tells it from other such pages, and `subject`
+ * names its text in the small player. `children({price, piece, pieces})` draws the text.
+ */
+export function Speaking({ title, playerKey, subject, texts, children }) {
+  const { t } = useTranslation('voice');
+  const isTablet = useIsTablet();
+  const [voiceId, setVoiceId] = usePreference('voiceId');
+  const [speed, setSpeed] = usePreference('voiceSpeed');
+  const voice = findVoice(voiceId);
+  const whole = useMemo(() => texts.join('\n'), [texts]);
+  const dialogue = useDialogue(whole, voice);
+  const { requests, clips, price } = useSpeechRequests(
+    texts,
+    voice,
+    dialogue.roles,
+  );
+  const player = usePlayerOf(playerKey, subject);
+  const kept = usePlace(clips);
+  const [turned, setTurned] = useState(null);
+  const piece =
+    player.isActive || player.error
+      ? player.piece
+      : (turned ?? kept?.piece ?? 0);
   // Another text, voice or reading is another speech.
-  useEffect(() => playback.stop(), [playback, requests]);
+  useEffect(() => forgetError(playerKey), [playerKey, requests, turned]);
 
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -49,69 +118,91 @@ export function Speaking({ title, texts, children }) {
     }
   }, [isFocused, requests]);
 
-  const play = (options, from = piece) => {
+  function play(from, list = requests) {
     Keyboard.dismiss();
-    playback.speak(
-      requests.map(request => ({ ...request, ...options })),
-      speed,
-      from,
+    setTurned(null);
+    player.play(list, { piece, ...from, speed });
+  }
+  const playWithout = credits =>
+    play(
+      {},
+      requests.map((request, index) => ({
+        ...request,
+        skipUnsayable: true,
+        credits: index === piece ? credits : undefined,
+      })),
     );
-  };
-  const turnTo = next => {
-    setFirstPiece(next);
-    if (!isIdle) {
-      play({}, next);
-    }
-  };
-  const spoken = !isIdle && texts[piece] && (
-    <SpokenText
-      playback={playback}
-      text={texts[piece]}
-      parts={parts}
-      onPress={part => playback.seek(totalSeconds(parts.slice(0, part)))}
+  const pieces = texts.length > 1 && (
+    <Pieces
+      piece={piece}
+      count={texts.length}
+      onTurn={next =>
+        player.isActive ? play({ piece: next }) : setTurned(next)
+      }
     />
   );
-  const savedCount = clips.filter(clip => clip?.filePath).length;
-  const clipCards = clips.map(
-    (clip, index) =>
-      clip && (
-        <ClipCard
-          key={`${index}:${clip.id}`}
-          clip={clip}
-          speed={speed}
-          showsError={!hasFailed}
-          title={
-            texts.length > 1
-              ? t('partOf', {
-                  part: index + 1,
-                  of: texts.length,
-                })
-              : undefined
-          }
-        />
-      ),
+  if (player.isActive) {
+    return (
+      <Listening
+        title={title}
+        text={texts[piece]}
+        clip={clips[piece]}
+        toolbar={pieces}
+        onSpeed={setSpeed}
+      />
+    );
+  }
+
+  const isDialogue = dialogue.roles.length > 0;
+  const voices = (
+    <Voices
+      text={whole}
+      voice={voice}
+      dialogue={dialogue}
+      onSelect={setVoiceId}
+    />
+  );
+  const main = (
+    <>
+      {children({ price, piece, pieces })}
+      {dialogue.names.length > 0 && !isDialogue && (
+        <DialogueOffer dialogue={dialogue} />
+      )}
+      {isDialogue && !isTablet && voices}
+      <SpeedControl speed={speed} onChange={setSpeed} />
+      {clips.map(
+        (clip, index) =>
+          clip && (
+            <ClipCard
+              key={`${index}:${clip.id}`}
+              clip={clip}
+              speed={speed}
+              partName={
+                pieces
+                  ? t('partOf', { part: index + 1, of: texts.length })
+                  : null
+              }
+            />
+          ),
+      )}
+      <ReadingCard request={requests[piece]} />
+    </>
   );
   const footer = (
     <>
       <PlaybackNotice
-        playback={playback}
-        needsServer={isIdle && savedCount < texts.length}
-        price={price}
+        error={player.error}
+        unfinished={clips.find(clip => clip && !clip.filePath)}
+        needsServer={texts.length > 0 && !clips[piece]?.filePath}
+        onVoice={isDialogue ? null : setVoiceId}
+        onSkip={playWithout}
+      />
+      <PlayButton
+        place={kept?.piece === piece ? kept : null}
+        speed={speed}
+        disabled={texts.length === 0}
         onPlay={play}
       />
-      <Transport
-        playback={playback}
-        disabled={texts.length === 0}
-        onPlay={() => play()}
-      />
-    </>
-  );
-  const main = (
-    <>
-      {children({ spoken, price, piece, turnTo })}
-      <SpeedControl playback={playback} speed={speed} onChange={setSpeed} />
-      {clipCards}
-      <ReadingCard request={requests[piece]} onChoose={choose} />
     </>
   );
   return (
@@ -119,13 +210,11 @@ export function Speaking({ title, texts, children }) {
       {isTablet ? (
         <Columns shares={[5, 3]}>
           {main}
-          <Card title={t('voices')}>
-            <VoiceList voice={voice} onSelect={setVoiceId} />
-          </Card>
+          {voices}
         </Columns>
       ) : (
         <>
-          <VoicePicker voice={voice} onSelect={setVoiceId} />
+          {!isDialogue && voices}
           {main}
         </>
       )}

@@ -7,12 +7,11 @@ const STEP = 0.1;
 
 export const formatSpeed = speed => `${speed.toFixed(1)}×`;
 
-/** The speed slider, which `playback` obeys at once. */
-export function SpeedControl({ playback, speed, onChange }) {
+export function SpeedControl({ speed, plain = false, ...slider }) {
   const { t } = useTranslation('voice');
   const styles = useStyles();
   return (
-    <Row style={styles.row}>
+    <Row style={[styles.row, !plain && styles.card]}>
       <Label kind="strong" aria-hidden>
         {t('speed')}
       </Label>
@@ -24,11 +23,7 @@ export function SpeedControl({ playback, speed, onChange }) {
         max={MAX_SPEED}
         step={STEP}
         style={styles.slider}
-        onChange={next => {
-          playback.setSpeed(next);
-          onChange(next);
-        }}
-        onCommit={playback.keepSpeed}
+        {...slider}
       />
       <Label kind="strong" aria-hidden style={styles.value}>
         {formatSpeed(speed)}
@@ -38,8 +33,8 @@ export function SpeedControl({ playback, speed, onChange }) {
 }
 
 const useStyles = themedStyles(({ color, radius, space }) => ({
-  row: {
-    gap: space.md,
+  row: { gap: space.md },
+  card: {
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderWidth: 1,

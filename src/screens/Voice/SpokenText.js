@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
-import { usePlaybackState } from '../../hooks/useSpeech';
+import { usePlayer } from '../../services/voice/playback';
 import { locate, sentencesOf } from '../../services/voice/timeline';
 import { themedStyles } from '../../theme';
 import { Label, Touchable } from '../../components/common';
@@ -9,11 +9,11 @@ import { Label, Touchable } from '../../components/common';
 const spokenStart = ({ parts, position }) =>
   parts?.[locate(parts, position).index].start;
 
-/** Text by sentence, following the one being spoken. `onPress(firstPart)` jumps to one. */
-export function SpokenText({ playback, text, parts, onPress }) {
+/** Text by sentence; it `follows` the one being spoken. `onPress(firstPart)` jumps to one. */
+export function SpokenText({ text, parts, follows = false, onPress }) {
   const styles = useStyles();
   const list = useRef(null);
-  const current = usePlaybackState(playback, spokenStart);
+  const current = usePlayer(state => (follows ? spokenStart(state) : null));
   const rows = useMemo(
     () => (parts ? sentencesOf(text, parts) : [{ start: -1, text }]),
     [text, parts],

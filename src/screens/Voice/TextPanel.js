@@ -6,7 +6,7 @@ import { Row } from '../../components/common';
 const WINDOW_SHARE = 0.27;
 const LEAST_HEIGHT = 140;
 
-/** The card that holds the text, typed or spoken, with a toolbar under it. */
+/** The card that holds the text while it is not being spoken, with a toolbar under it. */
 export function TextPanel({ toolbar, invalid = false, children }) {
   const styles = useStyles();
   const height = Math.max(

@@ -1,69 +1,68 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
-import { useEffect, useRef, useState } from 'react';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useCountdown } from '../../hooks/useCountdown';
-import { useMediaUri } from '../../hooks/useMediaUri';
-import { useClip, usePlaybackState } from '../../hooks/useSpeech';
-import { MediaView } from '../../services/device/MediaView';
-import { totalSeconds } from '../../services/voice/timeline';
-import { themedStyles, useTheme } from '../../theme';
-import { formatClock } from '../../utils/format';
 import {
   Button,
   IconButton,
   Label,
+  Notice,
   RangeSlider,
   Row,
 } from '../../components/common';
+import { useCountdown } from '../../hooks/useCountdown';
+import {
+  pause,
+  resume,
+  seek,
+  startNow,
+  stop,
+  usePlayer,
+} from '../../services/voice/playback';
+import { totalSeconds } from '../../services/voice/timeline';
+import { themedStyles, useTheme } from '../../theme';
+import { formatClock } from '../../utils/format';
 
 const SEEK_STEPS = 50;
+// A shorter wait is over before it could be read about.
+const TOLD_WAIT_SEC = 2;
 
-/** Plays a saved clip's file, whose own seconds are shorter by its speed. */
-function SavedAudio({ playback, clipId }) {
-  const { status, speed, seekTo } = usePlaybackState(playback);
-  const clip = useClip(clipId);
-  const uri = useMediaUri(clip?.filePath);
-  const player = useRef(null);
-  // Saving at another speed swaps the file, so each one is sent to the position anew.
-  const [loadedUri, setLoadedUri] = useState(null);
-  const isLoaded = uri !== null && loadedUri === uri;
-  const fileSpeed = clip?.speed;
-  useEffect(() => {
-    if (isLoaded) {
-      player.current.seek(playback.store.getState().position / fileSpeed);
-    }
-  }, [isLoaded, seekTo, fileSpeed, playback]);
-  useEffect(() => {
-    if (clip === null) {
-      playback.stop();
-    }
-  }, [clip, playback]);
-  return uri && clip ? (
-    <MediaView
-      ref={player}
-      uri={uri}
-      paused={status !== 'playing' || !isLoaded}
-      rate={speed / fileSpeed}
-      playInBackground
-      onLoad={() => setLoadedUri(uri)}
-      onProgress={at => isLoaded && playback.filePlayed(at * fileSpeed)}
-      onEnd={playback.finishPiece}
-      onError={playback.stop}
-    />
-  ) : null;
+function useLateStart() {
+  const seconds = useCountdown(usePlayer(({ startsAt }) => startsAt));
+  return seconds > TOLD_WAIT_SEC ? formatClock(seconds) : null;
 }
 
-function Progress({ playback }) {
+/** What the player is waiting for, or null. */
+export function useWaitingWords() {
+  const { t } = useTranslation('voice');
+  const time = useLateStart();
+  const isWaiting = usePlayer(({ waiting }) => waiting);
+  return isWaiting ? t(time ? 'startsIn' : 'making', { time }) : null;
+}
+
+export function PauseButton() {
+  const { t } = useTranslation('voice');
+  const isPaused = usePlayer(({ status }) => status === 'paused');
+  return (
+    <IconButton
+      filled
+      icon={isPaused ? Play : Pause}
+      label={t(isPaused ? 'resume' : 'pause')}
+      onPress={isPaused ? resume : pause}
+    />
+  );
+}
+
+function Progress() {
   const { t } = useTranslation('voice');
   const styles = useStyles();
   const { color } = useTheme();
-  const { parts, position, speed, waiting, retryAt } =
-    usePlaybackState(playback);
+  const { parts, position, speed } = usePlayer();
+  const waiting = useWaitingWords();
   const [dragged, setDragged] = useState(null);
-  const seconds = useCountdown(retryAt);
   const total = parts ? totalSeconds(parts) : 0;
   const shown = Math.min(total, dragged ?? position);
   const [now, end] = [shown, total].map(at => formatClock(at / speed));
@@ -79,7 +78,7 @@ function Progress({ playback }) {
         onChange={setDragged}
         onCommit={to => {
           setDragged(null);
-          playback.seek(to);
+          seek(to);
         }}
       />
       <Row spread style={styles.times}>
@@ -87,10 +86,15 @@ function Progress({ playback }) {
           {now}
         </Label>
         {waiting && (
-          <Row role="status" style={styles.waiting}>
+          <Row style={styles.waiting}>
             <ActivityIndicator size={14} color={color.muted} />
-            <Label kind="small" color="muted" style={styles.waiting}>
-              {seconds ? t('retryingIn', { seconds }) : t('making')}
+            <Label
+              kind="small"
+              color="muted"
+              numberOfLines={1}
+              style={styles.waiting}
+            >
+              {waiting}
             </Label>
           </Row>
         )}
@@ -102,48 +106,62 @@ function Progress({ playback }) {
   );
 }
 
-/** The Play button, and in its place while there is sound: pause, seek and stop. */
-export function Transport({ playback, onPlay, disabled }) {
+/** Pause, seek and stop, and the reason for a late start. */
+export function Transport() {
   const { t } = useTranslation('voice');
-  const status = usePlaybackState(playback, state => state.status);
-  const fileId = usePlaybackState(
-    playback,
-    ({ source, clip }) => source === 'file' && clip.id,
+  const isLate = useLateStart() !== null;
+  return (
+    <>
+      {isLate && (
+        <Notice role="status" message={t('startsLate')}>
+          <Button kind="outline" title={t('startNow')} onPress={startNow} />
+        </Notice>
+      )}
+      <Row>
+        <PauseButton />
+        <Progress />
+        <IconButton
+          icon={CircleStop}
+          iconSize={30}
+          label={t('stop')}
+          onPress={() => stop()}
+        />
+      </Row>
+    </>
   );
-  if (status === 'idle') {
-    return (
-      <Button
-        title={t('play')}
-        icon={Play}
-        disabled={disabled}
-        onPress={onPlay}
-      />
-    );
-  }
-  const isPaused = status === 'paused';
+}
+
+/** `onPlay(from)` goes on from the `place` where listening stopped, if there is one. */
+export function PlayButton({ place, speed, disabled, onPlay }) {
+  const { t } = useTranslation('voice');
+  const styles = useStyles();
   return (
     <Row>
-      <IconButton
-        filled
-        icon={isPaused ? Play : Pause}
-        label={t(isPaused ? 'resume' : 'pause')}
-        onPress={isPaused ? playback.resume : playback.pause}
-      />
-      <Progress playback={playback} />
-      <IconButton
-        icon={CircleStop}
-        iconSize={30}
-        label={t('stop')}
-        onPress={() => playback.stop()}
-      />
-      {fileId ? (
-        <SavedAudio key={fileId} playback={playback} clipId={fileId} />
+      {place ? (
+        <IconButton
+          icon={RotateCcw}
+          label={t('fromStart')}
+          disabled={disabled}
+          onPress={() => onPlay({ piece: 0 })}
+        />
       ) : null}
+      <Button
+        title={
+          place?.part
+            ? t('playFrom', { time: formatClock(place.position / speed) })
+            : t('play')
+        }
+        icon={Play}
+        disabled={disabled}
+        style={styles.play}
+        onPress={() => onPlay(place ?? {})}
+      />
     </Row>
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
+  play: { flex: 1 },
   progress: { flex: 1, marginLeft: space.xs },
   times: { marginTop: -space.sm, pointerEvents: 'none' },
   waiting: { flexShrink: 1 },

@@ -1,26 +1,23 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Failure } from '../../../core/failures';
 import { VOICES, VOICE_LANGUAGES } from '../../../core/voices';
 import { MediaView } from '../../services/device/MediaView';
-import { startPreview } from '../../services/voice/previews';
+import { claimSound } from '../../services/sound';
+import { previewUri } from '../../services/voice/samples';
 import { themedStyles, useTheme } from '../../theme';
 import {
   ErrorNotice,
   IconBadge,
-  IconButton,
   Label,
   Row,
   Sheet,
   Touchable,
 } from '../../components/common';
+import { HeardOption } from './HeardOption';
 
 export function useVoiceWords() {
   const { t } = useTranslation('voice');
@@ -31,43 +28,23 @@ export function useVoiceWords() {
   });
 }
 
-function VoiceRow({ voice, selected, sounding, onSelect, onPreview }) {
-  const { t } = useTranslation('voice');
-  const styles = useStyles();
-  const { color } = useTheme();
+function VoiceRow({ voice, ...option }) {
   const { name, language, gender } = useVoiceWords()(voice);
-  const Mark = selected ? CircleCheck : Circle;
-  return (
-    <Row>
-      <Touchable
-        role="radio"
-        aria-checked={selected}
-        aria-label={`${name}, ${language}, ${gender}`}
-        style={styles.option}
-        onPress={onSelect}
-      >
-        <Mark size={22} color={selected ? color.text : color.outline} />
-        <Label kind="strong">{name}</Label>
-        <Label color="muted">{gender}</Label>
-      </Touchable>
-      <IconButton
-        icon={sounding ? Square : Volume2}
-        filled={sounding}
-        iconSize={20}
-        label={t(sounding ? 'stopPreview' : 'preview', { name })}
-        onPress={onPreview}
-      />
-    </Row>
-  );
+  const label = `${name}, ${language}, ${gender}`;
+  return <HeardOption title={name} detail={gender} label={label} {...option} />;
 }
 
 /** The eight voices by language, each with its free sample. */
 export function VoiceList({ voice, onSelect }) {
   const { t } = useTranslation('voice');
   const [preview, setPreview] = useState({});
+  useEffect(
+    () => preview.uri && claimSound(() => setPreview({})),
+    [preview.uri],
+  );
   const toggle = ({ id }) => {
     try {
-      setPreview(preview.id === id ? {} : { id, uri: startPreview(id) });
+      setPreview(preview.id === id ? {} : { id, uri: previewUri(id) });
     } catch (error) {
       setPreview({ error });
     }
@@ -94,7 +71,7 @@ export function VoiceList({ voice, onSelect }) {
               selected={one.id === voice.id}
               sounding={one.id === preview.id}
               onSelect={() => onSelect(one.id)}
-              onPreview={() => toggle(one)}
+              onHear={() => toggle(one)}
             />
           ))}
         </View>
@@ -110,8 +87,8 @@ export function VoiceList({ voice, onSelect }) {
   );
 }
 
-/** Shows the chosen voice, and opens the list. */
-export function VoicePicker({ voice, onSelect }) {
+/** Shows the chosen voice, and opens the list. `speaker` is whose it is in a dialogue. */
+export function VoicePicker({ voice, speaker, onSelect }) {
   const { t } = useTranslation('voice');
   const styles = useStyles();
   const { color } = useTheme();
@@ -120,22 +97,26 @@ export function VoicePicker({ voice, onSelect }) {
   return (
     <>
       <Touchable
-        aria-label={t('voiceIs', { name, language })}
+        aria-label={t(speaker ? 'voiceOf' : 'voiceIs', {
+          speaker,
+          name,
+          language,
+        })}
         style={styles.bar}
         onPress={() => setOpen(true)}
       >
         <IconBadge icon={AudioLines} tone="violet" size={36} />
         <Row wrap style={styles.chosen}>
-          <Label kind="heading">{name}</Label>
+          <Label kind="heading">{speaker ?? name}</Label>
           <Label color="muted">
-            {language} · {gender}
+            {speaker ? `${name} · ${language}` : `${language} · ${gender}`}
           </Label>
         </Row>
         <ChevronDown size={20} color={color.muted} />
       </Touchable>
       <Sheet
         visible={isOpen}
-        title={t('voices')}
+        title={speaker ?? t('voices')}
         onClose={() => setOpen(false)}
       >
         <VoiceList
@@ -163,10 +144,4 @@ const useStyles = themedStyles(({ color, radius, space }) => ({
     backgroundColor: color.surface,
   },
   chosen: { flex: 1, rowGap: 0, columnGap: space.md },
-  option: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-  },
 }));

@@ -1,26 +1,35 @@
-// What was typed while signed out is still there after signing in to play it.
+import { translate } from '../../i18n';
+import { toast } from '../../stores/dialogs';
 import { getPreference, setPreference } from '../../stores/preferences';
-import { onResume } from '../resume';
-import { GUEST, beforeWorkspaceChange, workspace } from '../workspace';
+import { GUEST, workspace } from '../workspace';
 
-export const DRAFT = 'voiceDraft';
-export const VOICE = 'voiceId';
-export const SPEED = 'voiceSpeed';
+const CARRIED = ['voiceDraft', 'voiceId', 'voiceSpeed', 'dialogueVoices'];
 
 let carried = [];
 
-beforeWorkspaceChange(async () => {
-  if (workspace().id === GUEST && getPreference(DRAFT)) {
-    carried = [DRAFT, VOICE, SPEED].map(name => [name, getPreference(name)]);
-    await setPreference(DRAFT, '');
+/** On leaving an account: what a guest typed is still there after signing in to play it. */
+export async function pickUpDraft() {
+  if (workspace().id === GUEST && getPreference('voiceDraft')) {
+    carried = CARRIED.map(name => [name, getPreference(name)]);
+    await setPreference('voiceDraft', '');
   }
-});
+}
 
-onResume(() =>
+/** On entering one. */
+export const putDownDraft = () =>
   Promise.all(
-    carried
-      .splice(0)
-      .filter(([, value]) => value !== undefined)
-      .map(([name, value]) => setPreference(name, value)),
-  ),
-);
+    carried.splice(0).map(([name, value]) => setPreference(name, value)),
+  );
+
+/** Undo puts the text back before whatever has been typed since. */
+export async function clearDraft() {
+  const { signal } = workspace();
+  const cleared = getPreference('voiceDraft');
+  const saved = setPreference('voiceDraft', '');
+  const undo = { actionLabel: translate('undo') };
+  if ((await toast(translate('voice:cleared'), undo)) && !signal.aborted) {
+    const both = [cleared, getPreference('voiceDraft')].filter(Boolean);
+    await setPreference('voiceDraft', both.join('\n'));
+  }
+  await saved;
+}

@@ -1,31 +1,98 @@
 import { VOICE_SAMPLE_RATE } from '../../../core/voices';
 import { WAV_HEADER_BYTES, pcmToFloat } from '../../../core/wav';
-import { getPart } from '../../api/speech';
-import { whenMade } from './requests';
-import { locate, totalSeconds } from './timeline';
+import { getPart, getProgress } from '../../api/speech';
+import { after, pause } from '../../utils/clock';
+import { inBackground } from '../runner';
+import { locate, secondsToWait, startOf } from './timeline';
 
 // Enough to play through a network fault's first retries, and little to hold.
 const AHEAD_SEC = 45;
+const ASK_AGAIN_MS = 1000;
+
+export const samplesOf = wav => pcmToFloat(wav.subarray(WAV_HEADER_BYTES));
 
 /**
- * Feeds `output` a speech's parts as the server makes them.
- * `onChange({parts?, position?, waiting?, retryAt?})`, `onEnd()`, `onError(error)`.
+ * Feeds `output` a clip's parts as the server makes them. It only reads: after a
+ * fault it calls `onFault(isSilent)` and asks again, while the sender puts things right.
+ * `onChange({parts?, position?, waiting?, startsAt?})`, `onEnd()`.
  */
-export function streamSpeech(clip, plan, output, { onChange, onEnd, onError }) {
-  let parts = plan;
+export function streamSpeech(
+  clip,
+  output,
+  { speed, onChange, onEnd, onFault },
+) {
+  let { parts } = clip;
   let run = null;
+  let isHurried = false;
+
+  const secondsInHand = ({ added, playedSec }) =>
+    added / VOICE_SAMPLE_RATE - playedSec;
+
+  /** Resolves to nothing once the run is over. */
+  async function patiently(current, get) {
+    while (current === run) {
+      try {
+        return await get(current.lifetime.signal);
+      } catch {
+        if (current === run) {
+          await onFault(Boolean(current.held));
+          await pause(ASK_AGAIN_MS);
+        }
+      }
+    }
+  }
+
+  /** Waits until the rest, from part `from`, will be made before it is due. */
+  async function awaitLead(current, from) {
+    let count = from + 1;
+    while (current === run && !isHurried) {
+      const asked = count;
+      const progress = await Promise.race([
+        patiently(current, signal => getProgress(clip.id, asked, signal)),
+        new Promise(resolve => (current.interrupt = resolve)),
+      ]);
+      current.cancelStart?.();
+      if (progress?.pace === null) {
+        count = progress.partsMade + 1;
+      } else if (progress) {
+        const waitMs =
+          1000 * secondsToWait(parts, { ...progress, from, speed: speed() });
+        if (waitMs === 0) {
+          return;
+        }
+        count = progress.partsMade + 1;
+        current.cancelStart = after(waitMs, () => current.interrupt(false));
+        onChange({ startsAt: Date.now() + waitMs });
+      } else if (progress === false) {
+        return;
+      } else {
+        count = from + 1;
+      }
+    }
+  }
+
+  /** Keeps parts back meanwhile: one wait is easier to bear than a gap after every part. */
+  async function hold(current) {
+    current.held = [];
+    onChange({ waiting: true });
+    await awaitLead(current, current.next);
+    if (current === run) {
+      const { held } = current;
+      current.held = null;
+      onChange({ startsAt: null, waiting: held.length === 0 });
+      await Promise.all(held.map(samples => output.add(samples)));
+    }
+  }
 
   async function fetchNext(current) {
-    const { signal } = current.lifetime;
     const index = current.next;
-    const wav = await whenMade(clip, () => getPart(clip.id, index, signal), {
-      signal,
-      onWait: ({ retryAt }) => onChange({ retryAt }),
-    });
-    if (signal.aborted) {
+    const wav = await patiently(current, signal =>
+      getPart(clip.id, index, signal),
+    );
+    if (current !== run) {
       return;
     }
-    const whole = pcmToFloat(wav.subarray(WAV_HEADER_BYTES));
+    const whole = samplesOf(wav);
     const seconds = whole.length / VOICE_SAMPLE_RATE;
     parts = parts.map((part, i) => (i === index ? { ...part, seconds } : part));
     let samples = whole;
@@ -36,8 +103,10 @@ export function streamSpeech(clip, plan, output, { onChange, onEnd, onError }) {
     }
     current.next += 1;
     current.added += samples.length;
-    await output.add(samples);
-    onChange({ parts, waiting: false, retryAt: null });
+    current.held?.push(samples);
+    const adding = !current.held && output.add(samples);
+    onChange({ parts, waiting: Boolean(current.held) });
+    await adding;
   }
 
   async function fill(current) {
@@ -45,24 +114,27 @@ export function streamSpeech(clip, plan, output, { onChange, onEnd, onError }) {
       return;
     }
     current.isFilling = true;
-    const isLow = () =>
-      current.added / VOICE_SAMPLE_RATE - current.playedSec < AHEAD_SEC;
-    try {
-      while (current === run && current.next < parts.length && isLow()) {
-        await fetchNext(current);
-      }
-      current.isFilling = false;
-    } catch (error) {
-      if (current === run) {
-        onError(error);
-      }
+    while (
+      current === run &&
+      current.next < parts.length &&
+      secondsInHand(current) < AHEAD_SEC
+    ) {
+      await fetchNext(current);
     }
+    current.isFilling = false;
   }
 
   function close() {
-    run?.lifetime.abort();
+    const ended = run;
     run = null;
+    ended?.lifetime.abort();
+    ended?.cancelStart?.();
     output.restart();
+  }
+
+  function carryOn(isDry) {
+    const current = run;
+    inBackground(() => Promise.all([isDry && hold(current), fill(current)]));
   }
 
   return {
@@ -81,24 +153,34 @@ export function streamSpeech(clip, plan, output, { onChange, onEnd, onError }) {
         added: 0,
         playedSec: 0,
       };
-      onChange({ position, waiting: true });
-      fill(run);
+      onChange({ position, startsAt: null });
+      carryOn(true);
+    },
+
+    /** A wait is worked out afresh. */
+    speedChanged: () => run?.interrupt?.(),
+
+    /** Plays what there is from now on, gaps or not. */
+    hurry() {
+      isHurried = true;
+      run?.interrupt?.();
     },
 
     /** Takes the output's progress. */
     played(seconds) {
-      if (!run) {
+      if (!run || run.held) {
         return;
       }
       run.playedSec = seconds;
-      const isDry = seconds >= run.added / VOICE_SAMPLE_RATE;
+      const isDry = secondsInHand(run) <= 0;
       if (isDry && run.next === parts.length) {
         onEnd();
         return;
       }
-      const before = totalSeconds(parts.slice(0, run.first)) + run.skippedSec;
-      onChange({ position: before + seconds, waiting: isDry });
-      fill(run);
+      onChange({
+        position: startOf(parts, run.first) + run.skippedSec + seconds,
+      });
+      carryOn(isDry);
     },
   };
 }

@@ -1,56 +1,90 @@
-// Carries a clip from its saved request to its file, whichever screen is open.
-import { isCancelled, isPassing, isWaiting } from '../../../core/failures';
-import { clipEndpoint } from '../../api/speech';
+// The one sender of speech requests. It carries a clip from its saved request to its file.
+import { clipEndpoint, getVoices, postSpeech } from '../../api/speech';
 import { removeFile } from '../device/files';
 import { downloadFile } from '../downloads';
-import { storedError } from '../jobs/jobStore';
-import { refreshCredits } from '../queryClient';
-import { inBackground, onResume } from '../resume';
-import { withRetries } from '../retries';
+import { queryClient, refreshCredits } from '../queryClient';
+import { deleteNow, readWork, runWork, startWork } from '../runner';
 import { workspace } from '../workspace';
-import {
-  clipFolder,
-  deleteClip,
-  readClip,
-  readUnfinishedClips,
-} from './clipStore';
+import { clipFolder, readClip, titleOf } from './clipStore';
 import { totalSeconds } from './timeline';
-import { isRefusal, requestSpeech, whenMade } from './requests';
 
-const running = new Map();
+export const SPEECH = 'speech';
+const WAKE_EVERY_MS = 5 * 60 * 1000;
 
-async function download(space, clip, task) {
-  const { signal } = space;
-  const fileAt = speed => `${clipFolder(clip.id)}/${speed}x.m4a`;
-  // The slider may move while the server works; the clip takes its last place.
-  const get = async () => {
-    const speed = task.speed ?? clip.speed;
-    const path = space.path(fileAt(speed));
-    const endpoint = clipEndpoint(clip.id, speed);
-    const { status } = await downloadFile(endpoint, path, { signal });
-    if (status === 200 && speed !== (task.speed ?? speed)) {
-      await removeFile(path);
-      return null;
-    }
-    return status === 200 && { speed, filePath: fileAt(speed) };
-  };
-  return whenMade(clip, get, { signal });
+// Those waiting for the server to take a request: `{id, resolve}`.
+const followers = new Set();
+
+/** The first time charges; a repeat, or a redo after a refund, is free. */
+async function send(
+  { id, text, voiceId, roles, choices, skipUnsayable },
+  task,
+) {
+  const request = { refKey: id, text, voiceId, roles, choices, skipUnsayable };
+  return (await postSpeech(request, task.signal)).parts;
 }
 
-async function make(space, id, task) {
-  const { db, signal } = space;
-  const clip = await readClip(id, space);
-  if (!clip || (clip.filePath && clip.speed === (task.speed ?? clip.speed))) {
-    return;
+async function begin(clip, task) {
+  const { id, db } = task;
+  const parts = await send(clip, task);
+  if (!clip.filePath) {
+    await db.update(
+      'clips',
+      { id },
+      { parts: JSON.stringify(parts), credits: 0 },
+    );
   }
-  const request = () =>
-    withRetries(() => requestSpeech(clip, signal), { signal });
-  try {
-    await db.update('clips', { id }, { error: null });
-    await (task.firstRequest ?? request());
-    const file = await download(space, clip, task);
-    // The plan's lengths are exact only now that every part is made.
-    const { parts } = await request();
+  followers.forEach(follower => follower.id === id && follower.resolve());
+  refreshCredits();
+  // A speech that fails each time is also accepted each time, and must run out of retries.
+  if (!(await readWork(SPEECH, id, db))?.error?.status) {
+    await task.advanced();
+  }
+}
+
+/** The slider may move while the server works, and the clip takes its last place. */
+async function download(task, wantedSpeed) {
+  const { id, path, signal } = task;
+  for (;;) {
+    const speed = await wantedSpeed();
+    const filePath = `${clipFolder(id)}/${speed}x.m4a`;
+    const { status } = await downloadFile(
+      clipEndpoint(id, speed),
+      path(filePath),
+      { signal },
+    );
+    if (status === 200 && speed === (await wantedSpeed())) {
+      return { speed, filePath };
+    }
+    await removeFile(path(filePath));
+  }
+}
+
+/** Its `input` is `{speed}` for a finished clip that is to be saved at another speed. */
+export const speechKind = {
+  name: SPEECH,
+  unfinished: db => db.all('SELECT id FROM clips WHERE filePath IS NULL'),
+
+  async describe(db, id) {
+    const clip = await readClip(id, { db });
+    return clip && { title: titleOf(clip), credits: clip.credits };
+  },
+
+  async run(task) {
+    const { id, db, input, path } = task;
+    const clip = await readClip(id, task);
+    if (
+      !clip ||
+      (clip.filePath && clip.speed === (input?.speed ?? clip.speed))
+    ) {
+      return;
+    }
+    await begin(clip, task);
+    const file = await download(
+      task,
+      async () => input?.speed ?? (await readClip(id, task)).speed,
+    );
+    // The parts' lengths are exact only now that all are made.
+    const parts = await send(clip, task);
     await db.update(
       'clips',
       { id },
@@ -60,57 +94,53 @@ async function make(space, id, task) {
         parts: JSON.stringify(parts),
       },
     );
-    if (!(await readClip(id, space))) {
-      await deleteClip(id, space);
-    } else if (clip.filePath && clip.filePath !== file.filePath) {
-      await removeFile(space.path(clip.filePath));
+    if (clip.filePath) {
+      await removeFile(path(clip.filePath));
     }
+  },
+};
+
+/** The server will never take this text. Nothing was charged. */
+export const isRefusal = ({ status }) => status === 400 || status === 422;
+
+/** Asks for a clip to be made, and resolves to it as soon as its parts can be fetched. */
+export async function orderClip(clip) {
+  const { id } = clip;
+  const space = workspace();
+  const follower = { id };
+  const taken = new Promise(resolve => (follower.resolve = resolve));
+  followers.add(follower);
+  const made = runWork(SPEECH, id);
+  const before = readClip(id, space).then(now => (now?.parts ? null : taken));
+  try {
+    await Promise.race([made, before]);
+    return await readClip(id, space);
   } catch (error) {
-    if (!clip.filePath && !signal.aborted && !isCancelled(error)) {
-      await (isRefusal(error)
-        ? deleteClip(id, space)
-        : db.update('clips', { id }, { error: storedError(error) }));
+    if (isRefusal(error) && !space.signal.aborted) {
+      await deleteNow('clip', id);
     }
     throw error;
+  } finally {
+    followers.delete(follower);
   }
 }
 
-/**
- * Makes a clip, or makes a finished one again at another `speed`, which is free.
- * `firstRequest` is a request for its speech that is already on its way.
- * A refusal, which charges nothing, takes an unfinished clip away.
- */
-export function makeClip(id, { speed, firstRequest } = {}) {
-  const task = running.get(id) ?? { firstRequest };
-  task.speed = speed ?? task.speed;
-  if (!running.has(id)) {
-    running.set(id, task);
-    task.done = make(workspace(), id, task).finally(() => {
-      running.delete(id);
-      refreshCredits();
-    });
-  }
-  return task.done;
-}
+/** Free. */
+export const saveAtSpeed = (id, speed) =>
+  startWork(SPEECH, id, { input: { speed } });
 
 /** A clip that is still being made follows the slider, across a relaunch too. */
-export async function followSpeed(id, speed) {
-  if (running.has(id)) {
-    running.get(id).speed = speed;
-  }
-  await workspace().db.run(
+export const followSpeed = (id, speed) =>
+  workspace().db.run(
     'UPDATE clips SET speed = ? WHERE id = ? AND filePath IS NULL',
     [speed, id],
   );
-}
 
-onResume(async () => {
-  for (const { id, error } of await readUnfinishedClips()) {
-    // A fault that the server reported waits for Retry; a lost connection does not.
-    const mayResume =
-      !error || isWaiting(error) || (isPassing(error) && !error.status);
-    if (mayResume && !running.has(id)) {
-      inBackground(() => makeClip(id));
-    }
-  }
-});
+/** Has the model load while the person types. If this fails, Play will say why. */
+export function wakeVoices() {
+  queryClient.prefetchQuery({
+    queryKey: ['voices'],
+    queryFn: getVoices,
+    staleTime: WAKE_EVERY_MS,
+  });
+}

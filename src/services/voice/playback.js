@@ -1,222 +1,253 @@
-import { createStore } from 'zustand';
-import { isCancelled } from '../../../core/failures';
+// The app's one player of speech. It outlives the screen that started it.
+import { create } from 'zustand';
+import { isCancelled, isWaiting } from '../../../core/failures';
 import { prepareRequest } from '../../api/http';
-import { useSession } from '../../stores/session';
 import { openSpeechOutput } from '../device/speechOutput';
-import { inBackground } from '../resume';
-import { withRetries } from '../retries';
+import { inBackground, readWork } from '../runner';
+import { claimSound } from '../sound';
 import { workspace } from '../workspace';
-import { findClip, findOrAddClip, readClip } from './clipStore';
+import { addClip, findClip, readClip, savePlace } from './clipStore';
 import { streamSpeech } from './liveSpeech';
-import { followSpeed, makeClip } from './making';
-import { requestSpeech } from './requests';
+import { followSpeed, orderClip, SPEECH } from './making';
+import { locate, startOf, totalSeconds } from './timeline';
 
-const IDLE = {
-  status: 'idle',
-  // Which of the requests is being heard, and its clip.
-  piece: 0,
+// The next piece of a long text is bought this long before it is due.
+const NEARLY_SEC = 20;
+
+const BETWEEN_PIECES = {
   clip: null,
-  // 'live' is played here as it is made; a 'file' is played by the screen's media view.
+  // 'live' is played here as it is made; a 'file' is played by the media view.
   source: null,
   parts: null,
   position: 0,
   // A new object for each seek in a file.
   seekTo: null,
   waiting: false,
-  retryAt: null,
-  error: null,
+  // When speech that is made too slowly will begin.
+  startsAt: null,
 };
 
-let stopLastPlayback = null;
+/**
+ * `status` is idle, playing or paused. `origin` is `{key, title?, tab, route}`, the screen
+ * that started it, and `piece` says which of its requests is being heard.
+ */
+export const usePlayer = create(() => ({
+  ...BETWEEN_PIECES,
+  status: 'idle',
+  origin: null,
+  piece: 0,
+  speed: 1,
+  error: null,
+}));
+const { getState: get, setState: set } = usePlayer;
 
-function canSend() {
-  const { token, online } = useSession.getState();
-  return token !== null && online;
-}
+// The requests being played, with the output and the stream that serve them.
+let session = null;
 
-/** Finds or saves the request's clip and, unless its file will do, starts making it. */
-async function prepare(request, speed, onWait) {
-  const known = await findClip(request);
-  if (known?.filePath && (known.speed === speed || !canSend())) {
-    return { clip: known };
+/** The request's clip, with a file to play or parts to fetch. A saved one needs no server. */
+async function obtain(request, speed) {
+  const known = await (request.id ? readClip(request.id) : findClip(request));
+  if (known?.filePath || (request.id && !known)) {
+    return known;
   }
   // Throws when signed out or offline, before anything is saved.
   prepareRequest();
-  const { signal } = workspace();
-  const clip = known ?? (await findOrAddClip({ ...request, speed }));
-  const firstRequest = withRetries(() => requestSpeech(clip, signal), {
-    signal,
-    onWait,
+  if (known) {
+    await followSpeed(known.id, speed);
+  }
+  return orderClip(known ?? (await addClip(request, speed)));
+}
+
+function obtainPiece(current, piece) {
+  current.obtained[piece] ??= obtain(current.requests[piece], get().speed);
+  return current.obtained[piece];
+}
+
+function keepPlace(current) {
+  const { clip, parts, position } = get();
+  const part = locate(parts, position).index;
+  if (part !== current.place?.part || clip.id !== current.place.clipId) {
+    current.place = { clipId: clip.id, part };
+    inBackground(() => savePlace(current.place, current.space));
+  }
+}
+
+function advance(changes) {
+  set(changes);
+  keepPlace(session);
+  const { status, waiting, parts, position, speed, piece } = get();
+  const isNearEnd = (totalSeconds(parts) - position) / speed < NEARLY_SEC;
+  const isSounding = status === 'playing' && !waiting;
+  if (isSounding && isNearEnd && session.requests[piece + 1]) {
+    // A fault shows when that piece's turn comes.
+    obtainPiece(session, piece + 1).catch(() => {});
+  }
+}
+
+function closeLive() {
+  if (session?.live) {
+    session.live.close();
+    session.live = null;
+  }
+}
+
+export function stop(error = null) {
+  const ended = session;
+  closeLive();
+  session = null;
+  ended?.release();
+  inBackground(() => ended?.output.close());
+  set({
+    ...BETWEEN_PIECES,
+    status: 'idle',
+    error: error && !isCancelled(error) ? error : null,
   });
-  const made = makeClip(clip.id, { speed, firstRequest });
-  // Settled, since nothing may wait for it: the clip's row keeps any fault.
-  const settled = Promise.allSettled([made]);
+}
+
+function playFile(clip, position) {
+  closeLive();
+  const { parts } = clip;
+  const source = 'file';
+  set({
+    ...BETWEEN_PIECES,
+    clip,
+    source,
+    parts,
+    position,
+    seekTo: { position },
+  });
+  keepPlace(session);
+}
+
+/** A part did not come. The file will do; otherwise wait for as long as the sender tries. */
+async function recover(current, isSilent) {
+  const { live } = current;
+  const { id } = get().clip;
+  const [clip, work] = await Promise.all([readClip(id), readWork(SPEECH, id)]);
+  if (live !== current.live) {
+    return;
+  }
+  if (clip?.filePath) {
+    const { index, offset } = locate(get().parts, get().position);
+    playFile(clip, startOf(clip.parts, index) + offset);
+  } else if (!work || (isSilent && hasGivenUp(work))) {
+    stop();
+  }
+}
+
+const hasGivenUp = ({ state, error }) =>
+  state === 'failed' || (error && isWaiting(error));
+
+async function playPiece(current, piece, part = 0) {
+  closeLive();
+  set({ ...BETWEEN_PIECES, piece, waiting: true });
   try {
-    return { clip, parts: (await firstRequest).parts, settled };
-  } catch (error) {
-    await settled;
-    if (known?.filePath) {
-      return { clip: known };
+    const clip = await obtainPiece(current, piece);
+    if (current !== session) {
+      return;
     }
-    throw error;
+    if (!clip) {
+      stop();
+    } else if (clip.filePath) {
+      playFile(clip, startOf(clip.parts, part));
+    } else {
+      set({ clip, source: 'live', parts: clip.parts });
+      current.live = streamSpeech(clip, current.output, {
+        speed: () => get().speed,
+        onChange: advance,
+        onEnd: finishPiece,
+        onFault: isSilent => recover(current, isSilent),
+      });
+      current.live.seek(startOf(clip.parts, part));
+    }
+  } catch (error) {
+    if (current === session) {
+      stop(error);
+    }
+  }
+}
+
+export function finishPiece() {
+  const current = session;
+  const next = get().piece + 1;
+  if (current?.requests[next]) {
+    playPiece(current, next);
+  } else if (current) {
+    inBackground(() =>
+      savePlace({ ...current.place, part: null }, current.space),
+    );
+    stop();
   }
 }
 
 /**
- * One screen's player: a store of `IDLE`'s shape, with `speed` and the actions below.
- * `status` is idle, playing or paused. Starting one player stops any other.
+ * Speaks `requests` in turn, from a `piece` and its `part`, saving a clip for each. One is
+ * a clip, or `{text, voiceId, roles, choices, skipUnsayable?, credits?}`.
  */
-export function createPlayback() {
-  const store = createStore(() => ({ ...IDLE, speed: 1 }));
-  const { getState: get, setState: set } = store;
-  // The requests being played, with the output and the stream that serve them.
-  let session = null;
-
-  function stop(error = null) {
-    const ended = session;
-    session = null;
-    if (ended) {
-      ended.live?.close();
-      inBackground(() => ended.output?.close());
-    }
-    set({ ...IDLE, error: error && !isCancelled(error) ? error : null });
-  }
-
-  const whileCurrent = (current, act) => value =>
-    current === session ? act(value) : undefined;
-
-  // Each piece is asked for once the one before is made, so Stop ends the spending.
-  function preparePiece(current, piece) {
-    current.prepared[piece] ??= (async () => {
-      const onWait = whileCurrent(current, ({ retryAt }) => set({ retryAt }));
-      const ready = await prepare(current.requests[piece], get().speed, onWait);
-      Promise.resolve(ready.settled).then(
-        whileCurrent(current, ([outcome] = []) => {
-          if (piece + 1 < current.requests.length && !outcome?.reason) {
-            // A fault shows when that piece's turn comes, and it is tried again.
-            preparePiece(current, piece + 1).catch(() => {
-              delete current.prepared[piece + 1];
-            });
-          }
-        }),
-      );
-      return ready;
-    })();
-    return current.prepared[piece];
-  }
-
-  function playFile(clip, position) {
-    session.live?.close();
-    session.live = null;
-    const seekTo = { position };
-    set({ clip, source: 'file', parts: clip.parts, position, seekTo });
-    set({ waiting: false, retryAt: null });
-  }
-
-  async function fallBack(current, error) {
-    const clip = await readClip(get().clip.id);
-    if (current === session) {
-      return clip?.filePath ? playFile(clip, get().position) : stop(error);
-    }
-  }
-
-  async function playPiece(current, piece) {
-    current.live?.close();
-    current.live = null;
-    set({ ...IDLE, status: get().status, piece, waiting: true });
-    try {
-      const { clip, parts } = await preparePiece(current, piece);
-      if (current !== session) {
-        return;
-      }
-      if (!parts) {
-        playFile(clip, 0);
-        return;
-      }
-      set({ clip, source: 'live', parts, retryAt: null });
-      current.live = streamSpeech(clip, parts, current.output, {
-        onChange: whileCurrent(current, set),
-        onEnd: finishPiece,
-        onError: error => inBackground(() => fallBack(current, error)),
-      });
-      current.live.seek(0);
-    } catch (error) {
-      whileCurrent(current, stop)(error);
-    }
-  }
-
-  function finishPiece() {
-    const next = get().piece + 1;
-    if (next < session?.requests?.length) {
-      playPiece(session, next);
-    } else {
-      stop();
-    }
-  }
-
-  function begin(started, speed) {
-    stopLastPlayback?.();
-    stopLastPlayback = stop;
-    session = started;
-    set({ ...IDLE, status: 'playing', speed });
-  }
-
-  const actions = {
-    /** Speaks `[{text, voiceId, choices, skipUnsayable?}]` in turn, saving a clip for each. */
-    speak(requests, speed, firstPiece = 0) {
-      const current = { requests, prepared: [], live: null };
-      // Opened at once, since a browser lets sound start only during a press.
-      current.output = openSpeechOutput(seconds =>
-        current.live?.played(seconds),
-      );
-      current.output.setRate(speed);
-      begin(current, speed);
-      return playPiece(current, firstPiece);
-    },
-
-    replay(clip, speed, position = 0) {
-      begin({}, speed);
-      playFile(clip, position);
-    },
-
-    pause() {
-      set({ status: 'paused' });
-      inBackground(() => session?.output?.pause());
-    },
-
-    resume() {
-      set({ status: 'playing' });
-      inBackground(() => session?.output?.resume());
-    },
-
-    seek(position) {
-      if (session?.live) {
-        session.live.seek(position);
-      } else if (get().source === 'file') {
-        set({ position, seekTo: { position } });
-      }
-    },
-
-    setSpeed(speed) {
-      set({ speed });
-      session?.output?.setRate(speed);
-    },
-
-    /** The slider has come to rest. */
-    keepSpeed(speed) {
-      if (get().source === 'live') {
-        inBackground(() => followSpeed(get().clip.id, speed));
-      }
-    },
-
-    /** The media view's reports. */
-    filePlayed: position => get().source === 'file' && set({ position }),
-    finishPiece,
-
-    stop,
+export function speak(requests, { origin, speed, piece = 0, part = 0 }) {
+  stop();
+  const current = {
+    requests,
+    space: workspace(),
+    obtained: [],
+    live: null,
+    release: claimSound(pause),
+    // Opened at once, since a browser lets sound start only during a press.
+    output: openSpeechOutput(seconds => current.live?.played(seconds)),
   };
-  return { store, ...actions };
+  current.output.setRate(speed);
+  session = current;
+  set({ status: 'playing', origin, speed });
+  return playPiece(current, piece, part);
 }
 
-/** Silences whichever player is sounding, as before a voice's preview. */
-export const stopPlayback = () => stopLastPlayback?.();
+export function pause() {
+  if (session) {
+    set({ status: 'paused' });
+    inBackground(session.output.pause);
+  }
+}
+
+export function resume() {
+  if (session) {
+    session.release = claimSound(pause);
+    set({ status: 'playing' });
+    inBackground(session.output.resume);
+  }
+}
+
+export function seek(to) {
+  const { source, parts } = get();
+  const position = source && Math.max(0, Math.min(to, totalSeconds(parts)));
+  if (source === 'live') {
+    session.live.seek(position);
+  } else if (source === 'file') {
+    set({ position, seekTo: { position } });
+    keepPlace(session);
+  }
+}
+
+export function setSpeed(speed) {
+  set({ speed });
+  session?.output.setRate(speed);
+}
+
+/** The slider has come to rest. */
+export function keepSpeed(speed) {
+  if (get().source === 'live') {
+    session.live.speedChanged();
+    inBackground(() => followSpeed(get().clip.id, speed));
+  }
+}
+
+export const startNow = () => session?.live?.hurry();
+
+/** The media view's report. */
+export const filePlayed = position =>
+  get().source === 'file' && advance({ position });
+
+export function forgetError(key) {
+  if (get().error && get().origin.key === key) {
+    set({ error: null });
+  }
+}

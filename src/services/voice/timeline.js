@@ -4,6 +4,8 @@
 export const totalSeconds = parts =>
   parts.reduce((sum, { seconds }) => sum + seconds, 0);
 
+export const startOf = (parts, index) => totalSeconds(parts.slice(0, index));
+
 /** The part that holds `position`, and how far into it that is. */
 export function locate(parts, position) {
   let [index, offset] = [0, Math.max(0, position)];
@@ -29,4 +31,22 @@ export function sentencesOf(text, parts) {
       .slice(rows[i - 1]?.end ?? 0, i === rows.length - 1 ? text.length : end)
       .trim(),
   }));
+}
+
+// Later parts may come more slowly than the pace so far.
+const SLOWER = 1.2;
+
+/**
+ * How long to wait before playing from part `from` at `speed`, so that every part
+ * is there in time. `pace` is the work that a second of speech takes.
+ */
+export function secondsToWait(parts, { from, speed, partsMade, pace }) {
+  let [wait, readyIn, dueIn] = [0, 0, 0];
+  for (let index = from; index < parts.length; index++) {
+    const { seconds } = parts[index];
+    readyIn += index < partsMade ? 0 : seconds * pace * SLOWER;
+    wait = Math.max(wait, readyIn - dueIn);
+    dueIn += seconds / speed;
+  }
+  return wait;
 }

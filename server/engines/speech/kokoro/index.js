@@ -14,6 +14,7 @@ import {
   floatsOf,
   INT64,
 } from './graphEditor.js';
+import { readStyles } from './styles.js';
 import { STEPS_PER_FRAME } from './timing.js';
 
 // Names of values in the published graph.
@@ -122,6 +123,8 @@ export async function openKokoro(folder, { fast = true, ...options }) {
   }
 
   return {
+    styles: names => readStyles(folder, names),
+
     /** What `render` needs to know of the symbols, each taken halfway to its blend. */
     async encode(symbols, blends = symbols) {
       const encoded = async list =>

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 
 const STYLE_SIZE = 256;
 const STYLES = 510;
-const FOLDER = new URL('../voices/', import.meta.resolve('kokoro-js'));
 
-async function readVoiceFile(name) {
-  const bytes = await readFile(new URL(`${name}.bin`, FOLDER));
+async function readVoiceFile(folder, name) {
+  const bytes = await readFile(join(folder, 'voices', `${name}.bin`));
   return new Float32Array(Uint8Array.from(bytes).buffer);
 }
 
@@ -13,8 +13,10 @@ async function readVoiceFile(name) {
  * The mean of some of Kokoro's voices. A voice has a style for each length of
  * utterance, so this resolves to a function of the number of symbols.
  */
-export async function readStyles(names) {
-  const files = await Promise.all(names.map(readVoiceFile));
+export async function readStyles(folder, names) {
+  const files = await Promise.all(
+    names.map(name => readVoiceFile(folder, name)),
+  );
   return symbolCount =>
     Float32Array.from({ length: STYLE_SIZE }, (_, index) => {
       const at = Math.min(symbolCount - 2, STYLES - 1) * STYLE_SIZE + index;
