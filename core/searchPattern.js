@@ -1,6 +1,7 @@
 import hongKongVariants from 'opencc-js/dict/HKVariants';
 import simplifications from 'opencc-js/dict/TSCharacters';
 import taiwanVariants from 'opencc-js/dict/TWVariants';
+import { normalised } from './normalised.js';
 
 let families = null;
 
@@ -20,43 +21,92 @@ function buildFamilies() {
   return built;
 }
 
+const WIDE_SHIFT = 0xfee0;
+const widened = form =>
+  /[0-9A-Za-z]/.test(form)
+    ? [form, String.fromCharCode(form.charCodeAt(0) + WIDE_SHIFT)]
+    : form;
+
 function formsOf(character) {
   families ??= buildFamilies();
   const cases = [character, character.toLowerCase(), character.toUpperCase()];
   const forms = families.get(character) ?? new Set(cases);
-  return [...forms].filter(form => [...form].length === 1);
+  return [...forms].filter(form => [...form].length === 1).flatMap(widened);
 }
 
+// Punctuation, spaces and invisible marks, but for the point in 3.5 or 3:05.
+const IGNORED = '(?:(?!(?<=\\d)[.:]\\d)[\\p{P}\\s\\p{Cf}])';
+const EVERY_IGNORED = new RegExp(IGNORED, 'gu');
+
+/** The text without what a search ignores. */
+export const searchable = text => text.replace(EVERY_IGNORED, '');
+
 /**
- * What a person typed, as patterns that match it in either script and case:
- * `glob` for SQLite and `regExp` for text in hand. Null for an empty query.
+ * What a person typed, as patterns that match it in either script and case,
+ * whatever the punctuation and spaces. Null for an empty query.
+ *
+ * `regExp` is for text in hand, and `glob` for `searchable` text in SQLite.
+ * `looseGlob` picks, from text as written, what is worth giving to `regExp`.
+ * A query of punctuation alone `isLiteral`: its `glob` is for text as written.
  */
 export function searchPattern(query) {
-  const typed = query
+  const typed = normalised(query)
     .replace(/[\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]/g, wide =>
       wide.normalize('NFKC'),
     )
-    .replace(/[\u200b-\u200f\ufeff]/g, '')
-    .normalize('NFC')
-    .trim()
-    .replace(/\s+/g, ' ');
+    .replace(/\p{Cf}/gu, '')
+    .trim();
   if (!typed) {
     return null;
   }
-  const places = [...typed].map(formsOf);
-  const written = literal =>
-    places
-      .map(forms =>
-        forms.length > 1 ? `[${forms.join('')}]` : literal(forms[0]),
-      )
-      .join('');
+  const isLiteral = searchable(typed) === '';
+  const places = [...(isLiteral ? typed : searchable(typed))].map(formsOf);
+  const written = (special, escaped) =>
+    places.map(forms =>
+      forms.length > 1
+        ? `[${forms.join('')}]`
+        : forms[0].replace(special, escaped),
+    );
+  const globs = written(/[*?[]/, '[$&]');
+  const sources = written(/[\\^$.*+?()[\]{}|]/, '\\$&');
   return {
-    glob: `*${written(form => form.replace(/[*?[]/, '[$&]'))}*`,
+    isLiteral,
+    glob: `*${globs.join('')}*`,
+    looseGlob: `*${globs.join('*')}*`,
     regExp: new RegExp(
-      `(${written(form => form.replace(/[\\^$.*+?()[\]{}|]/, '\\$&'))})`,
+      `(${sources.join(isLiteral ? '' : `${IGNORED}*`)})`,
       'u',
     ),
   };
+}
+
+/**
+ * Every match in `texts`, read as one run. A match is its parts, `[{index, from, to}]`,
+ * of which there are several when it crosses from one text into the next.
+ */
+export function matchesIn(texts, { regExp }) {
+  const matches = [];
+  let [index, begins] = [0, 0];
+  for (const found of texts.join('\n').matchAll(new RegExp(regExp, 'gu'))) {
+    const [from, to] = [found.index, found.index + found[0].length];
+    const parts = [];
+    for (;;) {
+      const ends = begins + texts[index].length;
+      if (from < ends) {
+        parts.push({
+          index,
+          from: Math.max(0, from - begins),
+          to: Math.min(to, ends) - begins,
+        });
+      }
+      if (to <= ends) {
+        break;
+      }
+      [index, begins] = [index + 1, ends + 1];
+    }
+    matches.push(parts);
+  }
+  return matches;
 }
 
 const EXCERPT_LEAD = 12;

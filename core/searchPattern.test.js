@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { DatabaseSync } from 'node:sqlite';
 import { test } from 'node:test';
-import { excerptOf, searchPattern } from './searchPattern.js';
+import {
+  excerptOf,
+  matchesIn,
+  searchable,
+  searchPattern,
+} from './searchPattern.js';
 
 const glob = new DatabaseSync(':memory:').prepare('SELECT ? GLOB ? AS found');
 
@@ -13,6 +18,13 @@ for (const [query, text, found] of [
   [' 𨋢\u200b ', '搭𨋢', true],
   ['ＥＰ２', '入門 ep2', true],
   ['power  BANK', '帶power bank', true],
+  ['大家好今日', '大家好，今日我哋', true],
+  ['大家好，今日', '大家好今日我哋', true],
+  ['SEND埋', '我 send 埋個 link', true],
+  ['ep2', '入門ＥＰ２', true],
+  ['3.5', '加35蚊', false],
+  ['35', '加3.5蚊', false],
+  ['，', '好，得', true],
   ['50%', '減50%', true],
   ['[a]*?', 'x[a]*?y', true],
   ['^_^', '好^_^', true],
@@ -24,7 +36,9 @@ for (const [query, text, found] of [
   test(`${query} ${found ? 'is' : 'is not'} in ${text}`, () => {
     const pattern = searchPattern(query);
     assert.equal(pattern.regExp.test(text), found);
-    assert.equal(Boolean(glob.get(text, pattern.glob).found), found);
+    const stored = pattern.isLiteral ? text : searchable(text);
+    assert.equal(Boolean(glob.get(stored, pattern.glob).found), found);
+    assert.ok(glob.get(text, pattern.looseGlob).found || !found);
   });
 }
 
@@ -38,3 +52,20 @@ test('an excerpt starts just before the match', () => {
     `…${'𨋢'.repeat(12)}煲湯`,
   );
 });
+
+test('a match may run from one line into the next', () =>
+  assert.deepEqual(
+    matchesIn(['大家好！', '今日好', '', '今晚好今'], searchPattern('好今')),
+    [
+      [
+        { index: 0, from: 2, to: 4 },
+        { index: 1, from: 0, to: 1 },
+      ],
+      [
+        { index: 1, from: 2, to: 3 },
+        { index: 2, from: 0, to: 0 },
+        { index: 3, from: 0, to: 1 },
+      ],
+      [{ index: 3, from: 2, to: 4 }],
+    ],
+  ));

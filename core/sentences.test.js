@@ -26,3 +26,10 @@ test('a long run ends at a comma, and one without any still ends', () => {
   assert.deepEqual(lengths('一二三四五六七八九十，'.repeat(6)), [55, 11]);
   assert.deepEqual(lengths('好'.repeat(130)), [120, 10]);
 });
+
+test('the stop after a title ends no sentence', () =>
+  assert.deepEqual(sentencesOf(said('Ask Dr. Wong at No. 8. No. Ask me.', 0)), [
+    'Ask Dr. Wong at No. 8.',
+    ' No.',
+    ' Ask me.',
+  ]));

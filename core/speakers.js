@@ -63,3 +63,22 @@ export function matchVoices(speakers, voices) {
     speakers: updated,
   };
 }
+
+/** A Map from each speaker's id to the speaker that they have been merged into, or themselves. */
+export function resolveMerges(speakers) {
+  const byId = new Map(speakers.map(speaker => [speaker.id, speaker]));
+  const rootOf = speaker => {
+    const path = [];
+    for (let at = speaker; at; at = byId.get(at.mergedInto)) {
+      // Two devices may each have merged one into the other.
+      if (path.includes(at)) {
+        return path
+          .slice(path.indexOf(at))
+          .sort((a, b) => (a.id < b.id ? -1 : 1))[0];
+      }
+      path.push(at);
+    }
+    return path.at(-1);
+  };
+  return new Map(speakers.map(speaker => [speaker.id, rootOf(speaker)]));
+}

@@ -1,8 +1,9 @@
-// Chinese has no spaces and Hermes no word segmenter. A caption needs only one
-// break in a dozen characters, so it takes those that are sure: punctuation, a
-// pause, a change of script, or the edge of a grammar word. Failing those, it
-// avoids characters that are known to make a word together.
-import { mayCompound } from './compounds.js';
+// A caption needs only one break in a dozen characters, so it takes the surest:
+// punctuation, a pause, a change of script, or the edge of a grammar word. Failing
+// those it takes the edge of any word, though a name may look like several.
+import { endsInTitle } from '../sentences.js';
+import { findWords } from '../words/index.js';
+import { textOf } from './words.js';
 
 const COST = {
   asked: -4,
@@ -17,7 +18,8 @@ const COST = {
 };
 export const UNSURE_BREAK = COST.likely;
 
-const INSIDE_COMPOUND = 3;
+const INSIDE_WORD = 8;
+const BESIDE_LONE_CHARACTER = 3;
 const PAUSE_SEC = 0.3;
 const CONTEXT_WORDS = 3;
 
@@ -88,6 +90,9 @@ function costOfText(words, index) {
   ) {
     return Infinity;
   }
+  if (endsInTitle(before, after)) {
+    return COST.unsure + INSIDE_WORD;
+  }
   if (ENDS_SENTENCE.test(before)) {
     return COST.sentence;
   }
@@ -113,21 +118,38 @@ function costOfText(words, index) {
   return isInsideTerm(words, index) ? COST.unsure + 2 : COST.space;
 }
 
+/** The offsets between words, each with whether a lone character is beside it. */
+function edgesOf(text) {
+  let offset = 0;
+  return new Map(
+    findWords(text).map((word, i, all) => [
+      (offset += word.length),
+      word.length === 1 || all[i + 1]?.length === 1,
+    ]),
+  );
+}
+
 /**
  * How bad a break before each word would be: Infinity where none may fall,
  * and UNSURE_BREAK or more where it might cut a word.
  */
 export function breakCosts(words) {
+  const edges = edgesOf(textOf(words));
+  let offset = 0;
   return words.map((word, index) => {
     if (index === 0) {
       return Infinity;
     }
-    const cost = costOfText(words, index);
+    offset += words[index - 1].w.length;
+    const cost =
+      costOfText(words, index) + (edges.has(offset) ? 0 : INSIDE_WORD);
     const pause = word.start - words[index - 1].end;
     if (pause >= PAUSE_SEC && cost <= COST.unsure) {
       return Math.min(cost - 1, COST.space + 1);
     }
-    const risk = mayCompound(words[index - 1].w, word.w) ? INSIDE_COMPOUND : 0;
+    // A lone character is often a piece of a word that the list lacks: 行政|區.
+    const risk =
+      cost >= COST.unsure && edges.get(offset) ? BESIDE_LONE_CHARACTER : 0;
     return cost + risk - Math.max(0, Math.min(pause, PAUSE_SEC));
   });
 }

@@ -85,6 +85,7 @@ function runsOf(words) {
     const before = words[i - 1];
     const isNewRun =
       !before ||
+      word.opensLine ||
       (/[\p{L}\p{N}]/u.test(word.w) &&
         (before.speakerId !== word.speakerId ||
           word.start - before.end >= LONG_PAUSE_SEC ||
@@ -113,7 +114,7 @@ function settleTimes(lines) {
 /**
  * Groups timed words into caption lines, [{start, end, text, words}], of at
  * most 7 s and 2 rows. A row is `rowWidth` Chinese characters wide, and the
- * second begins with "\n".
+ * second begins with "\n". A word with `opensLine` begins a line.
  */
 export function captionLines(words, rowWidth = ROW_WIDTH) {
   const spoken = words.filter(word => word.w.trim());

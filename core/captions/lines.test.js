@@ -88,6 +88,22 @@ test('English breaks at spaces, and prefers a comma', () => {
   ]);
 });
 
+test('a title stays with its name', () => {
+  for (const [text, term] of [
+    ['Tomorrow afternoon we will visit Dr. Wong at her clinic', 'Dr. Wong'],
+    ['你聽日得閒記得搵Mr. Chan傾下份合約', 'Mr. Chan'],
+    ['They have just raised the No. 8 signal in the harbour', 'No. 8'],
+  ]) {
+    for (const width of [10, 12, 16, 20]) {
+      const rows = rowsOf(captionLines(said(text, 5), width));
+      assert.ok(
+        rows.some(row => row.includes(term)),
+        `${term} in ${rows}`,
+      );
+    }
+  }
+});
+
 test('any speech gives ordered lines within the limits, with all of its text', () => {
   const piece = fc.constantFrom(
     ...'我哋喺嘅𨋢食飯時間',
