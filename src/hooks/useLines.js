@@ -1,4 +1,5 @@
 import { readLinesSince } from '../services/transcript/reading';
+import { inTimeOrder } from '../services/transcript/rows';
 import { queryClient } from '../services/queryClient';
 import { useLocalQuery } from './useLocalQuery';
 
@@ -17,11 +18,11 @@ async function catchUp(key, jobId) {
     lines: known.lines
       .filter(line => !ids.has(line.id))
       .concat(changed.filter(line => line.text !== ''))
-      .sort((a, b) => a.start - b.start),
+      .sort(inTimeOrder),
   };
 }
 
-/** `[{id, start, end, text, speakerId}]` in order. An unchanged line keeps its identity. */
+/** The job's lines in order. An unchanged line keeps its identity. */
 export function useLines(jobId) {
   const key = ['lines', jobId];
   const { data = EMPTY } = useLocalQuery({

@@ -3,6 +3,7 @@ import {
   MAX_VOCABULARY_TERM_CHARACTERS,
   MAX_VOCABULARY_TERMS,
 } from '../../core/limits';
+import { normalised } from '../../core/normalised';
 import { countCharacters } from '../../core/speechText';
 import { workspace } from './workspace';
 
@@ -13,8 +14,7 @@ export const readVocabulary = async (db = workspace().db) =>
 
 /** Takes one term, or a pasted list of them. Adds all or none. */
 export function addTerms(text) {
-  const terms = text
-    .normalize('NFC')
+  const terms = normalised(text)
     .split(/[\n\r\t,，、;；]/)
     .map(term => term.trim())
     .filter(Boolean);

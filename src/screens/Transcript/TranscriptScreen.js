@@ -1,52 +1,129 @@
+import Redo from 'lucide-react-native/icons/redo-2';
 import Search from 'lucide-react-native/icons/search';
+import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { searchPattern } from '../../../core/searchPattern';
 import {
   Card,
   EmptyCard,
   IconButton,
   Label,
   Page,
-  SearchField,
 } from '../../components/common';
+import {
+  DeskContext,
+  useDesk,
+  useDuration,
+  useEditor,
+  useHistory,
+  useNewDesk,
+  useView,
+} from '../../hooks/useDesk';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useJob } from '../../hooks/useJob';
 import { useLines } from '../../hooks/useLines';
+import { useLineSearch } from '../../hooks/useLineSearch';
+import { usePreference } from '../../hooks/usePreference';
+import { useSpeakers } from '../../hooks/useSpeakers';
+import { inBackground } from '../../services/runner';
 import { themedStyles } from '../../theme';
+import { EditBar } from './editing/EditBar';
+import { CorrectionOffer } from './editing/Offers';
+import { PickBar } from './editing/PickBar';
+import { SearchBar } from './editing/SearchBar';
 import { JobHeading } from './JobHeading';
 import { JobMenu } from './JobMenu';
 import { JobProgress } from './JobProgress';
-import { LineList } from './LineList';
-import { NextSteps } from './NextSteps';
+import { LineList } from './lines/LineList';
+import { Player } from './player/Player';
+import { NextSteps } from './publishing/NextSteps';
+import { Sheets } from './Sheets';
+import { SpeakerList } from './speakers/SpeakerList';
+import { ToolStrip } from './ToolStrip';
 
 // Keyed, because navigating to another job reuses the screen.
 export const TranscriptScreen = ({ route: { params } }) => (
-  <Transcript key={params.jobId} {...params} />
+  <Desk key={params.jobId} params={params} />
 );
 
-function Transcript({ jobId, query: initialQuery = null }) {
+function Desk({ params }) {
+  const { t } = useTranslation('transcript');
+  const job = useJob(params.jobId);
+  const lines = useLines(params.jobId);
+  const desk = useNewDesk(params.jobId, lines);
+  useEffect(() => {
+    if (params.startSec >= 0) {
+      desk.player.play(params.startSec);
+    }
+  }, [desk, params]);
+  return job ? (
+    <DeskContext value={desk}>
+      <Transcript job={job} lines={lines} initialQuery={params.query ?? null} />
+    </DeskContext>
+  ) : (
+    <Page title={t('title')}>
+      {job === null && <EmptyCard message={t('gone')} />}
+    </Page>
+  );
+}
+
+function History() {
+  const { t } = useTranslation('transcript');
+  const { jobId, travel } = useDesk();
+  const history = useHistory(jobId);
+  return (
+    history.undo.length + history.redo.length > 0 &&
+    Object.entries({ undo: Undo, redo: Redo }).map(([way, icon]) => (
+      <IconButton
+        key={way}
+        icon={icon}
+        label={t(`history.${way}`)}
+        disabled={history[way].length === 0}
+        onPress={() => inBackground(() => travel(way))}
+      />
+    ))
+  );
+}
+
+function Transcript({ job, lines, initialQuery }) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
   const isTablet = useIsTablet();
-  const job = useJob(jobId);
-  const lines = useLines(jobId);
+  const { editor } = useDesk();
+  const { roots, people } = useSpeakers(job.id, lines);
+  const durationSec = useDuration(job.id);
+  const [written] = usePreference('writtenChinese');
   const [query, setQuery] = useState(initialQuery);
-  // Not deferred: FlashList takes new rows as it renders, and crashes if that is interrupted.
-  const pattern = useMemo(() => searchPattern(query ?? ''), [query]);
-  if (!job) {
-    return (
-      <Page title={t('title')}>
-        {job === null && <EmptyCard message={t('gone')} />}
-      </Page>
-    );
-  }
-  const searching = query !== null;
+  const [matchNumber, setMatchNumber] = useState(0);
+  const search = useLineSearch({ query, lines, roots, written });
+  const isEditing = useEditor(({ line }) => line !== null);
+  const isPicking = useView(({ picked }) => picked !== null);
+
+  const isSearching = query !== null;
   const hasText = lines.length > 0;
+  const match = search.matches[matchNumber] ?? search.matches[0];
+  const shared = { job, lines, roots, people };
   const heading = <JobHeading job={job} hasText={hasText} />;
   const progress = <JobProgress job={job} />;
+  const player = durationSec > 0 && (
+    <Player
+      large={isTablet}
+      durationSec={durationSec}
+      lines={lines}
+      roots={roots}
+    />
+  );
+  const steps = hasText && <NextSteps job={job} />;
+  // Progress sits below or beside the text, so that its changes never move a line.
+  const dock = !isTablet && (hasText || player) && (
+    <>
+      {hasText && !isSearching && progress}
+      {player}
+      {!isSearching && steps}
+    </>
+  );
   return (
     <Page
       wide
@@ -54,25 +131,24 @@ function Transcript({ jobId, query: initialQuery = null }) {
       scroll={false}
       actions={
         <>
-          {(hasText || searching) && (
+          <History />
+          {(hasText || isSearching) && (
             <IconButton
-              icon={searching ? X : Search}
-              label={t(searching ? 'endSearch' : 'search')}
-              onPress={() => setQuery(searching ? null : '')}
+              icon={isSearching ? X : Search}
+              label={t(isSearching ? 'endSearch' : 'search')}
+              onPress={() => {
+                editor.close({ resumes: false });
+                setQuery(isSearching ? null : '');
+              }}
             />
           )}
-          <JobMenu job={job} />
+          <JobMenu job={job} hasText={hasText} />
         </>
       }
-      // Progress sits below or beside the text, so that its changes never move a line.
       footer={
-        hasText &&
-        !isTablet && (
-          <>
-            {progress}
-            <NextSteps job={job} />
-          </>
-        )
+        (isEditing && <EditBar lines={lines} />) ||
+        (isPicking && <PickBar {...shared} />) ||
+        dock
       }
     >
       <View style={styles.panes}>
@@ -81,27 +157,37 @@ function Transcript({ jobId, query: initialQuery = null }) {
             style={styles.side}
             contentContainerStyle={styles.sideContent}
           >
-            <Card>
-              {heading}
-              {progress}
-              {hasText && <NextSteps job={job} />}
-            </Card>
+            {heading}
+            {progress}
+            {player}
+            {steps}
+            {hasText && (
+              <Card title={t('speakers')}>
+                <SpeakerList people={people} />
+              </Card>
+            )}
           </ScrollView>
         )}
         <View style={styles.text}>
-          {searching && (
-            <SearchField
+          {isSearching ? (
+            <SearchBar
+              {...search}
               autoFocus={!initialQuery}
-              label={t('search')}
-              value={query}
-              onChangeText={setQuery}
-              style={styles.search}
+              query={query}
+              match={match}
+              onQuery={setQuery}
+              onMove={setMatchNumber}
             />
+          ) : (
+            hasText &&
+            (isTablet || !isEditing) && (
+              <ToolStrip lines={lines} people={people} />
+            )
           )}
           <LineList
-            job={job}
-            lines={lines}
-            pattern={pattern}
+            {...shared}
+            marks={search.marks}
+            match={match}
             header={
               <View style={styles.header}>
                 {!isTablet && heading}
@@ -114,25 +200,24 @@ function Transcript({ jobId, query: initialQuery = null }) {
               </View>
             }
           />
+          {!isEditing && !isPicking && !isSearching && (
+            <CorrectionOffer lines={lines} />
+          )}
         </View>
       </View>
+      <Sheets {...shared} />
     </Page>
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  side: { width: '36%', flexGrow: 0 },
-  sideContent: { padding: space.gutter, paddingRight: 0 },
+  side: { width: '38%', flexGrow: 0 },
+  sideContent: { gap: space.lg, padding: space.gutter, paddingRight: space.sm },
   text: { flex: 1 },
-  search: {
-    marginHorizontal: space.gutter,
-    marginTop: space.md,
-    marginBottom: space.xs,
-  },
   header: {
-    gap: space.sm,
+    gap: space.xs,
     paddingHorizontal: space.gutter,
-    paddingTop: space.gutter,
+    paddingTop: space.md,
   },
 }));
