@@ -6,6 +6,7 @@
     <!-- Recording with the screen locked. -->
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MICROPHONE" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
 
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
@@ -43,7 +44,7 @@
       </activity>
       <service
         android:name="com.swmansion.audioapi.system.CentralizedForegroundService"
-        android:foregroundServiceType="microphone"
+        android:foregroundServiceType="microphone|mediaPlayback"
         android:stopWithTask="true"
         android:exported="false" />
     </application>
