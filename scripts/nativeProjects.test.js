@@ -49,7 +49,10 @@ describe('Android', () => {
     const permitted = manifest['uses-permission'].map(entry => entry.name);
     for (const type of foregroundServiceType.split('|')) {
       const suffix = type.replace(/[A-Z]/g, '_$&').toUpperCase();
-      assert.ok(permitted.includes(`android.permission.FOREGROUND_SERVICE_${suffix}`), type);
+      assert.ok(
+        permitted.includes(`android.permission.FOREGROUND_SERVICE_${suffix}`),
+        type,
+      );
     }
   });
 

@@ -4,8 +4,18 @@ import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { execa } from 'execa';
+import { flags } from '../../../core/ffmpeg.js';
+import { MAX_AUDIO_SEC } from '../../../core/limits.js';
+import { hasSound, speechOutput } from '../../../core/sound.js';
 import { BYTES_PER_SAMPLE, SPEECH_RATE } from '../../../core/wav.js';
 import { linkFault } from './faults.js';
+import {
+  FIRST_TRACK,
+  LOCAL_ONLY,
+  SAFE_FORMATS,
+  planOfChunks,
+  planOfFile,
+} from './tracks.js';
 
 export const PCM_BYTES_PER_SEC = SPEECH_RATE * BYTES_PER_SAMPLE;
 
@@ -15,17 +25,15 @@ const LONGEST_PREAMBLE = 1 << 20;
 /** ffmpeg, decoding the sound of `input` to raw speech samples on its output. */
 export const startDecoder = (
   ffmpeg,
-  { input, inputArgs, otherOutput = [], ...options },
+  { input, inputArgs, plan = FIRST_TRACK, otherOutput = [], ...options },
 ) =>
   execa(
     ffmpeg,
     [
       ...['-v', 'error', '-threads', '1'],
-      // No playlist format, which could make it open other files or addresses.
-      ...['-format_whitelist', 'mov,matroska,mpegts,ogg,mp3,aac,flac,wav'],
+      ...SAFE_FORMATS,
       ...inputArgs,
-      ...['-i', input, '-map', '0:a:0', '-ac', '1', '-ar', SPEECH_RATE],
-      ...['-f', 's16le', 'pipe:1'],
+      ...['-i', input, ...speechOutput(plan), 'pipe:1'],
       ...otherOutput,
     ],
     { reject: false, killSignal: 'SIGKILL', ...options },
@@ -97,34 +105,29 @@ export async function lastPacketSec(folder) {
   return ((time + length) * ticks) / perSecond || 0;
 }
 
-/** Decodes a media file to PCM as its `chunks` arrive, in whole samples. */
-export async function* decodeMedia(
-  chunks,
-  { ffmpeg, folder, listPackets, signal },
-) {
+async function openMedia(chunks, tools) {
   const { needsSeeking, media } = await sniff(chunks);
-  // From a pipe, ffmpeg would decode none of such a file, and still exit 0.
-  const input = needsSeeking ? join(folder, 'media') : 'pipe:0';
-  if (needsSeeking) {
-    await pipeline(media, createWriteStream(input), { signal });
+  if (!needsSeeking) {
+    const { plan, media: whole } = await planOfChunks(media, tools);
+    return { plan, input: 'pipe:0', stdin: [whole] };
   }
+  // From a pipe, ffmpeg would decode none of such a file, and still exit 0.
+  const input = join(tools.folder, 'media');
+  await pipeline(media, createWriteStream(input), { signal: tools.signal });
+  return { plan: await planOfFile(input, tools), input, stdin: 'ignore' };
+}
+
+async function* decode(chunks, tools) {
+  const { ffmpeg, folder, listPackets, signal } = tools;
   const decoder = startDecoder(ffmpeg, {
-    input,
-    inputArgs: ['-protocol_whitelist', 'file,pipe'],
+    ...(await openMedia(chunks, tools)),
+    inputArgs: LOCAL_ONLY,
     otherOutput: listPackets
       ? [
-          '-map',
-          '0:v:0?',
-          '-map',
-          '0:a:0',
-          '-c',
-          'copy',
-          '-f',
-          'framecrc',
+          ...flags('-map 0:v:0? -map 0:a:0 -c copy -f framecrc'),
           packetList(folder),
         ]
       : [],
-    stdin: needsSeeking ? 'ignore' : [media],
     buffer: { stdout: false },
     cancelSignal: signal,
   });
@@ -144,5 +147,31 @@ export async function* decodeMedia(
   const result = await decoder;
   if (decodingFailed(result)) {
     throw decoderFault(result);
+  }
+}
+
+/**
+ * Decodes a media file to PCM as its `chunks` arrive, in whole samples. Nothing
+ * comes before the first sound does, so that a silent video costs nothing.
+ */
+export async function* decodeMedia(chunks, tools) {
+  let silentBytes = 0;
+  let isHeard = false;
+  for await (const pcm of decode(chunks, tools)) {
+    isHeard ||= hasSound(pcm);
+    if (!isHeard) {
+      silentBytes += pcm.length;
+      if (silentBytes > MAX_AUDIO_SEC * PCM_BYTES_PER_SEC) {
+        break;
+      }
+      continue;
+    }
+    for (; silentBytes > 0; silentBytes -= PCM_BYTES_PER_SEC) {
+      yield Buffer.alloc(Math.min(silentBytes, PCM_BYTES_PER_SEC));
+    }
+    yield pcm;
+  }
+  if (!isHeard && silentBytes > 0) {
+    throw linkFault('silent');
   }
 }

@@ -1,29 +1,75 @@
 import { Failure } from '../../../core/failures';
 import { QUIET, flags } from '../../../core/ffmpeg';
+import { MAX_AUDIO_SEC } from '../../../core/limits';
+import { hasSound, planSound, speechOutput } from '../../../core/sound';
 import { BYTES_PER_SAMPLE, SPEECH_RATE } from '../../../core/wav';
-import { ffmpegPath, probeMedia, runFfmpeg } from './ffmpeg';
+import {
+  DECODED_AT_ONCE_SEC,
+  ffmpegPath,
+  probeMedia,
+  runFfmpeg,
+} from './ffmpeg';
 import { fileSize, readBytes, removeFile, writeFile } from './files';
 import { newId } from './ids';
 
 const SCRATCH = 'extracting';
-const BLOCK_BYTES = 5 * SPEECH_RATE * BYTES_PER_SAMPLE;
+const BYTES_PER_SEC = SPEECH_RATE * BYTES_PER_SAMPLE;
+const BLOCK_BYTES = 5 * BYTES_PER_SEC;
+// A decoder that starts in mid-file needs a moment before its samples are right.
+const RUN_UP_SEC = 1;
+const MAY_GUESS_LENGTH = /^(mp3|aac|amr|e?ac3)$/;
 
 let scratchCleared = null;
+let lastProbe = null;
+
+function unreadable(cause) {
+  throw cause.code === 'ffmpeg_failed'
+    ? new Failure('file_unreadable', cause.message, { cause })
+    : cause;
+}
+
+// Some files state no length, and for some FFmpeg guesses one from the bit rate.
+async function lengthOf(path, format, track) {
+  const stated = Number(track.duration ?? format.duration);
+  if (stated > 0 && !MAY_GUESS_LENGTH.test(format.format_name)) {
+    return stated;
+  }
+  const log = await runFfmpeg(
+    [
+      ...flags('-hide_banner -nostdin -v info -i'),
+      ffmpegPath(path),
+      ...flags(`-map 0:${track.index} -c copy -f null -`),
+    ],
+    { reads: [path] },
+  );
+  if (stated > 0 && !log.includes('Estimating duration')) {
+    return stated;
+  }
+  const times = [...log.matchAll(/time=(\d+):(\d+):([\d.]+)/g)];
+  const [, hours = 0, minutes = 0, seconds = 0] = times.at(-1) ?? [];
+  return hours * 3600 + minutes * 60 + Number(seconds);
+}
+
+// Watch reads one file a window at a time.
+async function probeOnce(path) {
+  if (lastProbe?.path !== path) {
+    lastProbe = { path, ...(await probeMedia(path).catch(unreadable)) };
+  }
+  const plan = planSound(lastProbe);
+  if (plan.tracks.length === 0) {
+    throw new Failure('file_no_audio');
+  }
+  return { ...lastProbe, plan };
+}
 
 /**
  * `{durationSec, hasVideo, isIndexed}` of a file's audio. `isIndexed` means
  * that the container lists every sample, so that the duration is exact.
  */
 export async function probeAudio(path) {
-  const { format, streams } = await probeMedia(path).catch(cause => {
-    throw new Failure('file_unreadable', cause.message, { cause });
-  });
-  const audio = streams.find(stream => stream.codec_type === 'audio');
-  if (!audio) {
-    throw new Failure('file_no_audio');
-  }
+  const { format, streams, plan } = await probeOnce(path);
   return {
-    durationSec: Number(audio.duration ?? format.duration ?? 0),
+    durationSec: await lengthOf(path, format, plan.tracks[0]).catch(unreadable),
     hasVideo: streams.some(
       ({ codec_type: type, disposition }) =>
         type === 'video' && !disposition?.attached_pic,
@@ -32,26 +78,20 @@ export async function probeAudio(path) {
   };
 }
 
-const decodingArguments = (path, fromSec, toSec, output) => [
-  ...QUIET,
-  ...(fromSec > 0 ? ['-ss', String(fromSec)] : []),
-  ...['-i', ffmpegPath(path)],
-  ...(Number.isFinite(toSec) ? ['-t', String(toSec - fromSec)] : []),
-  // Silence fills a late start or a hole, so that times match the video's.
-  ...flags('-map 0:a:0 -af aresample=async=1:first_pts=0'),
-  ...flags(`-ac 1 -ar ${SPEECH_RATE} -f s16le`),
-  ffmpegPath(output),
-];
+function decodingArguments({ path, plan }, fromSec, toSec, output) {
+  const seekSec = Math.max(0, fromSec - RUN_UP_SEC);
+  return [
+    ...QUIET,
+    ...(seekSec > 0 ? ['-ss', String(seekSec)] : []),
+    ...['-i', ffmpegPath(path)],
+    ...speechOutput(plan, fromSec - seekSec),
+    ...(Number.isFinite(toSec) ? ['-t', String(toSec - fromSec)] : []),
+    ffmpegPath(output),
+  ];
+}
 
-/**
- * Gives `onPcm` the audio as blocks of mono 16 kHz 16-bit samples, in order,
- * and awaits each call. FFmpeg decodes once, into a file that is read as it grows.
- */
-export async function extractAudio(
-  path,
-  { fromSec = 0, toSec = Infinity, signal },
-  onPcm,
-) {
+/** One run of FFmpeg, into a file that is read as it grows. Resolves to the seconds given. */
+async function decodeSpan(source, { fromSec, toSec, signal }, onPcm) {
   // Whatever is there at first use was left by a kill.
   await (scratchCleared ??= removeFile(SCRATCH));
   const output = `${SCRATCH}/${newId()}.pcm`;
@@ -63,7 +103,9 @@ export async function extractAudio(
   let wake = () => {};
   let outcome = null;
   const decoding = Promise.allSettled([
-    runFfmpeg(decodingArguments(path, fromSec, toSec, output), {
+    runFfmpeg(decodingArguments(source, fromSec, toSec, output), {
+      reads: [source.path],
+      writes: [output],
       signal: stopper.signal,
       onProgress: () => wake(),
     }),
@@ -92,13 +134,59 @@ export async function extractAudio(
       }
     }
     if (outcome.status === 'rejected') {
-      const cause = outcome.reason;
-      throw new Failure('file_unreadable', cause.message, { cause });
+      unreadable(outcome.reason);
     }
+    return offset / BYTES_PER_SEC;
   } finally {
     signal?.removeEventListener('abort', stop);
     stop();
     await decoding;
     await removeFile(output);
+  }
+}
+
+/**
+ * Gives `onPcm` the audio as blocks of mono 16 kHz 16-bit samples, in order,
+ * and awaits each call.
+ */
+export async function extractAudio(
+  path,
+  { fromSec = 0, toSec = Infinity, signal },
+  onPcm,
+) {
+  const source = await probeOnce(path);
+  for (let atSec = fromSec, run = 0; atSec < toSec; run++) {
+    const spanSec = DECODED_AT_ONCE_SEC[run] ?? DECODED_AT_ONCE_SEC.at(-1);
+    const span = {
+      fromSec: atSec,
+      toSec: Math.min(toSec, atSec + spanSec),
+      signal,
+    };
+    if ((await decodeSpan(source, span, onPcm)) < spanSec) {
+      return;
+    }
+    atSec = span.toSec;
+  }
+}
+
+/** Throws unless the file has some sound. It is read only as far as the first. */
+export async function assertAudible(path) {
+  const heard = new AbortController();
+  let hasSamples = false;
+  try {
+    const range = { toSec: MAX_AUDIO_SEC, signal: heard.signal };
+    await extractAudio(path, range, pcm => {
+      hasSamples = true;
+      if (hasSound(pcm)) {
+        heard.abort();
+      }
+    });
+  } catch (error) {
+    if (!heard.signal.aborted) {
+      throw error;
+    }
+  }
+  if (!heard.signal.aborted) {
+    throw new Failure(hasSamples ? 'file_silent' : 'file_unreadable');
   }
 }

@@ -30,6 +30,8 @@ const PHONE = Platform.select({
 
 /** In the order to try: a phone's own encoder may refuse a size. */
 export const VIDEO_ENCODERS = [PHONE.encoder, 'mpeg4'];
+/** One run decodes a whole file, since its output can be read meanwhile. */
+export const DECODED_AT_ONCE_SEC = [Infinity];
 export const FONTS_FOLDER = `${Dirs.CacheDir}/caption-fonts`;
 
 /** How a stored file is named in FFmpeg's arguments. */

@@ -7,6 +7,8 @@ import { readFont } from './captionFonts';
 import { openFile, writeFile } from './files';
 
 export const VIDEO_ENCODERS = ['libx264'];
+// Output comes only when a run ends, and is held in memory until then.
+export const DECODED_AT_ONCE_SEC = [65, 600];
 export const FONTS_FOLDER = '/fonts';
 
 // Each file has a folder to itself, so that an input is mounted and not copied.
