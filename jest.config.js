@@ -6,9 +6,7 @@ const ES_MODULES = [
   'eventsource-parser',
   'lucide-react-native',
   'opencc-js',
-  'p-limit',
   'uuid',
-  'yocto-queue',
 ];
 
 module.exports = {

@@ -4,13 +4,14 @@ import { isBuiltin } from 'node:module';
 import path from 'node:path';
 import { test } from 'node:test';
 import manifest from '../package.json' with { type: 'json' };
+import serverManifest from '../server/package.json' with { type: 'json' };
 import { ROOT } from './setUp/shell.js';
 
 const SPECIFIER =
   /(?:\bfrom|\bimport\(?|\brequire\(|\bresolve\()\s*'([@\w.][^']*)'/g;
 const installed = {
-  ...manifest.dependencies,
-  ...manifest.optionalDependencies,
+  ...serverManifest.dependencies,
+  ...serverManifest.optionalDependencies,
 };
 const leftOut = manifest.files
   .filter(glob => glob.startsWith('!'))

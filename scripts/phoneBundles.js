@@ -1,21 +1,21 @@
+// Bundles the app for both phones as a release build would, and compiles each with Hermes.
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { attempt, packageCommand, ROOT } from './setUp/shell.js';
+import { attempt, ROOT, runPackage } from './setUp/shell.js';
 
 const COMPILER = path.join(
   ROOT,
   'node_modules/hermes-compiler/hermesc',
-  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  { darwin: 'osx-bin', win32: 'win64-bin' }[process.platform] ?? 'linux64-bin',
   'hermesc',
 );
 
-/** Bundles the app as a release build would, and compiles it with Hermes. */
-export function buildPhoneBundle(platform) {
+function build(platform) {
   const folder = path.join(ROOT, '.build', platform);
   const bundle = path.join(folder, 'index.bundle');
   mkdirSync(folder, { recursive: true });
   return (
-    attempt(packageCommand('react-native'), [
+    runPackage('react-native', [
       'bundle',
       `--platform=${platform}`,
       '--dev=false',
@@ -24,12 +24,15 @@ export function buildPhoneBundle(platform) {
       `--bundle-output=${bundle}`,
       `--assets-dest=${folder}`,
     ]) &&
+    // Optimising takes most of the time, and refuses nothing more.
     attempt(COMPILER, [
       '-w',
-      '-O',
+      '-O0',
       '-emit-binary',
       `-out=${bundle}.hbc`,
       bundle,
     ])
   );
 }
+
+process.exitCode = ['android', 'ios'].every(build) ? 0 : 1;

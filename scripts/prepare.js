@@ -1,9 +1,9 @@
-// npm runs this after an install in the checkout, and before packing it.
+// npm runs this after an install in the checkout, as when it installs from a git URL.
 import { ensureBrowserApp } from './setUp/browserApp.js';
 import { ensureNode } from './setUp/node.js';
 import { applyPatches, ensurePackages } from './setUp/packages.js';
 
 await ensureNode();
-ensurePackages({ forServer: false });
+ensurePackages('app');
 applyPatches();
 ensureBrowserApp();

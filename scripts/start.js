@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 // `npm start`, and the package's command: sets up, then runs the server's command line.
-import { ensureBrowserApp } from './setUp/browserApp.js';
+import { ensureBrowserApp, needsBuilding } from './setUp/browserApp.js';
+import { ensureHost } from './setUp/host.js';
 import { ensureNode } from './setUp/node.js';
 import { ensurePackages } from './setUp/packages.js';
 import { ensurePrograms } from './setUp/programs.js';
@@ -13,16 +14,20 @@ const NEED_PROGRAMS = [
   'update-yt-dlp',
 ];
 
-await ensureNode();
-ensurePackages();
 if (process.argv.length === 2) {
   process.argv.push('serve');
 }
 const command = process.argv[2];
+const buildsApp =
+  command === 'serve' && !process.env.WEB_DIR && needsBuilding();
+
+ensureHost();
+await ensureNode();
+ensurePackages('server', ...(buildsApp ? ['app'] : []));
 if (NEED_PROGRAMS.includes(command)) {
   ensurePrograms('ffmpeg', 'python');
 }
-if (command === 'serve') {
+if (buildsApp) {
   ensureBrowserApp();
 }
 await import('../server/cli.js');

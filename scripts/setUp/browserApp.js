@@ -1,7 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { isCheckout } from './packages.js';
-import { attempt, giveUp, packageCommand, ROOT, say } from './shell.js';
+import { ensurePackages, isCheckout } from './packages.js';
+import { giveUp, ROOT, runPackage, say } from './shell.js';
 
 const SOURCES = ['App.js', 'package-lock.json', 'core', 'src', 'web'];
 const OUTPUT = path.join(ROOT, 'web', 'dist');
@@ -18,12 +18,17 @@ function lastChange(file) {
   );
 }
 
-export function ensureBrowserApp() {
+export function needsBuilding() {
   const built = lastChange(path.join(OUTPUT, 'index.html'));
-  if (
+  return (
     isCheckout &&
     SOURCES.some(name => lastChange(path.join(ROOT, name)) > built)
-  ) {
+  );
+}
+
+export function ensureBrowserApp() {
+  if (needsBuilding()) {
+    ensurePackages('app');
     say('Building the browser app');
     const args = [
       'build',
@@ -32,7 +37,7 @@ export function ensureBrowserApp() {
       '--logLevel',
       'warn',
     ];
-    if (!attempt(packageCommand('vite'), args)) {
+    if (!runPackage('vite', args)) {
       giveUp('The browser app did not build.');
     }
   }

@@ -11,12 +11,15 @@ const [OLDEST_MAJOR, OLDEST_MINOR] = [22, 13];
 const INSTALLED_MAJOR = 24;
 const FROM_NPM = path.join(PROGRAMS_DIR, 'node-from-npm');
 
-export function isRecentEnough(version) {
+function isRecentEnough(version) {
   const [major, minor] = version.split('.').map(Number);
   return (
     major > OLDEST_MAJOR || (major === OLDEST_MAJOR && minor >= OLDEST_MINOR)
   );
 }
+
+const tooOld = command =>
+  `Node ${OLDEST_MAJOR}.${OLDEST_MINOR} or later is needed. Run: ${command}`;
 
 const findInstalled = () =>
   [binOf('node'), path.join(FROM_NPM, 'node_modules', 'node', 'bin')]
@@ -31,12 +34,7 @@ function install() {
     mkdirSync(FROM_NPM, { recursive: true });
     npm(['install', '--prefix', FROM_NPM, `node@${INSTALLED_MAJOR}`], FROM_NPM);
   }
-  return (
-    findInstalled() ??
-    giveUp(
-      `Node ${OLDEST_MAJOR}.${OLDEST_MINOR} or later is needed. Run: nvm install ${INSTALLED_MAJOR}`,
-    )
-  );
+  return findInstalled() ?? giveUp(tooOld(`nvm install ${INSTALLED_MAJOR}`));
 }
 
 /** Runs a program in this one's place: same terminal, signals and exit code. */
@@ -52,6 +50,9 @@ export async function handOver(program, args) {
 /** Returns on a recent Node. On an old one, runs this script again on a new one. */
 export async function ensureNode() {
   if (!isRecentEnough(process.versions.node)) {
+    if (process.platform === 'win32') {
+      giveUp(tooOld('winget install OpenJS.NodeJS.LTS'));
+    }
     await handOver(findInstalled() ?? install(), process.argv.slice(1));
   }
   putOnPath(path.dirname(process.execPath));

@@ -12,14 +12,16 @@ const PROGRAMS = {
     brew: ['ffmpeg'],
     conda: 'ffmpeg',
   },
+  // With an older one, pip silently keeps an old yt-dlp.
   python: {
+    label: 'Python 3.11 or later',
     isPresent: () =>
       process.env.YT_DLP ||
       attempt(
         'python3',
         [
           '-c',
-          'import sys, venv, ensurepip; assert sys.version_info >= (3, 10)',
+          'import sys, venv, ensurepip; assert sys.version_info >= (3, 11)',
         ],
         { stdio: 'ignore' },
       ),
@@ -31,11 +33,6 @@ const PROGRAMS = {
     isPresent: findChromium,
     apt: ['chromium', 'fonts-noto-cjk'],
     brew: ['--cask', 'google-chrome'],
-  },
-  espeak: {
-    isPresent: () => findProgram('espeak-ng'),
-    apt: ['espeak-ng'],
-    brew: ['espeak-ng'],
   },
   procps: {
     isPresent: () => findProgram('ps'),
@@ -85,22 +82,24 @@ function installWithApt(packages) {
 /** Installs each named program that is missing, or stops with the line that does. */
 export function ensurePrograms(...names) {
   for (const name of names) {
-    const { isPresent, apt, brew, conda } = PROGRAMS[name];
+    const { isPresent, apt, brew, conda, label = name } = PROGRAMS[name];
     putOnPath(binOf(name));
     if (isPresent()) {
       continue;
     }
     say(`Installing ${name}`);
-    const installed =
-      installWithApt(apt) ||
-      (conda && installWithConda(name, conda)) ||
-      attempt('brew', ['install', ...brew]);
-    if (!installed || !isPresent()) {
+    const ways = [
+      () => installWithApt(apt),
+      () => conda && installWithConda(name, conda),
+      () => attempt('brew', ['install', ...brew]),
+    ];
+    // A system's own version may be too old.
+    if (!ways.some(install => install() && isPresent())) {
       const line =
         process.platform === 'darwin'
           ? `brew install ${brew.join(' ')}`
           : `sudo apt install ${apt.join(' ')}`;
-      giveUp(`${name} is needed and could not be installed. Run: ${line}`);
+      giveUp(`${label} is needed and could not be installed. Run: ${line}`);
     }
   }
 }
