@@ -17,6 +17,7 @@ import {
   replyNotFound,
 } from './plumbing/http/errorReplies.js';
 import { ROUTES } from './features/routes.js';
+import { rationRefusals } from './plumbing/http/rateLimit.js';
 import { NO_TOKEN } from './plumbing/http/schemas.js';
 
 const BEARER = { type: 'http', scheme: 'bearer' };
@@ -75,6 +76,7 @@ async function api(app, context) {
   app.decorateRequest('userId', null);
   const operatorToken = await ensureOperatorToken(context.settings);
   app.addHook('onRequest', guard(context.db, operatorToken));
+  rationRefusals(app, context.limits.refusalsPerMinute);
   app.addHook('preHandler', refuseFloodsOfMarks);
   app.get('/openapi.json', { schema: { ...NO_TOKEN, hide: true } }, async () =>
     app.swagger(),

@@ -9,6 +9,7 @@ const server = useStandIn({
     ...QUICK_RETRIES,
     wrongPasswordsPerMinute: 2,
     linksPerMinute: 2,
+    refusalsPerMinute: 3,
   },
 });
 const guest = () => createClient(server.url);
@@ -166,6 +167,29 @@ describe('the server', () => {
     assert.deepEqual(statuses, [200, 200, 429, 200]);
   });
 
+  test('refuses a flood of combining marks in any text', async () => {
+    const text = `a${'\u0301'.repeat(70_000)}${'\u0316'.repeat(70_000)}`;
+    for (const reply of [
+      await (
+        await server.account()
+      ).post('/tts/reading', { text, voiceId: 'yue-female' }),
+      await signIn('a@example.com', text.slice(0, 99)),
+    ]) {
+      assert.deepEqual(refusal(reply), [400, 'bad_request']);
+      assert.match(reply.message, /30 combining marks/);
+    }
+  });
+
+  test('limits large requests that are refused, and no others', async () => {
+    const user = await server.account(1);
+    const statuses = [];
+    for (const index of [0, 1, 0, 1, 2, 2, 2, 2]) {
+      statuses.push((await user.segment('job', index)).status);
+    }
+    assert.deepEqual(statuses, [200, 200, 200, 200, 402, 402, 402, 429]);
+    assert.equal((await user.post('/jobs/job/stop')).status, 200);
+  });
+
   test('logs no token, password, email or text', async () => {
     const user = await server.account(1);
     server.faults.failSegment(0, 1);
@@ -173,7 +197,7 @@ describe('the server', () => {
     await Array.fromAsync(user.stream('job'));
     await user.get(`/credits?ticket=${user.token}`);
     const log = server.logged.join('');
-    assert.match(log, /turn failed/);
+    assert.match(log, /task failed/);
     const { text } = scriptedSegment(0);
     for (const secret of [
       user.token,

@@ -15,6 +15,7 @@ export const LIMITS = {
   passwordCost: { N: 2 ** 15, r: 8, p: 3 },
   sessionSec: 180 * DAY,
 
+  refusalsPerMinute: 120,
   linksPerMinute: 30,
   activeLinksPerUser: 10,
   jobsPerVideo: 50,

@@ -57,7 +57,13 @@ async function startMember(env, options) {
  * YT_DLP for the real link source. Resolves to `{url, operatorToken, dataDir,
  * members, add(role), close()}`.
  */
-export async function startCluster({ roles, env, segmentMs = 0, limits }) {
+export async function startCluster({
+  roles,
+  env,
+  segmentMs = 0,
+  slots,
+  limits,
+}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'cantonese-cluster-'));
   const operatorToken = newToken();
   const shared = {
@@ -75,6 +81,7 @@ export async function startCluster({ roles, env, segmentMs = 0, limits }) {
     const member = await startMember(shared, {
       ...role,
       segmentMs,
+      slots,
       limits: { ...TEST_LIMITS, turnsPerJob: LIMITS.turnsPerJob, ...limits },
     });
     members.push(member);

@@ -32,20 +32,33 @@ export class PriceModel {
 
   #job(id) {
     if (!this.#jobs.has(id)) {
-      this.#jobs.set(id, { deleted: false, segments: [] });
+      this.#jobs.set(id, { deleted: false, segments: [], minutes: new Set() });
     }
     return this.#jobs.get(id);
   }
 
+  // What the account's jobs for the same video have at these indexes.
+  #ofVideo({ video }, ...indexes) {
+    return [...this.#jobs.values()]
+      .filter(job => video && job.video === video)
+      .flatMap(job => indexes.map(index => job.segments[index]));
+  }
+
   // `outcome` is done, failed or held. False when credit is short.
-  #run(id, index, outcome, isFreeTail = false) {
-    const first = index - (index % 2);
-    const minutePaid =
-      this.#has(`${id}:${first}`) || this.#has(`${id}:${first + 1}`);
-    if (!this.#pay(`${id}:${index}`, 1, minutePaid || isFreeTail)) {
+  #run(id, index, outcome, isTail = false) {
+    const job = this.#job(id);
+    const minute = Math.floor((isTail ? index - 1 : index) / 2);
+    const isSettled =
+      job.minutes.has(minute) ||
+      this.#ofVideo(job, 2 * minute, 2 * minute + 1).some(
+        status => status === 'done' || status === 'failed',
+      );
+    if (!this.#pay(`${id}:${index}`, 1, isSettled)) {
       return false;
     }
-    this.#job(id).segments[index] = outcome;
+    job.minutes.add(minute);
+    job.segments[index] = outcome;
+    job.held = outcome === 'held' && { index, minute };
     if (outcome === 'failed') {
       this.#refund(`${id}:${index}`, 1);
     }
@@ -72,20 +85,27 @@ export class PriceModel {
   }
 
   #runPending(id, failing) {
-    const { segments } = this.#job(id);
-    segments.every(
+    const job = this.#job(id);
+    const isNew = index => !this.#ofVideo(job, index).includes('done');
+    job.segments.every(
       (status, index) =>
         status !== 'pending' ||
-        this.#run(id, index, index === failing ? 'failed' : 'done'),
+        this.#run(
+          id,
+          index,
+          index === failing && isNew(index) ? 'failed' : 'done',
+        ),
     );
   }
 
+  // Links of one length are of one video.
   link(id, seconds, failing) {
     const job = this.#job(id);
     if (job.deleted) {
       return 410;
     }
     if (job.segments.length === 0) {
+      job.video = seconds;
       job.segments.push('pending');
       while (seconds - 30 * job.segments.length >= 0.5) {
         job.segments.push('pending');
@@ -109,11 +129,22 @@ export class PriceModel {
 
   remove(id) {
     const job = this.#job(id);
-    job.segments.forEach((status, index) => {
-      if (status === 'held') {
-        this.#refund(`${id}:${index}`, 1);
+    const { index, minute } = job.held || {};
+    const halves = [job.segments[2 * minute], job.segments[2 * minute + 1]];
+    if (job.held && !halves.includes('done')) {
+      this.#refund(`${id}:${index}`, 1);
+    }
+    // Other jobs for the video keep the minutes of which it had text.
+    const lastDone = job.segments.lastIndexOf('done');
+    for (const other of this.#jobs.values()) {
+      for (
+        let at = 0;
+        job.video && other.video === job.video && at <= lastDone;
+        at++
+      ) {
+        other.minutes.add(Math.floor(at / 2));
       }
-    });
+    }
     Object.assign(job, { deleted: true, segments: [] });
     return 204;
   }

@@ -24,8 +24,8 @@ export const runCommand = (args, env) =>
  * it listens, to `{url, operatorToken, pid, printed, stop()}`. `stop()` presses
  * Ctrl-C and resolves to the exit code.
  */
-export async function startRealServer(env) {
-  const child = runCommand(['serve'], env);
+export async function startRealServer(env, ...flags) {
+  const child = runCommand(['serve', ...flags], env);
   const server = { pid: child.pid, printed: '' };
   let ended;
   child.then(result => (ended = result));

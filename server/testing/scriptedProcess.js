@@ -10,10 +10,10 @@ import { readSettings } from '../settings.js';
 import { createScriptedEngines } from './standIn/engines.js';
 import { createScriptedLinks } from './standIn/scriptedLinks.js';
 
-const { segmentMs, ...options } = JSON.parse(process.argv[2]);
+const { segmentMs, slots, ...options } = JSON.parse(process.argv[2]);
 const settings = readSettings();
 const log = createLog(settings.logLevel);
-const engines = createScriptedEngines({ segmentMs });
+const engines = createScriptedEngines({ segmentMs, slots });
 const host = createEngineHost({
   name: 'recognition',
   module: new URL('./scriptedEngineChild.js', import.meta.url),
@@ -30,7 +30,7 @@ const database = await openDatabase(settings, log);
 const unsettled = async () => [
   ...(await database.db
     .selectFrom('segments')
-    .select('index')
+    .select(['jobKey', 'lease'])
     .where('status', '=', 'transcribing')
     .execute()),
   ...(await database.db

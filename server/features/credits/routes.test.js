@@ -7,6 +7,7 @@ import {
   refusal,
   useStandIn,
 } from '../../testing/standInSuite.js';
+import { charge, grant, refund, withAccount } from './ledger.js';
 
 const server = useStandIn({
   on: 'PostgreSQL',
@@ -17,9 +18,16 @@ const operator = () => createClient(server.url, server.operatorToken);
 describe('credits', () => {
   test('are granted once per key, and listed newest first in pages', async () => {
     const user = await server.account();
-    for (const i of [...range(101), 0]) {
-      await user.topUp(1, `gift:${i}`);
-    }
+    await withAccount(server.context, user.userId, async trx => {
+      for (const i of range(101)) {
+        await grant(trx, {
+          userId: user.userId,
+          refKey: `gift:${i}`,
+          credits: 1,
+        });
+      }
+    });
+    await user.topUp(1, 'gift:0');
     assert.deepEqual(refusal(await user.topUp(2, 'gift:0')), [
       422,
       'key_conflict',
@@ -36,18 +44,40 @@ describe('credits', () => {
     );
   });
 
-  test("name their job's receipt", async () => {
-    const user = await server.account(1);
-    server.faults.failSegment(0, 4);
-    await user.segment('job', 0);
-    const [, ...spent] = await user.entries();
+  test('make whole receipts, however long and whatever came between', async () => {
+    const { userId, ...user } = await server.account(200);
+    await withAccount(server.context, userId, async trx => {
+      const spend = (reason, refKey, jobId) =>
+        charge(trx, { userId, reason, refKey, jobId, credits: 1 });
+      for (const i of range(110)) {
+        await spend('transcribe', `job:${2 * i}`, 'job');
+        if (i % 2 === 0) {
+          await grant(trx, { userId, refKey: `gift:${i}`, credits: 1 });
+        }
+      }
+      await spend('summary', 'summary', 'job');
+      await refund(trx, { userId, reason: 'summary', refKey: 'summary' });
+    });
+    await user.remove('job');
+
+    const { receipts, next } = await user.get('/credits/receipts');
+    const [{ group, jobId, reason, delta, parts }] = receipts;
     assert.deepEqual(
-      spent.map(({ reason, group, jobId }) => [reason, group, jobId]),
-      [
-        ['transcribe', 'job', 'job'],
-        ['refund', 'job', 'job'],
-      ],
+      [group, jobId, reason, delta],
+      ['job', 'job', 'transcribe', -110],
     );
+    assert.deepEqual(parts.map(Object.values), [
+      ['transcribe', -110, 110],
+      ['summary', -1, 1],
+      ['refund', 1, 1],
+    ]);
+    const rest = await user.get(`/credits/receipts?before=${next}`);
+    assert.deepEqual(
+      [receipts.length, rest.receipts.length, rest.next],
+      [50, 7, null],
+    );
+    const { entries } = await user.get('/credits?group=job');
+    assert.deepEqual([...new Set(entries.map(entry => entry.group))], ['job']);
   });
 
   test('refuse a malformed grant', async () => {

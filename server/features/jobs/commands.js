@@ -6,7 +6,7 @@ import { ownedKey, remove } from '../../plumbing/storage/files.js';
 import { chargeMinute, refundSegment } from './charges.js';
 import { changeJob, changeJobIn } from './jobChange.js';
 import { requireJob } from './lookups.js';
-import { segmentsOfVideo } from './sameVideo.js';
+import { bequeathMinutes, segmentsOfVideo } from './sameVideo.js';
 
 export { supportedLink } from './linkJobs.js';
 
@@ -67,7 +67,7 @@ async function passChargeOn({ context, trx, job }, minute) {
 }
 
 // A minute is refunded only if none of its text was given.
-async function refundUnfinished(change) {
+async function settleCharges(change) {
   const done = await change.segmentsThatAre('done');
   const given = new Set(done.map(({ index }) => minuteOfSegment(index)));
   for (const segment of await change.segmentsThatAre('transcribing')) {
@@ -75,6 +75,9 @@ async function refundUnfinished(change) {
     if (!given.has(minute) && (await refundSegment(change, segment.index))) {
       await passChargeOn(change, minute);
     }
+  }
+  if (change.job.videoKey) {
+    await bequeathMinutes(change, Math.max(-1, ...given) + 1);
   }
 }
 
@@ -87,7 +90,7 @@ export async function deleteJob(context, userId, jobId) {
     async change => {
       const { trx } = change;
       if (change.job) {
-        await refundUnfinished(change);
+        await settleCharges(change);
         await trx.deleteFrom('jobs').where('key', '=', key).execute();
         await signals.send(trx, key);
         change.job = undefined;

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import { videoOfLength } from '../../testing/standIn/index.js';
 import { ownedKey } from '../../plumbing/storage/files.js';
-import { until } from '../../testing/client.js';
+import { until, untilFinal } from '../../testing/client.js';
 import {
   QUICK_RETRIES,
   range,
@@ -12,11 +12,17 @@ import {
   spending,
   useStandIn,
 } from '../../testing/standInSuite.js';
+import { mayHaveDrafts } from './drafts.js';
 
 const server = useStandIn({
   on: 'PostgreSQL',
   segmentMs: 0,
-  limits: { ...QUICK_RETRIES, heartbeatSec: 0.05, streamsPerUser: 2 },
+  limits: {
+    ...QUICK_RETRIES,
+    heartbeatSec: 0.05,
+    streamsPerUser: 2,
+    groupingWaitSec: 0.2,
+  },
 });
 
 describe('the stream', () => {
@@ -77,6 +83,100 @@ describe('the stream', () => {
     }
     const third = await until(() => open().then(reply => reply.ok && reply));
     await Promise.all([second.body.cancel(), third.body.cancel()]);
+  });
+});
+
+describe('drafts', () => {
+  const eventsUntil = async (events, isLast) => {
+    const seen = [];
+    do {
+      seen.push((await events.next()).value);
+    } while (!isLast(seen.at(-1)));
+    return seen;
+  };
+
+  test('have no id, fit in a signal however long, and precede their segment', async t => {
+    const user = await server.account(1);
+    const { recognition } = server.engines;
+    const { transcribe } = recognition;
+    t.mock.method(recognition, 'transcribe', (request, { signal, onUpdate }) =>
+      transcribe(request, {
+        signal,
+        onUpdate: ({ text }) =>
+          onUpdate({ text: text + '\x01𨋢'.repeat(9000) }),
+      }),
+    );
+    server.faults.holdSegments();
+    await user.link(videoOfLength(20), 'job');
+    const events = user.stream('job');
+    const { cursor, data } = (
+      await eventsUntil(events, ({ event }) => event === 'draft')
+    ).at(-1);
+    assert.deepEqual([cursor, data.index], [NaN, 0]);
+    assert.match(data.text, /^大家好/);
+    server.faults.releaseSegments();
+    const rest = await Array.fromAsync(events);
+    assert.deepEqual(
+      rest.map(({ event }) => event),
+      ['segment', 'job'],
+    );
+    assert.equal(rest[0].data.phrases, undefined);
+  });
+
+  test('end for an account that keeps deleting for the refund', async () => {
+    const { userId, ...user } = await server.account(1);
+    const context = {
+      ...server.context,
+      limits: { refundsWithDraftsPerDay: 1 },
+    };
+    assert.equal(await mayHaveDrafts(context, userId), true);
+    server.faults.holdSegments();
+    await user.segment('job', 0, {
+      options: { headers: { prefer: 'respond-async' } },
+    });
+    await user.remove('job');
+    assert.equal(await mayHaveDrafts(context, userId), false);
+  });
+});
+
+describe('speakers', () => {
+  const group = (user, body) =>
+    untilFinal(() => user.post('/jobs/job/speakers', body));
+
+  test('are grouped once as the job ends, and again, free, for a stated number', async t => {
+    const { mock } = t.mock.method(server.engines.recognition, 'regroup');
+    const user = await server.account(1);
+    server.faults.holdSegments(1);
+    await user.link(videoOfLength(60), 'job');
+    assert.equal((await user.post('/jobs/job/speakers')).status, 202);
+    server.faults.releaseSegments();
+    await until(() => mock.callCount() === 1);
+    const speakersOf = ({ count, turns }) => [
+      count,
+      turns.map(({ speaker }) => speaker).join(''),
+    ];
+    assert.deepEqual(speakersOf(await group(user)), [2, '010101']);
+    assert.deepEqual(speakersOf(await group(user, { count: 3 })), [
+      3,
+      '012012',
+    ]);
+    await group(user, { count: 3 });
+    assert.equal(mock.callCount(), 2);
+    const { phrases, voiceModel } = mock.calls[0].arguments[0].segments[1];
+    assert.deepEqual([phrases, voiceModel], [[{ index: 1 }], 'scripted']);
+    assert.equal((await group(user, { count: 0 })).status, 400);
+    assert.equal((await group(await server.account())).status, 404);
+  });
+
+  test('follow a job that grows, and a failure can be tried again', async t => {
+    const user = await server.account(1);
+    await user.segment('job', 0);
+    const { mock } = t.mock.method(server.engines.recognition, 'regroup');
+    mock.mockImplementationOnce(async () => assert.fail());
+    assert.deepEqual(refusal(await group(user)), [500, 'engine_failed']);
+    assert.equal((await group(user)).turns.length, 1);
+    await user.segment('job', 1);
+    assert.equal((await group(user)).turns.length, 2);
   });
 });
 

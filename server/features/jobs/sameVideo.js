@@ -14,11 +14,26 @@ export const segmentsOfVideo = (db, job) =>
 
 // Links are accepted in order, so every minute before this one is settled.
 export async function minutesReached(db, job) {
-  const { index } = await segmentsOfVideo(db, job)
-    .select(eb => eb.fn.max('index').as('index'))
-    .where('status', '<>', 'pending')
+  const { index, inherited } = await jobsOfVideo(db, job)
+    .leftJoin('segments', join =>
+      join.onRef('jobKey', '=', 'key').on('status', '<>', 'pending'),
+    )
+    .select(eb => [
+      eb.fn.max('index').as('index'),
+      eb.fn.max('minutesInherited').as('inherited'),
+    ])
     .executeTakeFirst();
-  return index === null ? 0 : minuteOfSegment(index) + 1;
+  return Math.max(inherited, index === null ? 0 : minuteOfSegment(index) + 1);
+}
+
+// What a job that is being deleted has paid for stays paid for the others.
+export function bequeathMinutes({ trx, job }, minutes) {
+  const left = Math.max(minutes, job.minutesInherited);
+  return trx
+    .updateTable('jobs')
+    .set({ minutesInherited: sql`greatest(minutes_inherited, ${left})` })
+    .where(eb => eb.and({ userId: job.userId, videoKey: job.videoKey }))
+    .execute();
 }
 
 // The audio that other jobs have of the video, from a segment on.

@@ -94,7 +94,7 @@ async function paceDownload(change, isIdle) {
 // Resolves to the accepted segments, lowest first.
 export async function scheduleWork(change) {
   const { job } = change;
-  if (job.videoKey && !job.stopped) {
+  if (job.videoKey && !isPaused(job)) {
     await adoptResults(change);
   }
   const accepted = await keepOneTurn(change);

@@ -12,8 +12,10 @@ import {
 
 const RETRY_SEC = 600;
 const server = useStandIn({
+  on: 'PostgreSQL',
   segmentMs: 0,
-  limits: { segmentsPerWorker: 1, retryDelaysSec: [RETRY_SEC] },
+  slots: 1,
+  limits: { retryDelaysSec: [RETRY_SEC] },
 });
 const AT_ONCE = { options: { headers: { prefer: 'respond-async' } } };
 
@@ -85,6 +87,55 @@ describe('an uploaded segment', () => {
     assert.equal((await user.poll('job')).job.status, 'done');
   });
 
+  test('that is a tail pays for the minute before it, if it comes first', async () => {
+    const tail = { audio: wavOf(0.99), last: true };
+    const user = await server.account(0);
+    assert.deepEqual(refusal(await user.segment('job', 1, tail)), [
+      402,
+      'insufficient_credit',
+    ]);
+    await user.topUp(1);
+    assert.equal((await user.segment('job', 2, tail)).status, 200);
+    await user.segment('job', 0);
+    await user.segment('job', 1);
+    const { job } = await user.poll('job');
+    assert.deepEqual([job.status, job.charged], ['done', 1]);
+  });
+
+  test('lies within 3 hours, but for a free tail', async () => {
+    const user = await server.account(1);
+    for (const form of [
+      { audio: wavOf(30), last: true },
+      { audio: wavOf(0.9) },
+    ]) {
+      assert.deepEqual(refusal(await user.segment('job', 360, form)), [
+        422,
+        'bad_segment',
+      ]);
+    }
+    await user.segment('job', 359);
+    const tail = { audio: wavOf(0.9), last: true };
+    assert.equal((await user.segment('job', 360, tail)).status, 200);
+  });
+
+  test('that comes before the one ahead of it is joined without a lead-in', async () => {
+    const user = await server.account(2);
+    for (const index of [1, 0, 2]) {
+      await user.segment('job', index);
+    }
+    assert.deepEqual(
+      server.heard.map(({ previous, nextBeganAlone }) => [
+        previous?.startSec,
+        nextBeganAlone,
+      ]),
+      [
+        [undefined, false],
+        [undefined, true],
+        [29.5, false],
+      ],
+    );
+  });
+
   test('shows when it will be retried', async () => {
     const user = await server.account(1);
     server.faults.failSegment(0);
@@ -92,7 +143,7 @@ describe('an uploaded segment', () => {
     await user.segment('job', 0, AT_ONCE);
     const { segments } = await user.reach(
       'job',
-      state => state.segments[0].attempts > 0,
+      state => state.segments[0]?.attempts > 0,
     );
     const [{ status, retryAt, error }] = segments;
     assert.deepEqual([status, error.code], ['transcribing', 'engine_failed']);

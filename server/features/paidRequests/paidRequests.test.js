@@ -272,3 +272,71 @@ test('tidying removes what a killed process left, and nothing in use', async () 
     true,
   ]);
 });
+
+const stateOf = async (user, refKey = 'key') => {
+  const { state, charged, refunded } = await user.get(
+    `/requests?refKey=${refKey}`,
+  );
+  return [state, charged, refunded];
+};
+const erase = (user, refKey = 'key') =>
+  user.call('DELETE', `/requests?refKey=${refKey}`);
+
+test('its sender can ask what became of a request or a segment', async () => {
+  const user = await payer(3);
+  assert.deepEqual(await stateOf(user), ['unknown', 0, false]);
+  const work = gate();
+  await user.run(() => work.promise, { credits: 2, ...NO_WAIT });
+  assert.deepEqual(await stateOf(user), ['running', 2, false]);
+  assert.deepEqual(await stateOf(await payer(0)), ['unknown', 0, false]);
+  work.reject(new Error('broken'));
+  await assert.rejects(Array.fromAsync(user.follow()));
+  assert.deepEqual(await stateOf(user), ['refunded', 0, true]);
+  await user.run(succeed, { credits: 2 });
+  assert.deepEqual(await stateOf(user), ['done', 0, true]);
+
+  await user.segment('job', 0);
+  assert.deepEqual(await stateOf(user, 'job:0'), ['done', 1, false]);
+  assert.deepEqual(await stateOf(user, 'job:1'), ['unknown', 0, false]);
+  await user.remove('job');
+  assert.deepEqual(await stateOf(user, 'job:0'), ['erased', 1, false]);
+});
+
+test('an erased result is gone for good, as is a key erased before it came', async () => {
+  const user = await payer(2);
+  const { folder } = await user.run(succeed);
+  for (const refKey of ['key', 'late']) {
+    assert.equal((await erase(user, refKey)).status, 204);
+    await assert.rejects(user.run(mustNotRun, { refKey }), {
+      status: 410,
+      code: 'request_erased',
+    });
+  }
+  assert.equal(existsSync(folder), false);
+  assert.deepEqual(await stateOf(user), ['erased', 1, false]);
+});
+
+test('erasing running work refunds it, unless some of a speech could be heard', async () => {
+  const user = await payer(2);
+  await user.run(untilAborted, NO_WAIT);
+  await erase(user);
+  const reported = gate();
+  await user.run(
+    ({ report, signal }) =>
+      report({ made: 1 })
+        .then(reported.resolve)
+        .then(() => untilAborted({ signal })),
+    { refKey: 'heard', ...NO_WAIT },
+  );
+  await reported.promise;
+  await erase(user, 'heard');
+  assert.deepEqual(await spending(user), [...REFUNDED, ['heard', -1]]);
+});
+
+test('work that waives its price ends with its result, refunded', async () => {
+  const user = await payer(1);
+  await user.run(async ({ waive }) => waive() && 'same', { jobId: 'job' });
+  const stored = { userId: user.userId, jobId: 'job', reason: 'tts' };
+  assert.deepEqual(await server.context.paid.results(stored), ['same']);
+  assert.deepEqual(await spending(user), REFUNDED);
+});

@@ -14,6 +14,7 @@ import {
   syncFolderEntries,
   syncTree,
 } from '../storage/files.js';
+import { assertWhole } from './wholeness.js';
 
 const INITDB = new URL('./initdb.js', import.meta.url);
 const FSYNC_OFF = '-F';
@@ -88,9 +89,10 @@ async function createCluster(folder) {
 }
 
 export async function openEmbedded(dataDir, log) {
+  const folder = path.join(dataDir, 'database');
+  assertWhole(dataDir, folder);
   await makeFolder(dataDir);
   const unlock = lockFolder(dataDir);
-  const folder = path.join(dataDir, 'database');
   if (!existsSync(folder)) {
     await createCluster(folder);
   }

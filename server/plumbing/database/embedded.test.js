@@ -82,3 +82,25 @@ test('compacting stops a much-changed table from growing', async () => {
   }
   assert.ok(sizes.at(-1) <= sizes[0] * 1.2, String(sizes));
 });
+
+test('a damaged folder is refused, named and left as it is', async t => {
+  const copy = await mkdtemp(path.join(tmpdir(), 'cantonese-damaged-'));
+  t.after(() => remove(copy));
+  fs.cpSync(dataDir, copy, { recursive: true });
+  fs.mkdirSync(path.join(copy, 'audio', 'job'), { recursive: true });
+  const listing = () =>
+    fs
+      .readdirSync(copy, { recursive: true })
+      .map(name => [name, fs.statSync(path.join(copy, name)).mtimeMs]);
+  for (const [name, told] of [
+    ['database/pg_notify', /lacks the folders pg_notify\. .*make them again/],
+    ['database/PG_VERSION', /lacks PG_VERSION\./],
+    ['database/pg_wal', /lacks PG_VERSION, pg_wal\./],
+    ['database', /has audio, but no folder named database/],
+  ]) {
+    await remove(path.join(copy, name));
+    const found = listing();
+    await assert.rejects(openDatabase({ dataDir: copy }, log), told);
+    assert.deepEqual(listing(), found);
+  }
+});

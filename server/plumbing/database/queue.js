@@ -16,7 +16,8 @@ const QUEUE_OPTIONS = {
   deleteAfterSeconds: 10 * 60,
 };
 const POLL_SEC = 2;
-const SUPERVISE_SEC = 2;
+// Supervising finds dead workers, and an embedded database has no other process.
+const SUPERVISE_SEC = { shared: 2, embedded: 60 };
 const TIMER_SLACK_MS = 20;
 
 // Only this process can use an embedded database, so whatever is active at its
@@ -34,12 +35,13 @@ async function reclaim(boss, db, name) {
 }
 
 export async function openQueue({ db, queueConnection, embedded }, log) {
+  const superviseSec = SUPERVISE_SEC[embedded ? 'embedded' : 'shared'];
   const boss = new PgBoss({
     ...queueConnection,
     schedule: false,
     registerInstance: false,
-    superviseIntervalSeconds: SUPERVISE_SEC,
-    monitorIntervalSeconds: SUPERVISE_SEC,
+    superviseIntervalSeconds: superviseSec,
+    monitorIntervalSeconds: superviseSec,
     maintenanceIntervalSeconds: 10 * 60,
   });
   boss.on('error', err => log.error({ err }, 'The queue met an error'));

@@ -100,6 +100,37 @@ export async function link(run) {
   return finishJob(person, Math.ceil(LINK_SECONDS / 30));
 }
 
+// Two jobs race for one video, and the first is deleted at any moment.
+export async function sameVideoTwice(run) {
+  const person = await newPerson(run, 4);
+  await Promise.all(
+    ['first', 'job'].map(jobId =>
+      person.send(['POST', '/jobs/link', { jobId, url: run.link }]),
+    ),
+  );
+  const doneCount = run.dice.below(4);
+  await run.patiently(async () => {
+    const { job } = await person.get('/jobs/job/segments');
+    return job.doneCount >= doneCount || !job.active;
+  }, 'some text');
+  await person.send(['DELETE', '/jobs/first']);
+  await person.follow('job');
+  return async () => {
+    const { segments } = await person.get('/jobs/job/segments');
+    assert.deepEqual(
+      segments.map(({ text }) => text),
+      range(5).map(
+        index => scriptedSegment(index, segments[index].endSec).text,
+      ),
+    );
+    const { charged, refunded } = await person.charges();
+    const kept = charged.filter(key => !refunded.includes(`${key}:refund`));
+    const minutes = keys => keys.map(key => Math.floor(key.split(':')[1] / 2));
+    assert.deepEqual([...new Set(minutes(charged))].sort(), range(3));
+    assert.equal(new Set(minutes(kept)).size, kept.length, String(charged));
+  };
+}
+
 async function recording(run) {
   const count = 2 + run.dice.below(7);
   const person = await newPerson(run, Math.ceil(count / 2));

@@ -1,4 +1,4 @@
-// Makes this release's fixture: node server/fixtures/database/make.js
+// Makes this release's fixture: node server/testing/releases/make.js
 // Keep the earlier ones. Every later release has to open them all.
 import path from 'node:path';
 import manifest from '../../../package.json' with { type: 'json' };

@@ -3,9 +3,9 @@ import assert from 'node:assert/strict';
 import { globSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { scriptedSegment } from '../standIn/index.js';
+import { scriptedSegment, videoOfLength } from '../standIn/index.js';
 import { remove } from '../../plumbing/storage/files.js';
-import { createClient, PASSWORD } from '../client.js';
+import { createClient, PASSWORD, untilFinal } from '../client.js';
 import { refusal } from '../standInSuite.js';
 import {
   EMAIL,
@@ -49,6 +49,21 @@ for (const name of FIXTURES) {
     await user.post('/jobs/short/retry');
     assert.equal((await user.reach('short')).job.status, 'done');
     assert.equal(await user.balance(), 59);
+    const again = (await user.link(videoOfLength(65), 'again')).job;
+    assert.deepEqual([again.status, again.charged], ['done', 0]);
+    assert.deepEqual(
+      (await user.get('/jobs')).jobs.map(({ id, charged }) => [id, charged]),
+      [
+        ['again', 0],
+        ['short', 2],
+        ['failed', 0],
+        ['done', 1],
+      ],
+    );
+    assert.equal(
+      (await untilFinal(() => user.post('/jobs/done/speakers'))).count,
+      1,
+    );
     assert.deepEqual((await operator.get('/operator/audit')).faults, []);
   });
 }

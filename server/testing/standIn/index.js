@@ -31,7 +31,7 @@
  * Faults of the engines:
  *
  *   faults.failSegment(index, times)        4 times uses up the automatic retries
- *   faults.holdSegments(fromIndex = 0)      that segment and later ones wait; call again to move the line
+ *   faults.holdSegments(from = 0, to?)      those segments wait; call again to move the line
  *   faults.releaseSegments()
  *   faults.peopleFound(count)               how many speakers regrouping finds unaided (2)
  *   faults.recognitionDown(on = true)       503 before any charge
@@ -75,6 +75,8 @@ export { scriptedSegment } from './scriptedRecognition.js';
 export const TEST_LIMITS = {
   turnsPerJob: 1,
   passwordChecksPerMinute: 10_000,
+  refusalsPerMinute: 10_000,
+  listsPerMinute: 10_000,
   passwordCost: { N: 16, r: 1, p: 1 },
 };
 
@@ -87,7 +89,7 @@ async function expireTokens(db, email) {
     .execute();
 }
 
-// `database` and `log` are for the server's own tests.
+// `database`, `log` and `real` ({links, recognition}) are for the server's own tests.
 export async function startStandIn({
   port = 0,
   webDir,
@@ -95,6 +97,7 @@ export async function startStandIn({
   slots = 4,
   limits,
   database,
+  real: { links: realLinks, ...realEngines } = {},
   log = createLog('error'),
 } = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'cantonese-stand-in-'));
@@ -112,8 +115,8 @@ export async function startStandIn({
     }),
     log,
     database: database ?? (await openMemoryDatabase()),
-    engines,
-    links,
+    engines: { ...engines, ...realEngines },
+    links: realLinks ?? links,
     limits: { ...TEST_LIMITS, ...limits },
     extend: http.extend,
   });

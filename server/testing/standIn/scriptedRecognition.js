@@ -72,7 +72,7 @@ export function createScriptedRecognition({ segmentMs, slots = 1 }) {
   const changes = new EventEmitter().setMaxListeners(0);
   const failures = new Map();
   const heard = [];
-  let heldFrom = Infinity;
+  let isHeld = () => false;
   let down = false;
   let peopleFound = 2;
 
@@ -85,7 +85,7 @@ export function createScriptedRecognition({ segmentMs, slots = 1 }) {
     // A stream that opens during the hold gets the draft too.
     const redraft = setInterval(draft, REDRAFT_MS);
     try {
-      while (index >= heldFrom) {
+      while (isHeld(index)) {
         await once(changes, 'hold', { signal });
       }
     } finally {
@@ -121,8 +121,8 @@ export function createScriptedRecognition({ segmentMs, slots = 1 }) {
     return { count: Math.min(count, turns.length), turns };
   }
 
-  function holdSegments(fromIndex = 0) {
-    heldFrom = fromIndex;
+  function holdSegments(fromIndex = 0, toIndex = Infinity) {
+    isHeld = index => index >= fromIndex && index <= toIndex;
     changes.emit('hold');
   }
 
