@@ -11,8 +11,10 @@ import { deletionKinds } from './runner';
 import { captionsKind } from './studio/autoCaptions';
 import { deleteProject } from './studio/projectStore';
 import { summaryEraser, summaryKind } from './summaries';
+import { regroupKind } from './transcript/regroup';
 import { extractionKind } from './upload/extraction';
-import { deleteClip } from './voice/clipStore';
+import { clipEraser } from './voice/clipStore';
+import { speechKind } from './voice/making';
 
 const ERASERS = {
   job: {
@@ -21,7 +23,7 @@ const ERASERS = {
     eraseAtServer: deleteServerJob,
   },
   summary: summaryEraser,
-  clip: { erase: deleteClip },
+  clip: clipEraser,
   project: { erase: deleteProject },
 };
 
@@ -35,7 +37,9 @@ export const KINDS = [
   linkCommandKind,
   extractionKind,
   captionsKind,
+  regroupKind,
   summaryKind,
+  speechKind,
   orderKind,
   paymentKind,
 ];

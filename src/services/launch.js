@@ -6,20 +6,24 @@ import { restoreSession } from './account/session';
 import { watchConnection } from './device/network';
 import { KINDS } from './kinds';
 import { leaveRecorder } from './record';
-import { resumeWork } from './resume';
-import { haltAllWork, inBackground, setKinds } from './runner';
+import { haltAllWork, inBackground, setKinds, wakeWork } from './runner';
 import { clearIncoming } from './upload';
+import { pickUpDraft, putDownDraft } from './voice/draft';
 import { removeLeftovers } from './watch/videos';
-import { setLeavingTasks } from './workspace';
+import { setWorkspaceTasks } from './workspace';
 
 export async function launch() {
   setKinds(KINDS);
-  setLeavingTasks([leaveRecorder, haltAllWork, closeToasts]);
+  setWorkspaceTasks({
+    entering: [putDownDraft],
+    leaving: [leaveRecorder, haltAllWork, pickUpDraft, closeToasts],
+  });
   await restoreLanguage();
   await restoreSession();
   inBackground(clearIncoming);
   inBackground(removeLeftovers);
-  const resume = () => useSession.getState().workspaceId && resumeWork();
+  const resume = () =>
+    useSession.getState().workspaceId && inBackground(wakeWork);
   watchConnection(online => {
     const returned = online && !useSession.getState().online;
     useSession.setState({ online });

@@ -5,7 +5,7 @@ import { refreshTables } from './queryClient';
 export const GUEST = 'guest';
 
 let current = null;
-const leavingTasks = [];
+let tasks = { entering: [], leaving: [] };
 
 /**
  * The open `{id, db, path(relative), signal}`. Take it once at the start of a
@@ -30,20 +30,29 @@ export async function openWorkspace(id) {
   };
 }
 
+/** What is done, in order, when an account's data opens and before it closes. */
+export function setWorkspaceTasks(given) {
+  tasks = given;
+}
+
+async function runInOrder(list) {
+  for (const task of list) {
+    await Promise.allSettled([task()]);
+  }
+}
+
 export function setWorkspace(next) {
   current = next;
 }
 
-export const beforeWorkspaceChange = task => leavingTasks.push(task);
-
-/** They finish in order before another account's data is opened, as to save a recording. */
-export const setLeavingTasks = tasks => leavingTasks.push(...tasks);
+export function enterWorkspace(next) {
+  setWorkspace(next);
+  return runInOrder(tasks.entering);
+}
 
 export async function leaveWorkspace() {
   if (current) {
-    for (const task of leavingTasks) {
-      await Promise.allSettled([task()]);
-    }
+    await runInOrder(tasks.leaving);
     await current.close();
   }
 }

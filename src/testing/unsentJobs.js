@@ -2,7 +2,7 @@
 import { KINDS } from '../services/kinds';
 import { leaveRecorder } from '../services/record';
 import { haltAllWork, setKinds } from '../services/runner';
-import { setLeavingTasks } from '../services/workspace';
+import { setWorkspaceTasks } from '../services/workspace';
 
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
@@ -10,4 +10,4 @@ jest.mock('react-native-image-picker', () => ({}));
 export const runJob = jest.fn();
 
 setKinds([...KINDS, { name: 'job', run: runJob }]);
-setLeavingTasks([leaveRecorder, haltAllWork]);
+setWorkspaceTasks({ entering: [], leaving: [leaveRecorder, haltAllWork] });

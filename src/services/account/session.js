@@ -5,13 +5,13 @@ import { useSession } from '../../stores/session';
 import { defaultServerUrl } from '../device/network';
 import { readSetting, writeSetting } from '../device/settings';
 import { TokenStore } from '../device/tokenStore';
-import { queryClient, refreshCredits } from '../queryClient';
-import { resumeWork } from '../resume';
+import { queryClient } from '../queryClient';
+import { inBackground, wakeWork } from '../runner';
 import {
+  enterWorkspace,
   GUEST,
   leaveWorkspace,
   openWorkspace,
-  setWorkspace,
   workspace,
 } from '../workspace';
 import { adoptGuestWork } from './guestWork';
@@ -21,7 +21,6 @@ async function enter(user, token) {
   const id = user?.id ?? GUEST;
   if (workspace()?.id === id) {
     useSession.setState({ user, token });
-    refreshCredits();
   } else {
     cancelRequests();
     useSession.setState({ workspaceId: null, user: null, token: null });
@@ -31,11 +30,11 @@ async function enter(user, token) {
       await adoptGuestWork(next);
     }
     await loadPreferences(id);
-    setWorkspace(next);
+    await enterWorkspace(next);
     queryClient.clear();
     useSession.setState({ workspaceId: id, user, token });
   }
-  resumeWork();
+  inBackground(wakeWork);
 }
 
 export async function restoreSession() {

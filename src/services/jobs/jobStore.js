@@ -4,8 +4,6 @@ import { workspace } from '../workspace';
 
 export const jobFolder = jobId => `jobs/${jobId}`;
 
-export { storedError } from '../runner';
-
 const withError = row => row && { ...row, error: JSON.parse(row.error) };
 
 export const readJob = async (jobId, db = workspace().db) =>

@@ -1,7 +1,8 @@
 import { timeWords } from '../../../core/captions/words';
 import { readLibrary } from '../library';
 import { openWorkspace, setWorkspace, workspace } from '../workspace';
-import { editLine, renameSpeaker } from '../transcript/edits';
+import { editLine } from '../transcript/edits';
+import { renameSpeaker } from '../transcript/speakers';
 import { insertJob, readJob } from './jobStore';
 import { storeChanges } from './serverChanges';
 import { readTranscript, transcriptText } from '../transcript/reading';

@@ -2,8 +2,8 @@ import { v5 as nameToId } from 'uuid';
 import { Failure } from '../../../core/failures';
 import { useSession } from '../../stores/session';
 import { fileExists, fileSize, readBytes } from '../device/files';
-import { readTranscript } from '../jobs';
 import { isLeaving } from '../runner';
+import { captionWords, readTranscript } from '../transcript/reading';
 import { transcribeFile } from '../upload';
 import { workspace } from '../workspace';
 import { linkProjectToJob, readProjectLink } from './projectStore';
@@ -11,17 +11,8 @@ import { linkProjectToJob, readProjectLink } from './projectStore';
 const COMPARED_BYTES = 4096;
 
 /** A transcript's words as edited, each with its speaker. */
-export async function transcriptWords(jobId) {
-  const { lines } = await readTranscript(jobId);
-  return lines.flatMap(({ words, speakerId }) =>
-    words.map((word, i) => ({
-      ...word,
-      // A line's first word has lost the space that parted it from the last.
-      w: i === 0 && /^[ -~]/.test(word.w) ? ` ${word.w.trimStart()}` : word.w,
-      speakerId,
-    })),
-  );
-}
+export const transcriptWords = async jobId =>
+  captionWords((await readTranscript(jobId)).lines);
 
 async function fingerprintOf(path) {
   const size = await fileSize(path);
