@@ -22,13 +22,13 @@ test('check 1: a 12-minute link streams in order and reaches done', async t => {
   const { faults } = product.standIn;
   faults.holdSegments(1);
   await transcribeLink(page, '睇下：https://youtu.be/gzIYf0gxpFA?si=x，好正');
-  await shown(page, '1 of 24 parts').waitFor();
+  await shown(page, '0.5 of 12 min').waitFor();
   await shown(page, '12:00 · 12 credits').waitFor();
   await shown(page, '大家好，今日我哋傾下點樣煲湯。').waitFor();
   await untilCount(page.getByTestId('line'), 3);
 
   faults.holdSegments(6);
-  await shown(page, '6 of 24 parts').waitFor();
+  await shown(page, '3 of 12 min').waitFor();
   const reading = shown(page, '咁要煲幾耐先夠火候呀？').first();
   const before = await reading.boundingBox();
   faults.releaseSegments();
@@ -80,7 +80,8 @@ test('private videos and platform faults are told apart, and cost nothing', asyn
   const { page, ledger } = await product.newUser(t);
   await transcribeLink(page, videoUrl('privateVid0'));
   await shown(page, "This video can't be accessed.").waitFor();
-  await button(page, 'Back').click();
+  await shown(page, 'Nothing yet. Paste a link or record.').waitFor();
+  assert.match(await page.getByTestId('link').inputValue(), /privateVid0/);
 
   await transcribeLink(page, videoUrl('botCheck000'));
   await shown(page, /This is temporary/).waitFor();
@@ -96,20 +97,24 @@ test('private videos and platform faults are told apart, and cost nothing', asyn
   await untilDone(page);
 });
 
-test('Stop charges no further, and Resume finishes the job', async t => {
+test('Stop charges no further, and Resume finishes the job, though their replies are lost', async t => {
   const { page, ledger } = await product.newUser(t);
   product.standIn.faults.holdSegments(2);
   await transcribeLink(page, videoOfLength(600));
-  await shown(page, '2 of 20 parts').waitFor();
+  await shown(page, '1 of 10 min').waitFor();
   await until(
     () => product.standIn.heard.some(({ index }) => index === 2),
     'a segment for Stop to wait on',
   );
+  product.standIn.faults.dropResponse('POST /jobs/:id/stop', { times: 9 });
+  product.standIn.faults.dropResponse('POST /jobs/:id/retry', { times: 9 });
   await button(page, 'Stop').click();
   await shown(page, 'Stopping…').waitFor();
   product.standIn.faults.releaseSegments();
   await shown(page, /The rest has not been charged/).waitFor();
-  assert.ok(chargesOf(await ledger()).length <= 3);
+  const charged = chargesOf(await ledger()).length;
+  assert.ok(charged <= 3);
+  await shown(page, `10:00 · ${charged} of 10 credits charged`).waitFor();
   await button(page, 'Resume').click();
   await untilDone(page);
   await assertWholeTranscript(page, 20);

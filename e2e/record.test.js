@@ -138,6 +138,17 @@ describe('Record', { concurrency: 2 }, () => {
     assert.equal((await ledger()).balance, 19);
   });
 
+  test('a double tap on Start records, and Stop on the transcript ends it', async t => {
+    const { page } = await product.newUser(t, voice);
+    await button(page, 'Record').click();
+    await button(page, 'Start recording').dblclick({ delay: 60 });
+    await timerAt(page, 2);
+    await button(page, /transcript/i).click();
+    await button(page, 'Stop').click();
+    await shown(page, openingOf(0)).waitFor();
+    assert.equal(await button(page, /^Recording · /).count(), 0);
+  });
+
   test('a denied microphone is explained, and no job is made', async t => {
     const { page } = await product.newUser(t, {
       args: ['--use-fake-device-for-media-stream', '--deny-permission-prompts'],

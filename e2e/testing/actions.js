@@ -52,6 +52,14 @@ export async function transcribeLink(page, link) {
   await page.getByTestId('link').press('Enter');
 }
 
+export async function swipeAway(page, row) {
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - 150, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
 /** Calls the API as a client would. Resolves to the parsed body. */
 export async function callApi(url, endpoint, { token, body } = {}) {
   const response = await fetch(url + endpoint, {

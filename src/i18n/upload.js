@@ -16,8 +16,7 @@ export const en = {
       'This file cannot be read. It is damaged, or it is not video or audio.',
     file_cut_short:
       'The end of this file is missing. Copy or download it again.',
-    file_needs_phone:
-      'This browser cannot decode the file’s audio. Use the phone app, or convert it to MP3 or WAV.',
+    file_silent: 'This file has no sound.',
   },
 };
 
@@ -36,7 +35,6 @@ export const zhHant = {
     file_no_audio: '此檔案沒有音軌。',
     file_unreadable: '無法讀取此檔案：檔案已損壞，或並非影片或音訊。',
     file_cut_short: '此檔案的結尾部分缺失，請重新複製或下載。',
-    file_needs_phone:
-      '此瀏覽器無法解碼檔案的音訊。請使用手機應用程式，或先轉換為 MP3 或 WAV。',
+    file_silent: '此檔案沒有聲音。',
   },
 };

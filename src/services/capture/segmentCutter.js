@@ -1,12 +1,14 @@
+import { Failure } from '../../../core/failures';
 import { MAX_AUDIO_SEC } from '../../../core/limits';
 import {
   segmentCountOf,
   segmentEndSec,
   segmentStartSec,
 } from '../../../core/segmentGrid';
+import { hasSound } from '../../../core/sound';
 import { BYTES_PER_SAMPLE, SPEECH_RATE, encodeWav } from '../../../core/wav';
 import { writeFile } from '../device/files';
-import { addLocalSegment, jobFolder } from '../jobs';
+import { addLocalSegment, endLocalJob, jobFolder } from '../jobs';
 import { joinBytes } from './media';
 
 export const BYTES_PER_SEC = SPEECH_RATE * BYTES_PER_SAMPLE;
@@ -35,7 +37,13 @@ export async function openSegmentCutter({ db, path }, jobId, onCarry) {
     const file = `${jobFolder(jobId)}/${index}.wav`;
     const endSec = segmentStartSec(index) + pcm.length / BYTES_PER_SEC;
     await writeFile(path(file), encodeWav(pcm));
-    await addLocalSegment(jobId, { index, path: file, endSec, last });
+    await addLocalSegment(jobId, {
+      index,
+      path: file,
+      endSec,
+      last,
+      isSilent: !hasSound(pcm),
+    });
   }
 
   async function cut() {
@@ -62,11 +70,14 @@ export async function openSegmentCutter({ db, path }, jobId, onCarry) {
       }
     },
 
-    /** Queues the last segment. A job must have one, so no audio becomes silence. */
-    finish: () =>
-      queue(
-        heldBytes > 0 ? joinBytes(blocks) : new Uint8Array(BYTES_PER_SEC),
-        true,
-      ),
+    /** Queues the last segment. No audio is made up where there is none. */
+    async finish() {
+      if (heldBytes === 0 && index === 0) {
+        throw new Failure('file_unreadable');
+      }
+      await (heldBytes > 0
+        ? queue(joinBytes(blocks), true)
+        : endLocalJob(jobId));
+    },
   };
 }

@@ -3,6 +3,7 @@ export {
   createLinkJob,
   createLocalJob,
   deleteJob,
+  endLocalJob,
   eraseJob,
   findLinkJob,
   renameJob,

@@ -46,34 +46,49 @@ export async function createLinkJob(link) {
   return id;
 }
 
-/** `{id?, source: 'upload' | 'record', title, sourcePath?, durationSec?, fingerprint?}` */
+/** `{id?, source: 'upload' | 'record', title, sourcePath?, durationSec?, fingerprint?, isSilent?}` */
 export async function createLocalJob({ id = newId(), ...job }) {
   await insertJob(workspace().db, { id, language: spokenLanguage(), ...job });
   return id;
 }
 
 /** Queues a finished WAV at the relative `path`. Adding an index twice is harmless. */
-export async function addLocalSegment(jobId, { index, path, endSec, last }) {
+export async function addLocalSegment(
+  jobId,
+  { index, path, endSec, last, isSilent },
+) {
   await workspace().db.transaction(async tx => {
+    const startSec = segmentStartSec(index);
     await tx.insert(
       'segments',
-      {
-        jobId,
-        index,
-        startSec: segmentStartSec(index),
-        endSec,
-        audioPath: path,
-        status: 'pending',
-      },
+      { jobId, index, startSec, endSec, audioPath: path, status: 'pending' },
       { unlessPresent: true },
     );
-    await updateJob(
-      tx,
-      jobId,
-      last ? { segmentCount: index + 1, durationSec: endSec } : {},
-    );
+    await updateJob(tx, jobId, isSilent ? {} : { isSilent: false });
+    if (last) {
+      await markEnd(tx, jobId);
+    }
   });
   await continueWork('job', jobId);
+}
+
+/** Ends a job with the segments that it has. */
+export async function endLocalJob(jobId) {
+  await workspace().db.transaction(tx => markEnd(tx, jobId));
+  await continueWork('job', jobId);
+}
+
+async function markEnd(tx, jobId) {
+  await tx.run(
+    `UPDATE segments SET status = 'done'
+     WHERE jobId = (SELECT id FROM jobs WHERE id = ? AND isSilent)`,
+    [jobId],
+  );
+  const end = await tx.get(
+    'SELECT max("index") + 1 AS segmentCount, max(endSec) AS durationSec FROM segments WHERE jobId = ?',
+    [jobId],
+  );
+  await updateJob(tx, jobId, end);
 }
 
 /** Resumes a job. With `indexes` it runs only those failed segments, and buys no others. */

@@ -92,7 +92,8 @@ export async function runUpload(task) {
        ORDER BY status = 'pending', "index" LIMIT 1`,
       [id],
     );
-    if (next && !job.stopped && !refusal && running < MOST_AT_SERVER) {
+    const maySend = !job.stopped && !job.isSilent && !refusal;
+    if (next && maySend && running < MOST_AT_SERVER) {
       refusal = await send(task, job, next);
     } else if (running > 0) {
       await followJob(task, async () => (await atServer()) < running);

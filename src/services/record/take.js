@@ -40,7 +40,13 @@ async function openTake(account, jobId) {
 /** `append` throws when the recording must end; `finish` then keeps what there is. */
 export async function startTake(account, { id, title }) {
   await assertRoomFor(0);
-  await createLocalJob({ id, source: 'record', title });
+  await createLocalJob({
+    id,
+    source: 'record',
+    title,
+    isSilent: true,
+    charged: 0,
+  });
   const { cutter, finish, openJournal } = await openTake(account, id);
   await writeFile(openJournal(), '');
   return {

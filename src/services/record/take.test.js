@@ -78,6 +78,23 @@ test('recovering a take without audio deletes its job', async () => {
   expect(await readJob(id)).toBe(null);
 });
 
+test.each([
+  [
+    'silence alone is done without being sent',
+    0,
+    { isSilent: 1, status: 'done' },
+  ],
+  ['silence waits for the first sound', 1, { isSilent: 0, status: 'queued' }],
+])('%s', async (_, soundSec, outcome) => {
+  const id = newId();
+  const take = await startTake(account, { id, title: 'Muted' });
+  await take.append(new Uint8Array(35 * BYTES_PER_SEC));
+  expect((await readJob(id)).isSilent).toBe(1);
+  await take.append(AUDIO.subarray(0, soundSec * BYTES_PER_SEC));
+  await take.finish();
+  expect(await readJob(id)).toMatchObject({ segmentCount: 2, ...outcome });
+});
+
 test('a take ends at the longest allowed length', async () => {
   const id = newId();
   const take = await startTake(account, { id, title: 'Long' });

@@ -5,7 +5,7 @@ import { formatClock } from '../../utils/format';
 import { readAudioRange, splitFileName } from '../capture/media';
 import { assertRoomFor } from '../capture/room';
 import { BYTES_PER_SEC } from '../capture/segmentCutter';
-import { probeAudio } from '../device/audioExtraction';
+import { assertAudible, probeAudio } from '../device/audioExtraction';
 import { fileSize, moveFile, removeFile } from '../device/files';
 import { newId } from '../device/ids';
 import { discardMedia, keepMedia } from '../device/mediaPicker';
@@ -49,9 +49,7 @@ async function inspect(path) {
       details: { length: formatClock(durationSec) },
     });
   }
-  if (!(await hasAudioAt(path, 0))) {
-    throw new Failure('file_unreadable');
-  }
+  await assertAudible(path);
   const endSec = durationSec - SAMPLED_SEC;
   if (isIndexed && endSec > 0 && !(await hasAudioAt(path, endSec))) {
     throw new Failure('file_cut_short');

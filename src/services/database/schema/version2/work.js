@@ -30,6 +30,8 @@ export const steps = [
   'DROP TABLE deletedJobs',
   'ALTER TABLE jobs DROP COLUMN attempts',
   'ALTER TABLE jobs ADD COLUMN fingerprint TEXT',
+  // A recording is not sent, and so costs nothing, until it holds a sound.
+  'ALTER TABLE jobs ADD COLUMN isSilent INTEGER NOT NULL DEFAULT 0',
   // JSON: the layer that waits for the transcript, and the lines that it may replace.
   'ALTER TABLE projects ADD COLUMN wantedCaptions TEXT',
   `CREATE TABLE receipts (id TEXT PRIMARY KEY, createdAt TEXT, receipt TEXT)`,
