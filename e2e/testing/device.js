@@ -1,5 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/setUp/findProgram.js';
@@ -13,19 +11,64 @@ const PATIENCE_MS = Number(process.env.E2E_PATIENCE_MS ?? 180_000);
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1024, height: 1366 };
 
+const browsers = new Map();
+let holders = 0;
+
+// Starting Chromium costs more than most tests, so devices share one where they can.
+function browserWith(args) {
+  const key = args.join(' ');
+  if (!browsers.has(key)) {
+    browsers.set(
+      key,
+      chromium.launch({
+        executablePath: findChromium(),
+        args: ['--disable-gpu', '--disable-quic', '--mute-audio', ...args],
+      }),
+    );
+  }
+  return browsers.get(key);
+}
+
+/** Keeps the browsers open until the function that it returns is called. */
+export function holdBrowsers() {
+  holders += 1;
+  return async () => {
+    if (--holders === 0) {
+      const open = [...browsers.values()];
+      browsers.clear();
+      await Promise.all(open.map(async browser => (await browser).close()));
+    }
+  };
+}
+
+/** What a sign-in leaves on the device. */
+const signedInAt = (origin, { user, token }) => ({
+  cookies: [],
+  origins: [
+    {
+      origin,
+      localStorage: [
+        { name: 'user', value: JSON.stringify(user) },
+        { name: 'token', value: token },
+      ],
+    },
+  ],
+});
+
 /**
- * Chromium with a profile of its own, showing the app at `url`.
+ * A device with storage of its own, showing the app at `url`; with a `session`
+ * from sign-up, it is already signed in.
  * `relaunch()` closes the page without warning and opens a new one on the same
  * data, so read `device.page` again after it. `faults` lists uncaught errors.
  */
 export async function openDevice(
   url,
-  { viewport = PHONE, locale = 'en-GB', args = [], ...options } = {},
+  { viewport = PHONE, locale = 'en-GB', args = [], session, ...options } = {},
 ) {
-  const profile = await mkdtemp(path.join(tmpdir(), 'device-'));
-  const context = await chromium.launchPersistentContext(profile, {
-    executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', '--mute-audio', ...args],
+  const release = holdBrowsers();
+  const browser = await browserWith(args);
+  const context = await browser.newContext({
+    storageState: session && signedInAt(url, session),
     permissions: ['clipboard-read', 'clipboard-write'],
     viewport,
     locale,
@@ -34,6 +77,7 @@ export async function openDevice(
     ...options,
   });
   context.setDefaultTimeout(PATIENCE_MS);
+  let closing = null;
   const device = {
     context,
     faults: [],
@@ -45,10 +89,7 @@ export async function openDevice(
       await device.page.getByRole('tablist').waitFor();
       return device.page;
     },
-    async close() {
-      await context.close();
-      await rm(profile, { recursive: true, force: true, maxRetries: 3 });
-    },
+    close: () => (closing ??= context.close().then(release)),
   };
   await device.relaunch();
   return device;

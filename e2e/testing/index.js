@@ -6,8 +6,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before } from 'node:test';
 import { startStandIn } from '../../server/testing/standIn/index.js';
-import { callApi, PASSWORD, signIn } from './actions.js';
-import { openDevice, WEB_DIR } from './device.js';
+import { callApi, PASSWORD } from './actions.js';
+import { holdBrowsers, openDevice, WEB_DIR } from './device.js';
 
 export * from './actions.js';
 export * from './device.js';
@@ -19,13 +19,14 @@ export function productUnderTest(standInOptions) {
       const { url, grant } = product.standIn;
       const email = `${randomUUID().slice(0, 8)}@example.com`;
       const body = { email, password: PASSWORD };
-      const { token } = await callApi(url, '/auth/signup', { body });
+      const { token, user } = await callApi(url, '/auth/signup', { body });
       if (credits > 0) {
         await grant(email, credits);
       }
       return {
         email,
         token,
+        user,
         ledger: () => callApi(url, '/credits', { token }),
       };
     },
@@ -33,14 +34,14 @@ export function productUnderTest(standInOptions) {
     /** A new device, signed in unless `signedIn` is false. Options go to `openDevice`. */
     async newUser(t, { credits = 20, signedIn = true, ...options } = {}) {
       const account = await product.newAccount(credits);
-      const device = await openDevice(product.standIn.url, options);
+      const device = await openDevice(product.standIn.url, {
+        session: signedIn ? account : undefined,
+        ...options,
+      });
       t.after(async () => {
         await device.close();
         assert.deepEqual(device.faults, []);
       });
-      if (signedIn) {
-        await signIn(device.page, account.email);
-      }
       return { ...account, device, page: device.page };
     },
   };
@@ -50,6 +51,7 @@ export function productUnderTest(standInOptions) {
       ...standInOptions,
     });
   });
+  after(holdBrowsers());
   after(() => product.standIn.close());
   return product;
 }
