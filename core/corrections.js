@@ -120,7 +120,13 @@ export function correctionIn(before, after, caret = after.length) {
       [...after.slice(0, from)].at(-1),
       [...after.slice(to)][0],
     ];
-    if (LETTER.test(left ?? '')) {
+    // The neighbour that is no part of another word is the likelier half of this one.
+    const isLeftTaken =
+      left && wordAround(after, from - 1).from < from - left.length;
+    const isRightFree =
+      LETTER.test(right ?? '') &&
+      wordAround(after, to).to === to + right.length;
+    if (LETTER.test(left ?? '') && !(isLeftTaken && isRightFree)) {
       from -= left.length;
     } else if (LETTER.test(right ?? '')) {
       to += right.length;

@@ -109,6 +109,20 @@ export function matchesIn(texts, { regExp }) {
   return matches;
 }
 
+const squeezed = text => text.replace(/\s/g, '').toLowerCase();
+
+/**
+ * Those of `matches` that may be replaced unseen: a search for 大家 also finds 好大，家陣, and
+ * one for 後 finds 皇后. `textOf(match)` is what it matched, or null if it crosses lines.
+ */
+export function surestMatches(matches, query, textOf) {
+  const inOneLine = matches.filter(match => textOf(match) !== null);
+  const asTyped = inOneLine.filter(
+    match => squeezed(textOf(match)) === squeezed(query),
+  );
+  return asTyped.length > 0 ? asTyped : inOneLine;
+}
+
 const EXCERPT_LEAD = 12;
 const EXCERPT_LENGTH = 80;
 

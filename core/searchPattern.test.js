@@ -6,6 +6,7 @@ import {
   matchesIn,
   searchable,
   searchPattern,
+  surestMatches,
 } from './searchPattern.js';
 
 const glob = new DatabaseSync(':memory:').prepare('SELECT ? GLOB ? AS found');
@@ -69,3 +70,10 @@ test('a match may run from one line into the next', () =>
       [{ index: 3, from: 2, to: 4 }],
     ],
   ));
+
+test('Replace all takes what was typed, and its other forms only when that is absent', () => {
+  const surest = (query, ...found) => surestMatches(found, query, text => text);
+  assert.deepEqual(surest('大家', '大家', '大，家', null), ['大家']);
+  assert.deepEqual(surest('Send埋', 'send 埋', 'send，埋'), ['send 埋']);
+  assert.deepEqual(surest('煲汤', '煲湯', null), ['煲湯']);
+});

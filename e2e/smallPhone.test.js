@@ -13,6 +13,7 @@ import {
 } from './testing/index.js';
 import { mediaFolder } from './testing/media.js';
 import { choice, createProject, pickFile } from './testing/studio.js';
+import { wordIn } from './testing/transcript.js';
 
 const product = productUnderTest();
 const video = await makeNumberedVideo(mediaFolder().at('clip.mp4'), 20);
@@ -40,13 +41,13 @@ test('a new summary appears in sight, and New leads back to the formats', async 
   assert.equal(await button(page, /^Highlights/).count(), 1);
 });
 
-test('Save stays in sight in the room that a keyboard leaves', async t => {
+test('a line and its controls stay in sight in the room that a keyboard leaves', async t => {
   const { page } = await smallPhone(t);
   await transcribeLink(page, videoOfLength(30));
-  await button(page, 'Edit the line at 0:00').click();
+  await wordIn(page, '粟米').click();
   await page.setViewportSize({ width: 320, height: 310 });
-  await untilInSight(button(page, 'Save'));
-  await untilInSight(field(page, 'Text'));
+  await untilInSight(button(page, 'Next line'));
+  await untilInSight(field(page, 'Line at 0:20'));
 });
 
 test('a video chosen at the foot of Watch & Translate plays in sight', async t => {

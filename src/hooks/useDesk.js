@@ -97,7 +97,6 @@ export function useNewDesk(jobId, lines) {
   useEffect(() => player.setRate(rate), [player, rate]);
   useEffect(() => {
     if (isFocused) {
-      inBackground(player.restorePlace);
       const listener = AppState.addEventListener('change', () => editor.save());
       return () => {
         listener.remove();

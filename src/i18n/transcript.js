@@ -4,8 +4,7 @@ export const en = {
   noSpeech: 'No speech was heard in this audio.',
   textToCome: 'Text appears here as it is heard.',
   gone: 'This transcript has been deleted.',
-  howTo:
-    'Tap a time to listen, or a word to correct it. Hold a line to pick several.',
+  howTo: 'Tap a time to listen, or a word to correct it.',
   jyutping: 'Jyutping',
   wording: 'Wording',
   spoken: '口語: as spoken',
@@ -135,7 +134,7 @@ export const zhHant = {
   noSpeech: '這段音訊中沒有聽到說話。',
   textToCome: '聽到說話後，文字便會在這裏顯示。',
   gone: '這份逐字稿已被刪除。',
-  howTo: '點按時間收聽，點按字詞修改，長按句子可選取多句。',
+  howTo: '點按時間收聽，點按字詞修改。',
   jyutping: '粵拼',
   wording: '語體',
   spoken: '口語',

@@ -56,6 +56,8 @@ function Desk({ params }) {
   useEffect(() => {
     if (params.startSec >= 0) {
       desk.player.play(params.startSec);
+    } else if (!params.query) {
+      inBackground(desk.player.restorePlace);
     }
   }, [desk, params]);
   return job ? (

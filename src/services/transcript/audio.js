@@ -12,9 +12,9 @@ import {
   SPEECH_RATE,
 } from '../../../core/wav';
 import { endpoints } from '../../api/endpoints';
-import { fileExists, fileSize, readBytes } from '../device/files';
+import { fileExists, fileSize, readBytes, removeFile } from '../device/files';
 import { downloadFile } from '../downloads';
-import { jobFolder } from '../jobs/jobStore';
+import { jobFolder, readJob } from '../jobs/jobStore';
 import { workspace } from '../workspace';
 
 const HEADER_BYTES = 4096;
@@ -53,6 +53,11 @@ export async function segmentFile(jobId, index, { db, path } = workspace()) {
       }[error.code];
       throw code ? new Failure(code) : error;
     });
+    if (!(await readJob(jobId, db))) {
+      // It was deleted while the audio was on its way.
+      await removeFile(path(jobFolder(jobId)));
+      throw new Failure('cancelled');
+    }
   }
   return file;
 }

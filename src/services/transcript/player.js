@@ -128,7 +128,11 @@ export function createPlayer(jobId) {
   }
 
   const jumpTo = seconds =>
-    set(({ jumps }) => ({ position: Math.max(0, seconds), jumps: jumps + 1 }));
+    set(({ jumps }) => ({
+      position: Math.max(0, seconds),
+      error: null,
+      jumps: jumps + 1,
+    }));
 
   function play(fromSec = get().position, toSec = Infinity) {
     // Opened here, since a browser lets sound start only during a press.
@@ -142,7 +146,7 @@ export function createPlayer(jobId) {
       Math.round(seconds * SPEECH_RATE),
     );
     run = { from, to, read: from, played: from };
-    set({ playing: true, waiting: true, error: null });
+    set({ playing: true, waiting: true });
     feed(run);
   }
 

@@ -4,6 +4,7 @@ import Replace from 'lucide-react-native/icons/replace';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { surestMatches } from '../../../../core/searchPattern';
 import {
   Button,
   ErrorNotice,
@@ -17,16 +18,21 @@ import { useAction } from '../../../hooks/useAction';
 import { useDesk } from '../../../hooks/useDesk';
 import { usePreference } from '../../../hooks/usePreference';
 import { replaceMatches } from '../../../services/transcript/edits';
+import { textIn } from '../../../services/transcript/wording';
 import { themedStyles } from '../../../theme';
 import { SmallButton } from '../SmallButton';
 
-function Replacing({ matches, match, onReplacedOne }) {
+function Replacing({ query, matches, match, onReplacedOne }) {
   const { t } = useTranslation('transcript');
   const styles = useStyles();
   const { jobId, editor, offerUndo } = useDesk();
   const [written] = usePreference('writtenChinese');
   const [text, setText] = useState('');
-  const inText = matches.filter(({ parts }) => parts.length > 0);
+  const all = surestMatches(matches, query, ({ parts: [part, ...more] }) =>
+    part && more.length === 0
+      ? textIn(part.line, written).slice(part.from, part.to)
+      : null,
+  );
   const replace = useAction(async chosen => {
     await editor.close({ resumes: false });
     await replaceMatches(
@@ -35,7 +41,7 @@ function Replacing({ matches, match, onReplacedOne }) {
       text,
       written,
     );
-    chosen === inText
+    chosen === all
       ? offerUndo(t('replaced', { count: chosen.length }))
       : onReplacedOne(text);
   });
@@ -58,14 +64,14 @@ function Replacing({ matches, match, onReplacedOne }) {
           kind="quiet"
           title={t('replaceOne')}
           aria-label={t('replaceThis')}
-          disabled={!inText.includes(match)}
+          disabled={!match?.parts.length}
           onPress={() => replace.run([match])}
         />
         <Button
           title={t('replaceAll')}
           aria-label={t('replaceEvery')}
-          disabled={inText.length === 0}
-          onPress={() => replace.run(inText)}
+          disabled={all.length === 0}
+          onPress={() => replace.run(all)}
         />
       </Row>
       <ErrorNotice error={replace.error} />
@@ -148,6 +154,7 @@ export function SearchBar({
         <View style={styles.replacing}>
           {/* A replacement that is itself a match stays in the list, and is stepped over. */}
           <Replacing
+            query={query}
             matches={matches}
             match={match}
             onReplacedOne={text => pattern.regExp.test(text) && move(1)}

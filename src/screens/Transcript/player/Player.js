@@ -13,6 +13,7 @@ import {
 } from '../../../components/common';
 import { useDesk, usePlayer } from '../../../hooks/useDesk';
 import { usePreference } from '../../../hooks/usePreference';
+import { useSession } from '../../../stores/session';
 import { themedStyles, useTheme } from '../../../theme';
 import { formatClock } from '../../../utils/format';
 import { TalkStrip } from './TalkStrip';
@@ -22,9 +23,12 @@ const RATES = [0.75, 1, 1.25, 1.5, 2];
 // Nearer the end than this, Play begins again.
 const END_SEC = 0.3;
 
-export const PlayerFault = () => (
-  <ErrorNotice error={usePlayer(({ error }) => error)} />
-);
+export function PlayerFault() {
+  const error = usePlayer(state => state.error);
+  const isOnline = useSession(({ online }) => online);
+  const isOver = isOnline && error?.code === 'audio_not_on_device';
+  return <ErrorNotice error={isOver ? null : error} />;
+}
 
 function PlayButton({ durationSec, large }) {
   const { t } = useTranslation('transcript');
