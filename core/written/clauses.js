@@ -82,10 +82,10 @@ export const mapClauses = (text, change) =>
 
 const WRITTEN_ONLY =
   /[的是了們這那不沒他她它在麼之於便及與很吧嗎也說看吃給還些]/;
-const MOSTLY_CANTONESE = /^(?:畀|晒|仲|嘈|唧)$/;
+const MOSTLY_CANTONESE = /^(?:畀|晒|仲|嘈|唧|嗱|誒|揀)$/;
 // Legal Chinese has 係 too, before such words as 指.
 const SPOKEN_PHRASE =
-  /(?<![關聯維干確實])係(?![數指由為屬依根因以])|[我你][食飲做講聽行玩等返]緊|[一二三四五六七八九十百千萬幾兩\d]蚊|[未點]呀|[食飲揀返]啦/;
+  /(?<![關聯維干確實])係(?![數指由為屬依根因以])|[我你][食飲做講聽行玩等返]緊|[一二三四五六七八九十百千萬幾兩\d]蚊|[未點]呀|好[重煩嘈凍熱攰驚]呀|[試睇聽等]下[。！]|呀，呀|[你我]話[^題語]|[食飲揀返]啦/;
 
 // A word that could be cut another way shows nothing: 而家長 may be 而 and 家長.
 function isSpokenWord({ text }, at, words) {

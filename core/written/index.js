@@ -1,6 +1,6 @@
 import { isCantonese, mapClauses } from './clauses.js';
 import { withoutFillers } from './fillers.js';
-import { GRAMMAR } from './grammar.js';
+import { GRAMMAR } from './grammar/index.js';
 import { lexicon } from './lexicon/index.js';
 import { compileRules } from './patterns.js';
 
@@ -13,7 +13,9 @@ const SPELLINGS = Object.fromEntries(
 );
 const SPELLING = new RegExp(`${Object.keys(SPELLINGS).join('|')}`, 'g');
 // 呢 marks a topic, which writing joins to what is said of it.
-const TOPIC_PAUSE = /(?<!嘅話|時候|之後)呢，(?=就|都|亦|係[^呀啊，])/g;
+const TOPIC_PAUSE = /(?<!嘅話|時候|之後)呢，(?=都|亦|就係)/g;
+const TOPIC_HAI =
+  /(?<!問題|原因|重點|目的|關鍵|意思)呢，係(?=唔能|唔可|冇|不能|[要會想喺好]|可以|需要|容許|進行|完成|正式|已經|依|按)/g;
 const TOPIC_JIU =
   /(?<!如果[^。！？]{0,60}|嘅話|時候|之後)呢，?就(?![係嚟快算])/g;
 const NEEDLESS_IF = /(?<=如果[^。！？]{1,60})嘅話/g;
@@ -45,6 +47,7 @@ export function toWritten(text) {
   }
   const plain = withoutFillers(spelt)
     .replace(TOPIC_JIU, '')
+    .replace(TOPIC_HAI, '')
     .replace(TOPIC_PAUSE, '')
     .replace(NEEDLESS_IF, '')
     .replace(TOPIC_MARK, '')

@@ -106,6 +106,7 @@ test.each([
 test.each([
   ['file_too_large', () => sparse('huge.mp4', '', MAX_UPLOAD_BYTES + 1)],
   ['file_too_long', () => sparse('long.wav', wavHeader(87e6, 4000), 87e6 + 44)],
+  ['file_silent', () => make('silent.m4a', `${sound('0')} -t 3`)],
   ['file_no_audio', () => make('mute.mp4', `${PICTURE} -t 1 -c:v mpeg4`)],
   ['file_unreadable', () => sparse('text.mp4', 'not a video', 5000)],
   ['file_unreadable', () => sparse('no samples.wav', wavHeader(0), 44)],
