@@ -8,12 +8,11 @@ const PATIENT_MS = 120000;
 export const fetchLanguages = async () =>
   (await http.get(endpoints.languages)).data;
 
-/** `{url, title, durationSec, ticket}` */
+/** `{url, title, durationSec, ticket, mediaPath}` */
 export const postWatch = async url =>
   (await http.post(endpoints.watch, { url }, { timeout: PATIENT_MS })).data;
 
-export const mediaAddress = ticket =>
-  prepareRequest().serverUrl + endpoints.watchMedia(ticket);
+export const mediaAddress = mediaPath => prepareRequest().serverUrl + mediaPath;
 
 export const postLinkWindow = async (request, signal) =>
   (

@@ -2,12 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { TRANSLATION_WINDOW_SEC } from '../../core/prices';
 import { inBackground } from '../services/runner';
 import {
   createCaptioner,
   lastWindowOf,
   windowAt,
 } from '../services/watch/captioner';
+import { sentenceAt } from '../services/watch/showing';
 import {
   fetchLanguages,
   openLink,
@@ -60,33 +62,43 @@ export function useVideoChoice() {
 }
 
 /**
- * The `caption` at `seconds`. While `isLate`, it is on its way and worth waiting for;
+ * The `sentence` at `seconds`. While `isLate`, it is on its way and worth waiting for;
  * after an `error` it is not. Coming back to the screen or online tries again.
  */
-export function useCaptions({ video, target, seconds, durationSec }) {
+export function useCaptions({
+  video,
+  target,
+  seconds,
+  durationSec,
+  isPlaying,
+}) {
   const captioner = useMemo(
     () => createCaptioner(video, target),
     [video, target],
   );
   const { captions, error } = useStore(captioner.store);
-  const last = lastWindowOf(durationSec);
-  const current = Math.min(windowAt(seconds), last);
+  const current = Math.min(windowAt(seconds), lastWindowOf(durationSec));
+  const wholeSec = Math.floor(seconds);
   const isReachable = [useIsFocused(), useOnline()].every(Boolean);
   useEffect(() => captioner.stop, [captioner]);
   useEffect(() => {
     if (durationSec > 0) {
-      captioner.follow(current, last);
+      captioner.follow({ seconds: wholeSec, durationSec, isPlaying });
     }
-  }, [captioner, current, last, durationSec]);
+  }, [captioner, wholeSec, durationSec, isPlaying]);
   useEffect(() => {
     if (isReachable && captioner.store.getState().error) {
       captioner.retry();
     }
   }, [captioner, isReachable]);
+  const coveredSec =
+    current * TRANSLATION_WINDOW_SEC +
+    (captions[current - 1]?.nextSkipSec ?? 0);
   return {
-    caption: captions[current],
-    isLate: !captions[current] && !error,
+    sentence: sentenceAt(captions, current, seconds),
+    isLate: isPlaying && !captions[current] && !error && seconds >= coveredSec,
     error,
+    refusal: captions[current]?.refusal,
     retry: captioner.retry,
   };
 }

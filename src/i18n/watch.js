@@ -18,8 +18,7 @@ export const en = {
     vi: 'Vietnamese',
   },
   listSeparator: ', ',
-  understands: 'Understands speech in {{languages}} and other major languages.',
-  understandsOnly: 'On this server, only from: {{languages}}.',
+  understands: 'Understands speech in {{languages}}.',
   price: '1 credit a minute. Watching again in the same language is free.',
   link: 'YouTube or Instagram link',
   watchLink: 'Watch',
@@ -27,15 +26,14 @@ export const en = {
   files: 'Choose a video from Files',
   privacy: 'Your own video stays on this device. Only its sound is sent.',
   another: 'Choose another video',
-  fetchingModels:
-    'The server is fetching its translation models, this first time only…',
   translating: 'Translating…',
+  playOn: 'Play on without waiting',
   play: 'Play',
   pause: 'Pause',
   position: 'Position in the video',
   errors: {
     pair_unsupported:
-      'Translating this speech into that language needs {{missingModel}}, which the server does not have. This part is free. Try English.',
+      'This server cannot translate the language spoken here into the one that you chose. This part is free.',
     playback_failed: 'This video could not be played.',
     ticket_expired:
       'The video has been open for a long time. Retry to carry on.',
@@ -64,8 +62,7 @@ export const zhHant = {
     vi: '越南語',
   },
   listSeparator: '、',
-  understands: '可聽懂{{languages}}及其他主要語言。',
-  understandsOnly: '這個伺服器只支援由{{languages}}翻譯。',
+  understands: '可聽懂{{languages}}。',
   price: '每分鐘 1 點，以同一語言重看免費。',
   link: 'YouTube 或 Instagram 連結',
   watchLink: '觀看',
@@ -73,14 +70,14 @@ export const zhHant = {
   files: '從檔案選擇影片',
   privacy: '你的影片只會留在這部裝置，傳送的只有聲音。',
   another: '選擇另一段影片',
-  fetchingModels: '伺服器正在下載翻譯模型，只需下載一次…',
   translating: '翻譯中…',
+  playOn: '不等字幕，繼續播放',
   play: '播放',
   pause: '暫停',
   position: '播放位置',
   errors: {
     pair_unsupported:
-      '把這段說話譯成所選語言需要 {{missingModel}}，伺服器沒有這個模型。這部分不會扣點，可改為譯成英語。',
+      '這個伺服器未能把這段說話的語言譯成所選語言，這部分不會扣點。',
     playback_failed: '無法播放這段影片。',
     ticket_expired: '影片已開啟太久，請按「重試」繼續。',
     video_not_playable:

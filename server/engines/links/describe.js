@@ -5,7 +5,6 @@ import { videoTerms } from './terms.js';
 
 const UNFINISHED = ['is_live', 'is_upcoming', 'post_live'];
 const LONGEST_TITLE = 100;
-const TALLEST_PICTURE = 720;
 
 // Without a list of formats, the video is its own single format.
 const formatsOf = video => video.formats ?? (video.url ? [video] : []);
@@ -86,25 +85,12 @@ export function describeVideo(info, link) {
       http_headers,
       formats,
     },
+    pictures: formatsOf(video).filter(
+      format => format.vcodec !== 'none' && !isDub(format),
+    ),
     title: titleOf(video, link),
     channel: channel && firstLine(channel),
     terms: videoTerms({ ...info, ...video, channel }),
     durationSec: duration || null,
   };
-}
-
-/** One file with picture and sound, which is all that a player can be given. */
-export function playableFormat(video) {
-  const playable = video.formats.filter(
-    format => format.vcodec !== 'none' && /^https?$/.test(format.protocol),
-  );
-  // yt-dlp lists formats from worst to best.
-  const format =
-    playable.findLast(
-      ({ width, height }) => !(Math.min(width, height) > TALLEST_PICTURE),
-    ) ?? playable[0];
-  if (!format) {
-    throw linkFault('unplayable');
-  }
-  return format;
 }

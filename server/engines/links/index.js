@@ -10,8 +10,8 @@
  *   audio(probed, {signal}) → an async iterable of Buffers: mono 16 kHz s16le
  *     from the start. It downloads only as fast as it is read, and throws after
  *     the last Buffer if the sound is not whole.
- *   media(link, {signal, unpaid}) → {probed, read, samples}, for playing a link:
- *     read({range, signal}) → {status, headers, body}
+ *   media(link, {signal, unpaid}) → {probed, isPlaylist, read, samples}, for playing a link:
+ *     read({part?, range, partAddress, signal}) → {status, headers, body}
  *     samples({startSec, durationSec, signal}) → PCM as above
  *
  * Failures are ApiErrors, listed in faults.js.
@@ -22,7 +22,7 @@ import PQueue from 'p-queue';
 import { EnvHttpProxyAgent, fetch } from 'undici';
 import { statOrNull } from '../models/disk.js';
 import { fetchAudio } from './audio.js';
-import { describeVideo, playableFormat } from './describe.js';
+import { describeVideo } from './describe.js';
 import { setupFault } from './faults.js';
 import { createHealth } from './health.js';
 import { openMedia } from './media.js';
@@ -109,8 +109,8 @@ export function createLinkSource(
       signal,
     });
     health.sawVersion(info._version?.version);
-    const { video, ...facts } = describeVideo(info, link);
-    return { video, probed: { ...link, ...facts } };
+    const { video, pictures, ...facts } = describeVideo(info, link);
+    return { video, pictures, probed: { ...link, ...facts } };
   }
 
   async function probe(link, { signal, unpaid } = {}) {
@@ -139,14 +139,17 @@ export function createLinkSource(
   }
 
   async function media(link, { signal, unpaid } = {}) {
-    const { video, probed } = await extract(
+    const { video, pictures, probed } = await extract(
       link,
       untilStopped(signal),
       unpaid,
     ).catch(logged);
     return {
       probed,
-      ...openMedia(playableFormat(video), { fetchPlatform, ffmpeg }),
+      ...openMedia(
+        { pictures, sounds: video.formats },
+        { fetchPlatform, ffmpeg },
+      ),
     };
   }
 

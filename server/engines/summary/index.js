@@ -1,90 +1,65 @@
 /**
- * `summarise({transcript, format, request}, {signal, onProgress})` → `{text, model,
- * quoted}`. Progress is `{stage: 'download' | 'write', share}`. The language model
- * is fetched and checked at the first summary. Where it cannot be had, the summary
- * is quoted from the transcript.
+ * `summarise({transcript, format, request, variation}, {signal, onProgress})` → `{text, points,
+ * model, quoted, isAsAsked}`. Progress is `{stage: 'download' | 'prepare' | 'write', share, text?}`.
+ * Without a language model, the summary is quoted from the transcript.
  */
-import { createModelChoice, createModelStore } from '../models/index.js';
+import PQueue from 'p-queue';
 import { createEngineHost } from '../host/index.js';
-import { createLanguageModels } from '../languageModel/index.js';
-import { CONTEXT_TOKENS, writeSummary } from './written.js';
+import { NO_MODEL } from '../languageModel/catalogue.js';
+import { writeSummary } from './written/index.js';
 
-const QWEN = {
-  id: 'unsloth/Qwen3.5-4B-GGUF',
-  revision: 'e87f176479d0855a907a41277aca2f8ee7a09523',
-  licence: 'Apache-2.0',
-  files: [
-    {
-      path: 'Qwen3.5-4B-Q4_K_M.gguf',
-      bytes: 2740937888,
-      sha256:
-        '00fe7986ff5f6b463e62455821146049db6f9313603938a70800d1fb69ef11a4',
-    },
-  ],
-};
-const QUOTED = { id: 'quoted', files: [] };
+export const QUOTED = 'quoted';
 
-async function check(writer) {
-  const prompt = 'What is the capital of France? Answer in one word.';
-  const { text } = await writer.write({ prompt, maxTokens: 24 });
-  if (!/paris/i.test(text)) {
-    throw new Error(`it answered a simple question with "${text}"`);
-  }
-}
-
-export function createSummaryEngine(settings, log, { models = [QWEN] } = {}) {
-  // Transcription and speech have someone waiting, so they get the processor first.
-  const writers = createLanguageModels({
-    name: 'summary',
-    background: true,
-    contextSize: CONTEXT_TOKENS,
-    settings,
-    log,
-    check,
-  });
+export function createSummaryEngine(settings, log, languageModel) {
+  const isPinned = settings.summariser === QUOTED;
+  // Two at once would each push the other out of the model's memory.
+  const writing = new PQueue({ concurrency: 1 });
   const quoter = createEngineHost({
     name: 'quoted summary',
     module: new URL('./quoted/worker.js', import.meta.url),
     idleMs: 60_000,
     log,
   });
-  const choice = createModelChoice({
-    store: createModelStore(settings, log),
-    candidates:
-      settings.summariser === 'quoted' ? [QUOTED] : [...models, QUOTED],
-    open: (model, folder) =>
-      model === QUOTED ? null : writers.open(model, folder),
-    log,
-  });
+
+  const choose = async options =>
+    isPinned ? {} : languageModel.choose(options);
 
   async function summarise(input, { signal, onProgress }) {
-    const { model, opened } = await choice.choose(
-      ({ doneBytes, totalBytes }) =>
-        onProgress({ stage: 'download', share: doneBytes / totalBytes }),
+    const { id, writer } = await choose({
       signal,
-    );
-    const text = opened
-      ? await writeSummary(opened, input, {
+      onProgress: ({ stage = 'download', doneBytes, totalBytes }) =>
+        onProgress({ stage, share: doneBytes / totalBytes }),
+    });
+    if (!writer) {
+      const summary = await quoter.call('quote', input, { signal });
+      return { ...summary, model: QUOTED, quoted: true };
+    }
+    const summary = await writing.add(
+      () =>
+        writeSummary(writer, input, {
           signal,
-          onProgress: share => onProgress({ stage: 'write', share }),
-        })
-      : await quoter.call('quote', input, { signal });
-    return { text, model: model.id, quoted: !opened };
+          onProgress: progress => onProgress({ stage: 'write', ...progress }),
+        }),
+      { signal },
+    );
+    return { ...summary, model: id, quoted: false, isAsAsked: true };
   }
 
-  function stop() {
-    choice.stop();
-    return Promise.all([writers.stop(), quoter.stop()]);
+  function status() {
+    if (isPinned) {
+      return { ready: true, model: QUOTED, skipped: [] };
+    }
+    const state = languageModel.status();
+    return state.model === NO_MODEL.id
+      ? { ...state, ready: true, model: QUOTED }
+      : state;
   }
-
-  // Some candidate always serves, so only a lost connection can refuse a request.
-  const status = () => ({ ...choice.status(), ready: true });
 
   return {
-    start: choice.preview,
-    stop,
+    start: languageModel.start,
+    stop: () => Promise.all([languageModel.stop(), quoter.stop()]),
     status,
-    fetchModels: choice.choose,
+    fetchModels: onProgress => choose({ onProgress }),
     summarise,
   };
 }

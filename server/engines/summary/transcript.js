@@ -1,4 +1,5 @@
 // A transcript is plain text with a `Speaker: words` line for each turn.
+import { termsOf } from './terms.js';
 
 const SPEAKER =
   /^([^:：。，！？]{1,60}):(?:\s+|$)|^([^\s:：。，！？]{1,12}|Speaker \d+|講者 \d+)(?:：|:(?=\p{sc=Han}))\s*/u;
@@ -58,7 +59,7 @@ function passagesOf(sentence) {
   );
 }
 
-/** `{index, turn, speaker, text}` for each sentence. A very long one comes in passages. */
+/** `{index, turn, speaker, text, terms}` for each sentence. A very long one comes in passages. */
 export const sentencesOf = transcript =>
   turnsOf(transcript)
     .flatMap(({ speaker, text }, turn) =>
@@ -68,12 +69,32 @@ export const sentencesOf = transcript =>
         .filter(passage => lengthOf(passage) > 0)
         .map(passage => ({ turn, speaker, text: passage.trim() })),
     )
-    .map((sentence, index) => ({ ...sentence, index }));
+    .map((sentence, index) => ({
+      ...sentence,
+      index,
+      terms: termsOf(sentence.text),
+    }));
 
-/** Whether Chinese outweighs the rest, English words in Cantonese speech included. */
-export function isChinese(sentences) {
-  const text = sentences.map(sentence => sentence.text).join(' ');
+export const speakersOf = sentences => [
+  ...new Set(sentences.map(({ speaker }) => speaker).filter(Boolean)),
+];
+
+/** Three points for a minute of speech, and fifteen for three hours. */
+export const usualPoints = transcript =>
+  Math.max(3, Math.round(2.4 * Math.log(lengthOf(transcript) / 80)));
+
+/** The language by its script. English words in Cantonese speech leave it Chinese. */
+export function languageOf(text) {
   const count = pattern => text.match(pattern)?.length ?? 0;
   const han = count(/\p{sc=Han}/gu);
-  return han * 2 > lengthOf(text) && count(/\p{sc=Hiragana}/gu) * 10 < han;
+  if (count(/\p{sc=Hiragana}/gu) * 10 > han) {
+    return 'ja';
+  }
+  if (han * 2 > lengthOf(text)) {
+    return 'zh-Hant';
+  }
+  return count(/\p{sc=Hangul}/gu) > lengthOf(text) ? 'ko' : 'en';
 }
+
+export const spokenText = sentences =>
+  sentences.map(({ text }) => text).join(' ');

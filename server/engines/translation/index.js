@@ -2,126 +2,76 @@
  * Translates short windows of speech. Its models are fetched at first use.
  *
  *   offer(signal) → {spoken, targets, missingModel}, once it is ready (offers.js)
- *   listen(audioPath, {signal}) → {text, language}
- *   translate({audioPath, heard, target}, {signal}) → text, for a result of listen
+ *   listen({audioPath, watch}, {signal}) → {words, language}
+ *   translate({texts, from, target, watch, window}, {signal}) → a translation of each text.
+ *     Those of the `watch`'s window before are its context.
  */
-import { Converter } from 'opencc-js';
-import { createModelChoice, createModelStore } from '../models/index.js';
-import { createLanguageModels } from '../languageModel/index.js';
-import { toHongKong } from '../script/index.js';
-import { createEnglishTranslator } from './intoEnglish/index.js';
-import {
-  HY_MT,
-  TARGET_NAMES,
-  TEXT_MODEL_OFFER,
-  WHISPER_OFFER,
-} from './offers.js';
+import { offerOf } from './offers.js';
+import { translateText } from './text.js';
 
-const WHISPER = { id: 'whisper', files: [] };
 // Someone is watching, so a window goes ahead of a job's segments.
 const PRIORITY = 10;
-const OWN_TARGET = { cmn: 'zh-Hant' };
+const REMEMBERED_MS = 2 * 60_000;
 
-let simplify;
-const IN_SCRIPT = {
-  yue: toHongKong,
-  'zh-Hant': text => toHongKong(text, { mandarin: true }),
-  'zh-Hans': text => (simplify ??= Converter({ from: 'hk', to: 'cn' }))(text),
-};
+export function createTranslationEngine(recognition, languageModel) {
+  const watches = new Map();
 
-// The prompt and the penalty are the model card's. Greedy decoding keeps captions repeatable.
-async function translateText(writer, text, target, signal) {
-  const prompt = `Translate the following text into ${TARGET_NAMES[target]}. Note that you should only output the translated result without any additional explanation:\n\n${text}`;
-  const answer = await writer.write(
-    { prompt, maxTokens: 200, repeatPenalty: { penalty: 1.05 } },
-    { signal },
-  );
-  return answer.text;
-}
-
-async function check(writer) {
-  const text = await translateText(writer, '多謝。', 'en');
-  if (!/thank/i.test(text)) {
-    throw new Error(`it translated 多謝 as "${text}"`);
-  }
-}
-
-export function createTranslationEngine(
-  settings,
-  log,
-  recognition,
-  { models = [HY_MT], english = createEnglishTranslator(settings, log) } = {},
-) {
-  const writers = createLanguageModels({
-    name: 'translation',
-    contextSize: 1024,
-    settings,
-    log,
-    check,
-  });
-
-  async function open(model, folder, onProgress) {
+  async function fetchModels(onProgress) {
     await recognition.prepare('transcribe', onProgress);
-    if (model !== WHISPER) {
-      return writers.open(model, folder);
-    }
-    await english.prepare(onProgress);
-    await recognition.prepare('written-chinese', onProgress);
-    return null;
+    await languageModel.choose({ isUrgent: true, onProgress });
   }
 
-  const choice = createModelChoice({
-    store: createModelStore(settings, log),
-    candidates:
-      settings.translator === 'whisper' ? [WHISPER] : [...models, WHISPER],
-    open,
-    log,
-  });
-
-  async function offer(signal) {
-    const { opened } = await choice.choose(undefined, signal);
-    return opened ? TEXT_MODEL_OFFER : WHISPER_OFFER;
+  function memoryOf(watch) {
+    const memory = watches.get(watch) ?? { heardLanguages: {} };
+    clearTimeout(memory.timer);
+    memory.timer = setTimeout(
+      () => watches.delete(watch),
+      REMEMBERED_MS,
+    ).unref();
+    watches.set(watch, memory);
+    return memory;
   }
 
-  const hear = (request, signal) =>
-    recognition.hear(request, { signal, priority: PRIORITY });
-
-  async function render(
-    { audioPath, heard: { text, language }, target },
-    signal,
-  ) {
-    const scriptless = target === 'zh-Hans' ? 'zh-Hant' : target;
-    if (!text || (OWN_TARGET[language] ?? language) === scriptless) {
-      return text;
+  async function listen({ audioPath, watch }, { signal }) {
+    const { heardLanguages } = memoryOf(watch);
+    const heard = await recognition.hear(
+      { audioPath, heardLanguages },
+      { signal, priority: PRIORITY },
+    );
+    if (heard.text) {
+      heardLanguages[heard.language] =
+        (heardLanguages[heard.language] ?? 0) + heard.text.length;
     }
-    const { opened: writer } = await choice.choose();
-    if (writer) {
-      return translateText(writer, text, target, signal);
-    }
-    if (target === 'en') {
-      return english.translate({ audioPath, language, text }, { signal });
-    }
-    return (await hear({ audioPath, task: 'written-chinese' }, signal)).text;
+    return heard;
   }
 
-  async function translate(request, { signal }) {
-    const text = await render(request, signal);
-    return IN_SCRIPT[request.target]?.(text) ?? text;
-  }
-
-  function stop() {
-    choice.stop();
-    return Promise.all([writers.stop(), english.stop()]);
+  async function translate({ texts, from, target, watch, window }, { signal }) {
+    const { writer } = await languageModel.choose({ isUrgent: true, signal });
+    const memory = memoryOf(watch);
+    const placeOf = number => [from, target, number].join(' ');
+    const context = memory.place === placeOf(window - 1) ? memory.context : [];
+    const translations = [];
+    for (const text of texts) {
+      translations.push(
+        await translateText(
+          writer,
+          { text, from, target, context },
+          { signal },
+        ),
+      );
+    }
+    Object.assign(memory, { place: placeOf(window), context });
+    return translations;
   }
 
   return {
-    start: choice.preview,
-    stop,
-    status: choice.status,
-    fetchModels: choice.choose,
-    offer,
-    listen: (audioPath, { signal }) =>
-      hear({ audioPath, task: 'transcribe' }, signal),
+    start: languageModel.start,
+    stop: languageModel.stop,
+    status: languageModel.status,
+    fetchModels,
+    offer: async signal =>
+      offerOf((await languageModel.choose({ isUrgent: true, signal })).trial),
+    listen,
     translate,
   };
 }

@@ -79,13 +79,16 @@ export async function signIn({ db, limits }, { email, password }) {
 export const signOut = (db, token) =>
   db.deleteFrom('sessions').where('tokenHash', '=', sha256(token)).execute();
 
-export async function authenticate(db, token) {
-  const session = await db
+export const findSession = (db, tokenHash) =>
+  db
     .selectFrom('sessions')
     .select('userId')
-    .where('tokenHash', '=', sha256(token))
+    .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', sql`now()`)
     .executeTakeFirst();
+
+export async function authenticate(db, token) {
+  const session = await findSession(db, sha256(token));
   if (!session) {
     throw unauthorized();
   }

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { MAX_SUMMARY_REQUEST_CHARACTERS } from '../../../core/limits.js';
+import { normalised } from '../../../core/normalised.js';
 import { SUMMARY_PRICE } from '../../../core/prices.js';
 import { SUMMARY_FORMATS } from '../../../core/summaries.js';
+import { QUOTED } from '../../engines/summary/index.js';
 import { turnsOf } from '../../engines/summary/transcript.js';
-import { ApiError, assertEngineReady } from '../../plumbing/errors.js';
+import { ApiError } from '../../plumbing/errors.js';
 import { CLIENT_ID, fields, REF_KEY } from '../../plumbing/http/schemas.js';
 import { readTranscript } from '../jobs/lookups.js';
 
@@ -29,18 +32,16 @@ const schema = {
 };
 
 const clean = text =>
-  text
-    .toWellFormed()
-    .normalize('NFC')
+  normalised(text.toWellFormed())
     .replace(/[\0-\x08\x0e-\x1f\u200b\ufeff]/g, '')
     .trim();
 
-/** Stores each new whole percent. A download reports far more often than that. */
+/** Stores each new line or whole percent. A download reports far more often than that. */
 function progressReporter(report, log) {
   let last;
-  return async ({ stage, share }) => {
-    const progress = { stage, share: Math.floor(share * 100) / 100 };
-    if (progress.share !== last?.share || stage !== last.stage) {
+  return async ({ stage, share, text }) => {
+    const progress = { stage, share: Math.floor(share * 100) / 100, text };
+    if (!isDeepStrictEqual(progress, last)) {
       last = progress;
       await report(progress).catch(err =>
         log.warn({ err }, 'Progress was not stored'),
@@ -48,6 +49,11 @@ function progressReporter(report, log) {
     }
   };
 }
+
+/** Quoted sentences are the same text in whatever format they are laid out. */
+const saysNoMore = ({ text, points, quoted }, earlier) =>
+  text === earlier.text ||
+  (quoted && points.every(point => earlier.text.includes(point.text)));
 
 export async function summaryRoutes(app, { db, paid, engines, log }) {
   app.post('/summaries', { schema }, async ({ userId, body }, reply) => {
@@ -76,18 +82,38 @@ export async function summaryRoutes(app, { db, paid, engines, log }) {
           request,
           body.transcript === undefined ? null : transcript,
         ],
-        assertReady: () =>
-          assertEngineReady('summary', engines.summary.status()),
+        // Models are fetched at first use, and something always serves.
+        assertReady() {},
         waitMs: body.waitMs ?? WAIT_MS,
       },
-      async ({ signal, report }) => ({
-        id: randomUUID(),
-        format,
-        ...(await engines.summary.summarise(
-          { transcript, format, request },
+      async ({ signal, report, waive }) => {
+        const earlier = await paid.results({
+          userId,
+          jobId,
+          reason: 'summary',
+        });
+        const wasForetold = engines.summary.status().model === QUOTED;
+        const variation = earlier.filter(
+          other => other.format === format,
+        ).length;
+        const { isAsAsked, ...summary } = await engines.summary.summarise(
+          { transcript, format, request, variation },
           { signal, onProgress: progressReporter(report, log) },
-        )),
-      }),
+        );
+        const isFree =
+          !isAsAsked ||
+          (summary.quoted && !wasForetold) ||
+          earlier.some(other => saysNoMore(summary, other));
+        if (isFree) {
+          waive();
+        }
+        return {
+          id: randomUUID(),
+          format,
+          ...summary,
+          ...(isFree && { free: true }),
+        };
+      },
     );
     return state.status === 'done'
       ? { summary: state.result }

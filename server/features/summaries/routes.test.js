@@ -20,7 +20,7 @@ describe('POST /summaries', () => {
     const user = await server.account(1);
     const body = asking();
     const { summary } = await summarise(user, body);
-    assert.match(summary.text, /阿明：.*期限：星期五之前/);
+    assert.match(summary.text, /阿明負責寫報告/);
     assert.deepEqual((await summarise(user, body)).summary, summary);
     assert.deepEqual(await spending(user), [[body.refKey, -1]]);
     assert.equal((await summarise(user, asking())).status, 402);
@@ -64,16 +64,44 @@ describe('POST /summaries', () => {
 
   test('a slow one answers 202 with its progress', async () => {
     const user = await server.account(1);
-    const body = asking();
+    const body = asking({ waitMs: 1000 });
     server.faults.holdSummaries();
     const { status, progress } = await until(async () => {
       const reply = await user.post('/summaries', body);
       return reply.progress !== null && reply;
     });
-    assert.deepEqual([status, progress], [202, { stage: 'write', share: 0.5 }]);
+    assert.deepEqual(
+      [status, progress],
+      [202, { stage: 'write', share: 0.5, text: '• 寫到一半' }],
+    );
     server.faults.holdSummaries(false);
     assert.equal((await summarise(user, body)).status, 200);
     assert.equal(server.engines.summary.summarised.length, 1);
+  });
+
+  test('the same sentences again, or in the wrong language, are free', async () => {
+    const user = await server.account(2);
+    server.faults.quoteSummaries();
+    const first = asking();
+    for (const body of [
+      first,
+      asking(),
+      asking({ format: 'bullets' }),
+      asking({ jobId: 'other', request: '用英文' }),
+    ]) {
+      assert.equal(
+        (await summarise(user, body)).summary.free,
+        body === first ? undefined : true,
+      );
+    }
+    assert.equal(await user.balance(), 1);
+  });
+
+  test('a summary that is quoted without warning is free', async () => {
+    const user = await server.account(1);
+    server.faults.quoteSummaries({ unforeseen: true });
+    assert.equal((await summarise(user, asking())).summary.quoted, true);
+    assert.equal(await user.balance(), 1);
   });
 
   test('a failure is refunded, and its retry is free', async () => {

@@ -18,11 +18,11 @@ export function createWatchedMedia(links) {
 
   const reopen = url => remember(url, links.media(parseLink(url)));
 
-  /** Asks the platform afresh, and resolves to its description of the video. */
-  async function open(link) {
-    const media = await links.media(link);
+  /** Asks the platform afresh. */
+  async function open(link, options) {
+    const media = await links.media(link, options);
     remember(media.probed.url, Promise.resolve(media));
-    return media.probed;
+    return media;
   }
 
   /** Runs `read(media)`, and once more if the platform's address has gone stale. */

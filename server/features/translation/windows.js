@@ -1,17 +1,22 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { oneRow } from '../../../core/captions/words.js';
 import { MAX_AUDIO_SEC } from '../../../core/limits.js';
 import {
   minuteOfWindow,
   TRANSLATION_WINDOW_SEC,
 } from '../../../core/prices.js';
+import { BYTES_PER_SAMPLE, encodeWav, SPEECH_RATE } from '../../../core/wav.js';
 import { assertOffered } from '../../engines/translation/offers.js';
+import { ownSentences } from '../../engines/translation/sentences.js';
 import { ApiError, assertEngineReady } from '../../plumbing/errors.js';
 
 const WAIT_FOR_MODELS_MS = 45_000;
 const LISTEN_TIMEOUT_MS = 5 * 60_000;
 const KEEP_SEC = 24 * 60 * 60;
+
+const joined = texts => oneRow(texts.join('\n'));
 
 export function readWindowKey(refKey) {
   const [watchId, window] = refKey.split(':');
@@ -36,21 +41,34 @@ export async function offerWithin(translation, waitMs) {
 }
 
 /**
- * Resolves to `{original, translated, language}` for one window, charging for its
- * minute. `content` identifies the audio, and `readWav()` gives it.
+ * Resolves to `{original, translated, language, sentences, nextSkipSec}` for one window. It is
+ * charged with the window `ahead` before it. `content` identifies the audio, and `readPcm()` gives it.
  */
 export async function translateWindow(
   { paid, engines },
-  { userId, refKey, target, content, readWav },
+  {
+    userId,
+    refKey,
+    target,
+    skipSec = 0,
+    ahead = 0,
+    content,
+    readPcm,
+    rationed,
+  },
 ) {
   const { translation, recognition } = engines;
   const { watchId, window } = readWindowKey(refKey);
+  const watch = `${userId} ${watchId}`;
   const request = {
     userId,
     refKey,
     reason: 'translate',
     credits: 1,
-    meter: { group: watchId, minute: minuteOfWindow(window) },
+    meter: {
+      group: watchId,
+      minute: minuteOfWindow(Math.max(0, window - ahead)),
+    },
     content: [target, content],
     keepSec: KEEP_SEC,
     assertReady: () => assertEngineReady('recognition', recognition.status()),
@@ -65,10 +83,17 @@ export async function translateWindow(
       problem: 'its models are being fetched',
     });
     assertOffered(offer, target);
-    await writeFile(audioPath, await readWav());
-    const heard = await translation.listen(audioPath, { signal });
-    assertOffered(offer, target, heard.language);
-    return heard;
+    const pcm = (await readPcm()).subarray(
+      Math.round(skipSec * SPEECH_RATE) * BYTES_PER_SAMPLE,
+    );
+    await writeFile(audioPath, encodeWav(pcm));
+    const { words, language } =
+      pcm.length > 0
+        ? await translation.listen({ audioPath, watch }, { signal })
+        : { words: [] };
+    const heard = ownSentences(words, skipSec);
+    assertOffered(offer, target, heard.sentences.length > 0 && language);
+    return { ...heard, language };
   }
 
   try {
@@ -76,16 +101,40 @@ export async function translateWindow(
     // Listening also starts the engines, which a process without a worker has not.
     const heardFirst =
       (await paid.wouldStart({ ...request, assertReady() {} })) &&
-      (await listen(AbortSignal.timeout(LISTEN_TIMEOUT_MS)));
+      (await rationed(() => listen(AbortSignal.timeout(LISTEN_TIMEOUT_MS))));
     const { result } = await paid.run(request, async ({ signal }) => {
-      const heard = heardFirst || (await listen(signal));
-      const translated = await translation.translate(
-        { audioPath, heard, target },
+      const { sentences, language, nextSkipSec } =
+        heardFirst || (await listen(signal));
+      const texts = sentences.map(({ original }) => original);
+      const translations = await translation.translate(
+        {
+          texts,
+          from: language,
+          target,
+          watch,
+          window,
+        },
         { signal },
       );
-      return { original: heard.text, translated, language: heard.language };
+      return {
+        original: joined(texts),
+        translated: joined(translations),
+        language,
+        sentences: sentences.map((sentence, at) => ({
+          ...sentence,
+          translated: translations[at],
+        })),
+        nextSkipSec,
+      };
     });
-    return result;
+    // Release 0.1.0 stored a window as one text.
+    const { original, translated } = result;
+    return {
+      sentences: [
+        { start: 0, end: TRANSLATION_WINDOW_SEC, original, translated },
+      ],
+      ...result,
+    };
   } finally {
     await rm(folder, { recursive: true });
   }

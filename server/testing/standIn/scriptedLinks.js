@@ -114,7 +114,11 @@ export function createScriptedLinks() {
       throw linkFault('unplayable');
     }
     const tools = { fetchPlatform: fetchFile, ffmpeg: readSettings().ffmpeg };
-    return { probed: await probe(link), ...openMedia({ url: file }, tools) };
+    const formats = [{ url: file, protocol: 'https' }];
+    return {
+      probed: await probe(link),
+      ...openMedia({ pictures: formats, sounds: formats }, tools),
+    };
   }
 
   return {

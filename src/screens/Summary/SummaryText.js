@@ -16,7 +16,7 @@ function Moment({ startSec, onPress }) {
       style={styles.moment}
       onPress={() => onPress(startSec)}
     >
-      <Label kind="tag" color="primary">
+      <Label kind="tag" color="info">
         {time}
       </Label>
     </Touchable>

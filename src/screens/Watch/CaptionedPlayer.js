@@ -1,55 +1,27 @@
 import { useIsFocused } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Failure } from '../../../core/failures';
+import { MAX_AUDIO_SEC } from '../../../core/limits';
 import {
+  Button,
   ErrorNotice,
   IconButton,
   Label,
   RangeSlider,
   Row,
 } from '../../components/common';
-import { useIsTablet } from '../../hooks/useIsTablet';
 import { useCaptions } from '../../hooks/useWatch';
 import { MediaView } from '../../services/device/MediaView';
+import { claimSound } from '../../services/sound';
 import { themedStyles } from '../../theme';
 import { formatClock } from '../../utils/format';
+import { CaptionRows } from './CaptionRows';
 
-function CaptionRows({ caption, isLate }) {
-  const { t } = useTranslation('watch');
-  const styles = useStyles();
-  const isTablet = useIsTablet();
-  const rows = [
-    ['original', caption?.original, isTablet ? 'reading' : 'body'],
-    [
-      'translated',
-      isLate ? t('translating') : caption?.translated,
-      isTablet ? 'hero' : 'heading',
-    ],
-  ].filter(([, text]) => text);
-  return (
-    rows.length > 0 && (
-      <View style={styles.captions} aria-live="polite">
-        {rows.map(([name, text, kind]) => (
-          <Label
-            key={name}
-            testID={name}
-            kind={kind}
-            color="onVideo"
-            style={styles.caption}
-          >
-            {text}
-          </Label>
-        ))}
-      </View>
-    )
-  );
-}
-
-/** Waits for a caption that is on its way, and plays on without one that is not. */
+/** Waits for a caption that is on its way, unless told not to, and plays on without one that is not. */
 export function CaptionedPlayer({ video, target, onReopen }) {
   const { t } = useTranslation('watch');
   const styles = useStyles();
@@ -62,13 +34,27 @@ export function CaptionedPlayer({ video, target, onReopen }) {
   const [seconds, setSeconds] = useState(0);
   const [dragged, setDragged] = useState(null);
   const [durationSec, setDurationSec] = useState(0);
+  const [width, setWidth] = useState(screen.width);
+  const [waits, setWaits] = useState(true);
+  const isPlaying = playing && isFocused;
   const [fault, setFault] = useState(null);
-  const { caption, isLate, error, retry } = useCaptions({
+  const { sentence, isLate, error, refusal, retry } = useCaptions({
     video,
     target,
     seconds,
     durationSec,
+    isPlaying,
   });
+  const isHeld = isLate && waits && !fault;
+  useEffect(
+    () => (isPlaying ? claimSound(() => setPlaying(false)) : undefined),
+    [isPlaying],
+  );
+  useEffect(() => {
+    if (!isLate) {
+      setWaits(true);
+    }
+  }, [isLate]);
 
   const seek = to => {
     player.current.seek(to);
@@ -77,7 +63,12 @@ export function CaptionedPlayer({ video, target, onReopen }) {
   };
   const onLoad = loaded => {
     setFault(null);
-    setDurationSec(loaded.durationSec);
+    // A file that was written as it was recorded states no length.
+    setDurationSec(
+      Number.isFinite(loaded.durationSec) && loaded.durationSec > 0
+        ? loaded.durationSec
+        : (video.durationSec ?? MAX_AUDIO_SEC),
+    );
     // A link that was opened again carries on from the same place.
     if (seconds > 0) {
       seek(seconds);
@@ -93,11 +84,14 @@ export function CaptionedPlayer({ video, target, onReopen }) {
 
   return (
     <>
-      <View style={[styles.stage, { height }]}>
+      <View
+        style={[styles.stage, { height }]}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         <MediaView
           ref={player}
           uri={video.uri}
-          paused={!playing || isLate || !isFocused}
+          paused={!isPlaying || isHeld}
           style={StyleSheet.absoluteFill}
           onLoad={onLoad}
           onProgress={setSeconds}
@@ -106,7 +100,12 @@ export function CaptionedPlayer({ video, target, onReopen }) {
             setFault(new Failure('playback_failed', undefined, { cause }))
           }
         />
-        <CaptionRows caption={caption} isLate={isLate && !fault} />
+        <CaptionRows
+          sentence={sentence}
+          seconds={seconds}
+          width={width}
+          isLate={isLate && !fault}
+        />
       </View>
       <Row>
         <IconButton
@@ -131,12 +130,19 @@ export function CaptionedPlayer({ video, target, onReopen }) {
         </Label>
       </Row>
       <ErrorNotice
-        error={fault ?? error ?? caption?.refusal}
+        error={fault ?? error ?? refusal}
         onRetry={needsReopening ? onReopen : error && retry}
       />
       <Label kind="strong" numberOfLines={2}>
         {video.title}
       </Label>
+      {isHeld && (
+        <Button
+          kind="quiet"
+          title={t('playOn')}
+          onPress={() => setWaits(false)}
+        />
+      )}
     </>
   );
 }
@@ -150,14 +156,6 @@ const useStyles = themedStyles(({ color, radius, space }) => ({
     borderRadius: radius.card,
     backgroundColor: color.video,
   },
-  captions: {
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.control,
-    backgroundColor: color.videoWash,
-  },
-  caption: { textAlign: 'center' },
   slider: { flex: 1 },
   clock: { fontVariant: ['tabular-nums'] },
 }));

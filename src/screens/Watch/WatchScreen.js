@@ -18,21 +18,11 @@ import { useLanguageOffer, useVideoChoice } from '../../hooks/useWatch';
 import { CaptionedPlayer } from './CaptionedPlayer';
 import { VideoChooser } from './VideoChooser';
 
-/** The interface's language if any speech can reach it, or else one that any can. */
-function defaultTarget({ targets }, language) {
-  const open = targets.filter(({ from }) => !from);
-  return open.find(({ id }) => id === language) ?? open[0];
-}
-
 function LanguageCard({ offer, target, onChoose }) {
   const { t } = useTranslation('watch');
   const [choosing, setChoosing] = useState(false);
   const nameOf = id => t(`languages.${id}`, id);
   const namesOf = ids => ids.map(nameOf).join(t('listSeparator'));
-  const understood = ({ from }) =>
-    from
-      ? t('understandsOnly', { languages: namesOf(from) })
-      : t('understands', { languages: namesOf(offer.spoken) });
   return (
     <Card>
       <Row spread wrap>
@@ -46,7 +36,7 @@ function LanguageCard({ offer, target, onChoose }) {
         />
       </Row>
       <Label kind="small" color="muted">
-        {understood(target)}
+        {t('understands', { languages: namesOf(target.from) })}
       </Label>
       <Label kind="small" color="muted">
         {t('price')}
@@ -57,7 +47,6 @@ function LanguageCard({ offer, target, onChoose }) {
         options={offer.targets.map(option => ({
           value: option.id,
           title: nameOf(option.id),
-          detail: option.from && understood(option),
         }))}
         selected={target.id}
         onSelect={onChoose}
@@ -72,7 +61,8 @@ function Watching({ offer, choice }) {
   const [preferred, setPreferred] = usePreference('watchTarget');
   const target =
     offer.targets.find(({ id }) => id === preferred) ??
-    defaultTarget(offer, i18n.language);
+    offer.targets.find(({ id }) => id === i18n.language) ??
+    offer.targets[0];
   const { video } = choice;
   return (
     <Columns shares={video ? [5, 2] : [1, 1]}>
@@ -100,7 +90,9 @@ function Watching({ offer, choice }) {
 
 function Preparing({ progress }) {
   const { t } = useTranslation('watch');
-  const words = t(progress ? 'fetchingModels' : 'loading');
+  const words = t(
+    progress ? `summary:stages.${progress.stage ?? 'download'}` : 'loading',
+  );
   return (
     <Card>
       <Working message={words} />

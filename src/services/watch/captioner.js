@@ -1,13 +1,13 @@
 import { createStore } from 'zustand';
 import { MAX_AUDIO_SEC } from '../../../core/limits';
-import { TRANSLATION_WINDOW_SEC } from '../../../core/prices';
+import { minuteOfWindow, TRANSLATION_WINDOW_SEC } from '../../../core/prices';
 import { FREE_TAIL_SEC } from '../../../core/segmentGrid';
+import { WINDOWS_AHEAD } from '../../../core/watch';
 import { refreshCredits } from '../queryClient';
 import { withRetries } from '../runner';
 import { idFromName, SILENCE } from './videos';
 
-// Enough to hide one slow window, without paying far beyond what is watched.
-const WINDOWS_AHEAD = 2;
+const NEARLY_THERE_SEC = 5;
 
 export const windowAt = seconds => Math.floor(seconds / TRANSLATION_WINDOW_SEC);
 
@@ -15,37 +15,35 @@ export const lastWindowOf = durationSec =>
   Math.max(0, windowAt(Math.min(durationSec, MAX_AUDIO_SEC) - FREE_TAIL_SEC));
 
 /**
- * Keeps captions a little ahead of the window given to `follow`, one request at a
- * time. `store` holds `{captions, error}`. An error halts it until `retry`, except
- * that a window in a language that is not offered becomes a caption with `refusal`.
+ * Keeps captions a little ahead of the place given to `follow`, one request at a time, and
+ * buys only minutes that play. `store` holds `{captions, error}`. An error halts it until `retry`
+ * or another minute, but a window in a language that is not offered is a caption with `refusal`.
  */
 export function createCaptioner(video, target) {
   const watchId = idFromName(`${video.key} ${target}`);
   const store = createStore(() => ({ captions: {}, error: null }));
+  const played = new Set();
+  let minute = null;
   let wanted = [];
   let running = null;
   let halted = false;
 
-  const nextWindow = () =>
-    wanted.find(window => !store.getState().captions[window]);
+  const nextWanted = () =>
+    wanted.find(({ window }) => !store.getState().captions[window]);
 
-  const fetchCaption = (window, signal) =>
-    withRetries(
-      () =>
-        video.translate(
-          { refKey: `${watchId}:${window}`, target, window },
-          signal,
-        ),
-      {
-        signal,
-        onWait: ({ error }) => store.setState({ error }),
-      },
-    ).catch(error => {
+  function fetchCaption({ window, ahead }, signal) {
+    const skipSec = store.getState().captions[window - 1]?.nextSkipSec ?? 0;
+    const request = { refKey: `${watchId}:${window}`, target, skipSec, ahead };
+    return withRetries(() => video.translate(window, request, signal), {
+      signal,
+      onWait: ({ error }) => store.setState({ error }),
+    }).catch(error => {
       if (error.code === 'pair_unsupported') {
         return { ...SILENCE, refusal: error };
       }
       throw error;
     });
+  }
 
   async function work() {
     if (running || halted) {
@@ -54,14 +52,10 @@ export function createCaptioner(video, target) {
     const run = new AbortController();
     running = run;
     try {
-      for (
-        let window = nextWindow();
-        window !== undefined;
-        window = nextWindow()
-      ) {
-        const caption = await fetchCaption(window, run.signal);
+      for (let next = nextWanted(); next; next = nextWanted()) {
+        const caption = await fetchCaption(next, run.signal);
         store.setState(({ captions }) => ({
-          captions: { ...captions, [window]: caption },
+          captions: { ...captions, [next.window]: caption },
           error: null,
         }));
         refreshCredits();
@@ -76,26 +70,46 @@ export function createCaptioner(video, target) {
     }
   }
 
-  function follow(current, last) {
-    wanted = Array.from(
-      { length: WINDOWS_AHEAD + 1 },
-      (_, ahead) => current + ahead,
-    ).filter(window => window <= last);
-    work();
-  }
-
   function stop() {
-    wanted = [];
     running?.abort();
     running = null;
   }
 
   function retry() {
-    running?.abort();
-    running = null;
+    stop();
     halted = false;
     store.setState({ error: null });
     work();
+  }
+
+  function follow({ seconds, durationSec, isPlaying }) {
+    const last = lastWindowOf(durationSec);
+    const current = Math.min(windowAt(seconds), last);
+    const hasMoved = minute !== minuteOfWindow(current);
+    minute = minuteOfWindow(current);
+    if (isPlaying) {
+      played.add(minute);
+    }
+    const isNearLast =
+      isPlaying && last * TRANSLATION_WINDOW_SEC - seconds <= NEARLY_THERE_SEC;
+    wanted = Array.from({ length: WINDOWS_AHEAD + 1 }, (_, ahead) => {
+      const window = current + ahead;
+      // The last window always pays its own way, or a short last minute would be free.
+      return {
+        window,
+        ahead: window === last || minuteOfWindow(window) === minute ? 0 : ahead,
+      };
+    }).filter(
+      ({ window, ahead }) =>
+        window <= last &&
+        (played.has(minuteOfWindow(window - ahead)) ||
+          (window === last && isNearLast)),
+    );
+    if (hasMoved && store.getState().error) {
+      retry();
+    } else {
+      work();
+    }
   }
 
   return { store, follow, retry, stop };

@@ -1,9 +1,10 @@
-// A video to watch is `{key, title, uri, translate(request, signal), close()}`.
+// A video to watch is `{key, title, durationSec, uri, translate(window, request, signal), close()}`.
 // `key` is the same whenever that video is opened, which makes a rewatch free.
 import { v5 as nameToId } from 'uuid';
 import { Failure } from '../../../core/failures';
 import { parseLink } from '../../../core/links';
 import { TRANSLATION_WINDOW_SEC } from '../../../core/prices';
+import { WINDOW_TAIL_SEC } from '../../../core/watch';
 import {
   mediaAddress,
   postAudioWindow,
@@ -19,7 +20,7 @@ import { discardMedia, keepMedia, pickMedia } from '../device/mediaPicker';
 
 export { fetchLanguages } from '../../api/watch';
 
-export const SILENCE = { original: '', translated: '' };
+export const SILENCE = { sentences: [] };
 
 // A picked video's copy lasts only while it is open.
 const COPIES = 'watching';
@@ -33,14 +34,17 @@ export async function openLink(text) {
   if (link.problem) {
     throw new Failure('unsupported_link', undefined, { details: link });
   }
-  const { url, title, ticket } = await postWatch(link.url);
+  const { url, title, durationSec, ticket, mediaPath } = await postWatch(
+    link.url,
+  );
   return {
     key: url,
     title,
+    durationSec,
     link: url,
-    uri: mediaAddress(ticket),
-    translate: ({ refKey, target }, signal) =>
-      postLinkWindow({ refKey, target, ticket }, signal).catch(error => {
+    uri: mediaAddress(mediaPath),
+    translate: (_, request, signal) =>
+      postLinkWindow({ ...request, ticket }, signal).catch(error => {
         if (error.code === 'bad_audio') {
           return SILENCE;
         }
@@ -54,17 +58,13 @@ function readWindow(path, window, signal) {
   const fromSec = window * TRANSLATION_WINDOW_SEC;
   return readAudioRange(path, {
     fromSec,
-    toSec: fromSec + TRANSLATION_WINDOW_SEC,
+    toSec: fromSec + TRANSLATION_WINDOW_SEC + WINDOW_TAIL_SEC,
     signal,
   });
 }
 
 /** Only the window's sound leaves the device. */
-async function translateLocally(
-  { folder, path },
-  { refKey, target, window },
-  signal,
-) {
+async function translateLocally({ folder, path }, window, request, signal) {
   const wav = await readWindow(path, window, signal);
   if (!wav) {
     return SILENCE;
@@ -77,8 +77,9 @@ async function translateLocally(
   try {
     await writeFile(audio.path, wav);
     const form = new FormData();
-    form.append('refKey', refKey);
-    form.append('target', target);
+    Object.entries(request).forEach(([name, value]) =>
+      form.append(name, String(value)),
+    );
     await attachFile(form, 'audio', audio);
     return await postAudioWindow(form, signal);
   } finally {
@@ -103,9 +104,9 @@ export async function openPicked(picked) {
     return {
       key: `${opening} ${picked.bytes} ${durationSec}`,
       title,
+      durationSec,
       uri,
-      translate: (request, signal) =>
-        translateLocally({ folder, path }, request, signal),
+      translate: (...asked) => translateLocally({ folder, path }, ...asked),
       close() {
         release();
         return removeFile(folder);

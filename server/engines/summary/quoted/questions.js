@@ -1,5 +1,5 @@
 import { lengthOf } from '../transcript.js';
-import { BARE_ASSENT, QUESTION, TAG_QUESTION } from './cues.js';
+import { BARE_ASSENT, QUESTION, TAG_QUESTION } from '../cues.js';
 
 const SENTENCES_SEARCHED = 5;
 const ENOUGH_OF_AN_ANSWER = 16;

@@ -1,4 +1,4 @@
-import { lengthOf } from '../transcript.js';
+import { lengthOf } from './transcript.js';
 import {
   COURTESY,
   DECISION,
@@ -62,8 +62,11 @@ export function createRanking(sentences, steering) {
     const weights = new Map(baseWeights);
     const stretches = Math.ceil(count / POINTS_PER_STRETCH);
     const taken = new Array(stretches).fill(0);
+    const first = sentences[0].index;
     const stretchOf = ({ index }) =>
-      Math.floor((index * stretches) / sentences.length);
+      Math.floor(
+        ((index - first) * stretches) / (sentences.at(-1).index - first + 1),
+      );
     const scoreOf = ({ sentence, worth }) =>
       (worth *
         sentence.terms.reduce((sum, term) => sum + weights.get(term), 0.01)) /

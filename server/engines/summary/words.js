@@ -1,4 +1,4 @@
-// The few words that a quoted summary adds to the transcript's own.
+// The few fixed words of a summary.
 
 export const CHINESE = {
   colon: '：',
@@ -8,17 +8,14 @@ export const CHINESE = {
   question: '問',
   answer: '答',
   speakers: '發言者',
-  subjects: '常提到',
   discussion: '討論',
   decisions: '決定',
   actions: '待辦事項',
   due: '期限',
   noOwner: '未指定負責人',
-  noDecisions: '錄音中沒有明確的決定。',
-  noActions: '錄音中沒有明確的待辦事項。',
-  noOwnedActions: '錄音中沒有指明負責人的待辦事項。',
-  noQuestions: '錄音中沒有一問一答的內容。',
-  keyPoints: '重點',
+  noDecisions: '沒有找到明確的決定。',
+  noActions: '沒有找到這類待辦事項。',
+  noQuestions: '沒有找到一問一答的內容。',
   label: '以上句子摘錄自原文，未經改寫。',
 };
 
@@ -30,16 +27,13 @@ export const ENGLISH = {
   question: 'Q',
   answer: 'A',
   speakers: 'Speakers',
-  subjects: 'Often mentioned',
   discussion: 'Discussion',
   decisions: 'Decisions',
   actions: 'Actions',
   due: 'due',
   noOwner: 'No owner named',
-  noDecisions: 'No clear decision was made.',
-  noActions: 'No clear task was given.',
-  noOwnedActions: 'No task was given to a named person.',
-  noQuestions: 'No question was asked and answered.',
-  keyPoints: 'Key points',
+  noDecisions: 'No clear decision was found.',
+  noActions: 'No such task was found.',
+  noQuestions: 'No answered question was found.',
   label: 'These sentences are quoted from the transcript.',
 };

@@ -8,9 +8,6 @@ const STOP_WORDS = new Set(
   that the their them then there these they think this to too uh um up us ve very was we well were what
   when where which who why will with would yeah yes you your`.split(/\s+/),
 );
-const GENERAL_WORD =
-  /^[一二兩三幾第上下今每其另]|[時邊度樣常少]$|^(?:問題|需要|以前|鍾意|原來|出來|叫做|作為|之間|忽然|特別|時間|情況|\p{L})$/u;
-const FEWEST_RETURNS = 3;
 const RUN = /\p{sc=Han}+|[^\P{L}\p{sc=Han}]+/gu;
 
 function termsOfRun(run) {
@@ -23,26 +20,6 @@ function termsOfRun(run) {
   return run.length < 2 || STOP_WORDS.has(run)
     ? []
     : [run.replace(/(?<=\w{3})s$/, '')];
-}
-
-const words = new Intl.Segmenter('zh-HK', { granularity: 'word' });
-
-/** The dictionary words that return most often, as a line of subjects. */
-export function subjectsOf(sentences, count) {
-  const counts = new Map();
-  for (const { text } of sentences) {
-    const found = [...words.segment(text)].map(({ segment }) => segment);
-    for (const word of new Set(found)) {
-      if (termsOf(word).length > 0 && !GENERAL_WORD.test(word)) {
-        counts.set(word, (counts.get(word) ?? 0) + 1);
-      }
-    }
-  }
-  return [...counts]
-    .filter(([, times]) => times >= FEWEST_RETURNS)
-    .sort(([, a], [, b]) => b - a)
-    .slice(0, count)
-    .map(([word]) => word);
 }
 
 /** The distinct terms of `text` that can say what it is about. */

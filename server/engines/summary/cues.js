@@ -7,7 +7,7 @@ const N = '[\\d零一二兩三四五六七八九十廿卅]+';
 
 export const DECISION = anyOf(
   /(?<!未|冇|未有|點|點樣|先|再|先至|個|嘅|你|好難|[來嚟去到])(?:決定|通過(?=咗|了|[。，]|.{0,8}(?:方案|議案|預算))|批准|落實|敲定|拍板|議決)/u,
-  /一致同意|(?:大家|我哋|我們)都?同意|一言為定|就[咁噉](?:定|話)|結論[係是]|(?<![^，就哋們間期])定[咗喺在]|改為|改到(?=[下聽星禮]|.{1,3}[月號點])|押後|唔做住/u,
+  /一致同意|(?:大家|我哋|我們)都?同意|一言為定|就[咁噉](?:定|話)|結論[係是]|(?<![^，就哋們間期])定[咗喺在]|改為|改到(?=[下聽星禮]|.{1,3}[月號點])|押後|唔[^，。]{1,6}住(?=[，。啦先]|$)|就(?:揀|選)/u,
   /\b(?:decided|agreed|approved|settled on|decision is|go(?:ing)? (?:ahead )?with|postponed?)\b/,
 );
 
@@ -46,6 +46,28 @@ export const DEADLINE = new RegExp(
   ].join('|'),
   'iu',
 );
+
+const VERB =
+  '(?:跟|準備|安排|聯絡|通知|確認|預約|更新|整理|處理|完成|報告|申請|檢查|搞(?!笑)|[交寫訂約改搵問買整做出覆傳發寄打帶查試影印攞簽貼收借]| ?(?:send|book|check|confirm|update|email|call|follow|draft|test|fix|review))';
+
+const TASK = anyOf(
+  /負責(?![任人囖囉])|跟進|交[畀俾給]我/u,
+  new RegExp(
+    `(?:麻煩|唔該|請(?!問)|記得|幫[手我]|等我|由|[我你][會嚟來去])[^，。,]{0,12}?${VERB}`,
+    'u',
+  ),
+  new RegExp(`(?:${DEADLINE.source})[^，。,]{0,8}?${VERB}`, 'u'),
+  /\b(?:action item|in charge of|responsible for|follow up|please|c(?:an|ould) you|remember to|make sure|will|needs? to|must|is due)\b|['’]ll\b/,
+);
+const NO_TASK = anyOf(
+  /(?<!可)[唔不](?:使|用|會|可以|能|得閒|負責)|唔[到切]|已經|上次|上個|尋日|琴日|昨天|舊年|如果|假如|可能|通常|成日/u,
+  /\b(?:already|yesterday|last (?:week|month|year)|won['’]t|will not|can['’]t|cannot|no need|if|maybe|might|usually)\b/,
+);
+
+/** Whether the wording may give, take, refuse or move a task. */
+export const touchesTask = text => TASK.test(text) || DEADLINE.test(text);
+
+export const givesTask = text => TASK.test(text) && !NO_TASK.test(text);
 
 export const QUESTION = anyOf(
   /[？?]\P{L}{0,4}$/u,
