@@ -66,7 +66,7 @@ export async function openSenseVoice({ folder, threads, scout, voiceEncoder }) {
   async function refuseOtherLanguages(window, options) {
     const { turns } = await ahead.recognise(window, {
       ...options,
-      onPieces: undefined,
+      onTurns: undefined,
     });
     if (turns.some(({ language }) => !ITS_LANGUAGES.includes(language))) {
       const error = new Error('SenseVoice does not know this language.');

@@ -9,6 +9,9 @@ import { CAM_PLUS } from './catalogue.js';
 const BLOCK = sampleAt(2);
 const SPARE_BLOCK = 0.15;
 const MARGIN_SEC = 0.05;
+// An embedding of this much speech is half noise. Lengthening each by its noise makes
+// short and long phrases of one voice average to the same point.
+const NOISY_SEC = 0.7;
 const SAME_COSINE = 0.72;
 
 function unit(vector) {
@@ -49,11 +52,13 @@ export async function openCampPlus(folder, threads) {
   }
 
   return {
-    id: CAM_PLUS.id,
-    pointOf: ({ samples }, phrase) => embedSamples(cut(samples, phrase)),
+    ...CAM_PLUS,
+    pointOf({ samples }, phrase) {
+      const length = Math.sqrt(
+        1 + NOISY_SEC / (phrase.end - phrase.start + 0.1),
+      );
+      return embedSamples(cut(samples, phrase)).map(value => value * length);
+    },
     voiceprintOf: point => unit([...unit(point), APPENDED]),
-    sameDistance: 0.15,
-    mostDistance: 0.3,
-    noise: 0.3,
   };
 }

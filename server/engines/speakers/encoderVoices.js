@@ -1,16 +1,13 @@
-import { fileURLToPath } from 'node:url';
 import { SAME_SPEAKER_COSINE } from '../../../core/speakers.js';
-import { openSafetensors } from '../onnx/safetensors.js';
 import { ENCODER_VOICES } from './catalogue.js';
+import { openProjection } from './projection.js';
 
-const PROJECTION = fileURLToPath(
-  new URL('projection.safetensors', import.meta.url),
-);
 // Word times are not exact, and the briefest phrase still needs frames.
 const MARGIN_SEC = 0.04;
-const SAME_DISTANCE = 2;
+// The squared distance at which two voiceprints have the app's threshold as their cosine.
+const MATCHING_DISTANCE = 2;
 
-function meanState({ data, width, times }, { start, end }) {
+export function meanState({ data, width, times }, { start, end }) {
   const sum = new Float64Array(width);
   let frames = 0;
   times.forEach((time, frame) => {
@@ -30,7 +27,8 @@ function meanState({ data, width, times }, { start, end }) {
  */
 function voiceprintOf(point) {
   const turn =
-    Math.acos(SAME_SPEAKER_COSINE) * Math.sqrt(point.length / SAME_DISTANCE);
+    Math.acos(SAME_SPEAKER_COSINE) *
+    Math.sqrt(point.length / MATCHING_DISTANCE);
   return point
     .flatMap(value => [Math.cos(value * turn), Math.sin(value * turn)])
     .map(value => value / Math.sqrt(point.length));
@@ -38,29 +36,11 @@ function voiceprintOf(point) {
 
 /** Voices from the mean output of Whisper turbo's eighth encoder layer. */
 export function openEncoderVoices() {
-  const file = openSafetensors(PROJECTION);
-  const [centre, directions] = ['centre', 'directions'].map(file.read);
-  file.close();
-  const [size, width] = directions.shape;
-
-  function pointOf({ states }, phrase) {
-    const mean = (states && meanState(states, phrase)) ?? centre.data;
-    return Array.from({ length: size }, (_, row) =>
-      mean.reduce(
-        (sum, value, i) =>
-          sum + (value - centre.data[i]) * directions.data[row * width + i],
-        0,
-      ),
-    );
-  }
-
-  // The projection is scaled to make the noise 1.
+  const project = openProjection('projection');
   return {
-    id: ENCODER_VOICES.id,
-    pointOf,
+    ...ENCODER_VOICES,
+    pointOf: ({ states }, phrase) =>
+      project(states && meanState(states, phrase)),
     voiceprintOf,
-    sameDistance: SAME_DISTANCE,
-    mostDistance: 2.6,
-    noise: 1,
   };
 }

@@ -6,7 +6,7 @@ import { labelWords } from './labelWords.js';
  * Tells a segment's voices apart, with CAM++ if its folder is given and otherwise from Whisper's
  * encoder states. docs/speakers.md explains the method.
  *
- * `label({samples, words, states, voiceModel, memory})` → `{voices, voiceprints, voiceModel, memory}`
+ * `label({samples, words, states, voiceModel})` → `{voices, voiceprints, voiceModel, phrases}`
  */
 export async function createSpeakerFinder({ campPlusFolder, threads }) {
   const models = [openEncoderVoices()];

@@ -1,55 +1,57 @@
-import { MAX_SPEAKERS } from '../../../core/speakers.js';
+import { sampleAt } from '../audio/samples.js';
+import { groupPhrases } from './grouping.js';
 import { pack } from './packing.js';
 import { phrasesOf } from './phrases.js';
-import { findTurns } from './turns.js';
+import { openProjection } from './projection.js';
+import { meanSpectrum } from './spectrum.js';
 
-const LEAST_PHRASE_SEC = 0.1;
+const MARGIN_SEC = 0.05;
 
-const rounded = vector => vector.map(value => Math.round(value * 1e4) / 1e4);
+const projectSpectrum = openProjection('timbre');
 
-function remembered(speakers, model) {
-  const known = speakers
-    .toSorted((a, b) => b.seconds - a.seconds)
-    .slice(0, MAX_SPEAKERS)
-    .map(({ point, seconds }) => ({ point: rounded(point), seconds }));
-  return { model: model.id, known };
+/** How a phrase sounds at the microphone. In one room that tells people apart, and voice models ignore it. */
+function timbreOf({ samples }, { start, end }) {
+  const sound = samples.subarray(
+    sampleAt(Math.max(0, start - MARGIN_SEC)),
+    sampleAt(end + MARGIN_SEC),
+  );
+  return projectSpectrum(meanSpectrum(sound));
 }
 
+const rounded = (value, places) => Number(value.toFixed(places));
+
 /**
- * Gives each word a voice, numbered in order of first word, and each voice a voiceprint.
- * `memory` is what the segment before returned: with it a short turn is compared with all that
- * each speaker has said.
+ * Gives each word of a segment a voice, numbered in order of first word, and each voice a
+ * voiceprint. `phrases` are what regroup.js needs to decide again over the whole job.
  *
- * A `model` has:
- *   pointOf(segment, {start, end})  that speech as a point; distances between points are squared
- *   sameDistance, mostDistance      how far two long stretches of one voice may differ, on one
- *                                   microphone and on several
- *   noise                           how far one second of speech strays from its voice
+ * A `model` is an entry of catalogue.js with:
+ *   pointOf(segment, {start, end})  that speech as a point
  *   voiceprintOf(point)             scaled so that the app's cosine threshold parts two voices
  */
 export function labelWords(model, segment) {
-  const { words, memory } = segment;
-  const known = memory?.model === model.id ? memory.known : [];
-  const phrases = phrasesOf(words).map(phrase => ({
+  const { timbreWeight, voiceSize } = model.scale;
+  const phrases = phrasesOf(segment.words).map(phrase => ({
     ...phrase,
-    point: model.pointOf(segment, phrase),
-    seconds: Math.max(LEAST_PHRASE_SEC, phrase.end - phrase.start),
+    point: [
+      ...model.pointOf(segment, phrase),
+      ...timbreOf(segment, phrase).map(value => timbreWeight * value),
+    ],
+    seconds: phrase.end - phrase.start,
   }));
-  const speakers = phrases.length ? findTurns(known, phrases, model) : known;
-  const speakerOfWord = phrases.flatMap(phrase => {
-    const speaker = speakers.find(found => found.phrases.includes(phrase));
-    return phrase.words.map(() => speaker);
-  });
-  const heard = [...new Set(speakerOfWord)];
+  const { speakers, points } = groupPhrases(phrases, model.scale);
   return {
-    voices: speakerOfWord.map(speaker => heard.indexOf(speaker)),
-    voiceprints: heard.map(({ point }) => rounded(model.voiceprintOf(point))),
+    voices: phrases.flatMap(({ words }, i) => words.map(() => speakers[i])),
+    voiceprints: points.map(point =>
+      model
+        .voiceprintOf(point.slice(0, voiceSize))
+        .map(value => rounded(value, 4)),
+    ),
     voiceModel: model.id,
-    phrases: phrases.map(({ start, end, point }) => ({
+    phrases: phrases.map(({ start, end, openness, point }) => ({
       start,
       end,
+      openness: rounded(openness, 2),
       voiceprint: pack(point),
     })),
-    memory: remembered(speakers, model),
   };
 }

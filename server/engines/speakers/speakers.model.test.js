@@ -12,7 +12,7 @@ import { createRecognitionEngine } from '../recognition/index.js';
 import { middleOf } from '../words.js';
 
 const engine = createRecognitionEngine(
-  readSettings(),
+  { ...readSettings(), recogniser: 'whisper', speakerModel: 'whisper' },
   pino({ level: 'silent' }),
 );
 const folder = await mkdtemp(path.join(os.tmpdir(), 'speakers-'));
