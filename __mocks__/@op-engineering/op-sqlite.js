@@ -10,7 +10,7 @@ exports.openAsync = async ({ name }) => {
   const database = new DatabaseSync(`${Dirs.DocumentDir}/${name}`, {
     enableForeignKeyConstraints: false,
   });
-  database.exec('PRAGMA synchronous = OFF');
+  database.exec('PRAGMA synchronous = OFF; PRAGMA journal_mode = MEMORY');
   return {
     async execute(sql, values = []) {
       if (!values.every(isScalar)) {

@@ -1,3 +1,4 @@
+import { Failure } from '../../../core/failures';
 import { openSqlite } from '../device/sqlite';
 import { migrate } from './migrations';
 
@@ -42,10 +43,15 @@ function statements(execute) {
  */
 export async function openDatabase(name, onWrite) {
   const connection = await openSqlite(name);
+  let isClosed = false;
   let queue = Promise.resolve();
   // One connection: without turns, a statement would join another's transaction.
   const inTurn = work => {
     const result = queue.then(async () => {
+      // Work that outlives its account ends quietly.
+      if (isClosed) {
+        throw new Failure('cancelled');
+      }
       const written = new Set();
       const value = await work((sql, values) => {
         written.add(WRITTEN_TABLE.exec(sql)?.[1]);
@@ -75,7 +81,11 @@ export async function openDatabase(name, onWrite) {
           throw error;
         }
       }),
-    close: () => inTurn(() => connection.close()),
+    close: () =>
+      inTurn(() => {
+        isClosed = true;
+        return connection.close();
+      }),
   };
   await db.run('PRAGMA foreign_keys = ON');
   await migrate(db);
