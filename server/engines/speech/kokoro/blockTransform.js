@@ -1,48 +1,81 @@
+import { Matrix, solve } from 'ml-matrix';
+
+// Where the polynomials are evaluated, besides 0, ∞ and ±1: at ±x and ±1/x for each
+// real, and on the unit circle at each angle. A real point is cheaper, but rounding
+// errors grow with their number. These were searched for to keep them inaudible.
+const POINTS = {
+  3: { reals: [2], angles: [] },
+  7: { reals: [1.28, 1.85, 3.61], angles: [] },
+  11: { reals: [1.18, 1.47, 2.07, 3.99], angles: [1.3, Math.PI - 1.3] },
+};
+
+const listOf = (length, at) => Array.from({ length }, (_, n) => at(n));
+
+/** The powers of `x`, scaled so that ∞ is a point like any other. */
+const powers = (x, length) =>
+  listOf(
+    length,
+    n =>
+      Math.sin(Math.atan(x)) ** n * Math.cos(Math.atan(x)) ** (length - 1 - n),
+  );
+const cosines = (angle, length) => listOf(length, n => Math.cos(angle * n));
+const sines = (angle, length) => listOf(length, n => Math.sin(angle * n));
+
 /**
  * Matrices that turn a convolution over blocks of time into fewer products.
  *
  * A block of `size` inputs yields `hop` outputs as
- * `output · ((kernel · taps) ⊙ (input · block))`. This is overlap-save by the
- * discrete Fourier transform, with each complex product done as three real
- * ones. Eleven taps then cost 2.3 products an output, and not 11.
+ * `output · ((kernel · taps) ⊙ (input · block))`, with `count` products. This is
+ * Toom-Cook multiplication, transposed, with each complex product done as three
+ * real ones. Eleven taps then cost 1.9 products an output, and not 11.
  */
 export function blockTransform(taps) {
-  // Longer blocks save products but cost more in the transforms themselves.
-  const size = 2 * (taps + 3);
+  const { reals, angles } = POINTS[taps];
+  const points = [
+    0,
+    Infinity,
+    1,
+    -1,
+    ...reals.flatMap(x => [x, -x, 1 / x, -1 / x]),
+  ];
+  const size = points.length + 2 * angles.length;
+  const count = points.length + 3 * angles.length;
   const hop = size - taps + 1;
-  const products = [];
 
-  for (let bin = 0; bin <= size / 2; bin++) {
-    const cos = n => Math.cos((2 * Math.PI * bin * n) / size);
-    const sin = n => Math.sin((2 * Math.PI * bin * n) / size);
-    const sum = n => cos(n) + sin(n);
-    const difference = n => sin(n) - cos(n);
-    if (bin === 0 || bin === size / 2) {
-      products.push({ input: cos, kernel: cos, output: n => cos(n) / size });
-    } else {
-      products.push(
-        { input: sum, kernel: cos, output: n => (2 * sum(n)) / size },
-        { input: sin, kernel: difference, output: n => (2 * cos(n)) / size },
-        { input: cos, kernel: sum, output: n => (-2 * sin(n)) / size },
-      );
-    }
-  }
-
-  const count = products.length;
+  const factors = length => [
+    ...points.map(x => powers(x, length)),
+    ...angles.flatMap(angle => {
+      const [real, imaginary] = [cosines(angle, length), sines(angle, length)];
+      return [real, imaginary, real.map((value, n) => value + imaginary[n])];
+    }),
+  ];
+  const values = [
+    ...points.map(x => powers(x, size)),
+    ...angles.flatMap(angle => [cosines(angle, size), sines(angle, size)]),
+  ];
+  // How the products add up to the whole polynomial's value at each point.
+  const sums = Matrix.zeros(size, count);
+  points.forEach((_, index) => sums.set(index, index, 1));
+  angles.forEach((_, index) =>
+    sums.setSubMatrix(
+      [
+        [1, -1, 0],
+        [-1, -1, 1],
+      ],
+      points.length + 2 * index,
+      points.length + 3 * index,
+    ),
+  );
+  const flat = matrix => Float32Array.from(matrix.to1DArray());
   return {
     size,
     hop,
     count,
-    input: matrix(count, size, (p, n) => products[p].input(n)),
-    kernel: matrix(count, taps, (p, n) => products[p].kernel(n)),
-    output: matrix(hop, count, (n, p) => products[p].output(n)),
+    input: flat(solve(values, sums).transpose()),
+    kernel: flat(new Matrix(factors(taps))),
+    output: flat(new Matrix(factors(hop)).transpose()),
   };
 }
-
-const matrix = (rows, columns, at) =>
-  Float32Array.from({ length: rows * columns }, (_, i) =>
-    at(Math.floor(i / columns), i % columns),
-  );
 
 /**
  * Which rows of a signal go into each block, and where each output row lies.
