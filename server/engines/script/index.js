@@ -19,9 +19,11 @@ const IN_BOTH_SCRIPTS = new Set(
 
 const SENTENCE = /[^。！？!?\n]+/gu;
 
-function toTraditional(text) {
-  return [...traditionalOf(text)].map(form => TYPED_FORMS.get(form) ?? form);
-}
+/** The characters of a Traditional text, each in the form that people type. */
+export const typedForms = text =>
+  Array.from(text, form => TYPED_FORMS.get(form) ?? form);
+
+const toTraditional = text => typedForms(traditionalOf(text));
 
 const isSimplified = character =>
   !IN_BOTH_SCRIPTS.has(character) && toTraditional(character)[0] !== character;
