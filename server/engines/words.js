@@ -34,20 +34,21 @@ export const textOf = words => words.map(word => word.w).join('');
 export const middleOf = ({ start, end }) => (start + end) / 2;
 
 /** Each character of `text` with an equal share of the time from `start` to `end`. */
-function spread({ text, start, end }) {
+function spread({ text, start, end, risk }) {
   const characters = [...text.replace(UNWRITABLE, '')];
 
   const step = (end - start) / Math.max(1, characters.filter(isSaid).length);
   let at = start;
   return characters.map(character => ({
     character,
+    risk,
     start: at,
     end: (at += isSaid(character) ? step : 0),
   }));
 }
 
 /**
- * Words from a recogniser's timed `pieces`, `{text, start, end}`. `respell` sees
+ * Words from a recogniser's timed `pieces`, `{text, start, end, risk?}`. `respell` sees
  * the whole text and must keep its number of characters.
  */
 export function wordsOfPieces(pieces, respell = text => text) {
@@ -57,13 +58,17 @@ export function wordsOfPieces(pieces, respell = text => text) {
   const timeAt = [...text].flatMap((character, i) =>
     Array(character.length).fill(timed[i]),
   );
-  return [...text.matchAll(WORD)].map(
-    ({ 0: w, 1: before, 2: body, index }) => ({
+  return [...text.matchAll(WORD)].map(({ 0: w, 1: before, 2: body, index }) => {
+    const from = index + before.length;
+    const letters = timeAt.slice(from, from + body.length);
+    const risk = Math.max(...letters.map(letter => letter.risk));
+    return {
       w: w.replace(/\s+/g, ' '),
-      start: timeAt[index + before.length].start,
-      end: timeAt[index + before.length + body.length - 1].end,
-    }),
-  );
+      start: letters[0].start,
+      end: letters.at(-1).end,
+      ...(risk > 0 && { risk }),
+    };
+  });
 }
 
 /** `words` with times that rise from `earliest`, each taking some and none shared. */

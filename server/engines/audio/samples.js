@@ -6,12 +6,12 @@ import {
   SPEECH_RATE,
 } from '../../../core/wav.js';
 
-const EVEN_PEAK = 0.5;
-const MOST_GAIN = 50;
 const QUIET_SAMPLES = 0.04 * SPEECH_RATE;
 
 export const secondsOf = samples => samples.length / SPEECH_RATE;
 export const sampleAt = seconds => Math.round(seconds * SPEECH_RATE);
+export const samplesIn = (samples, { start, end }) =>
+  samples.subarray(sampleAt(start), sampleAt(end));
 
 export async function readSpeech(path) {
   const bytes = await readFile(path);
@@ -34,16 +34,6 @@ export function joinSamples(parts) {
     at += part.length;
   }
   return all;
-}
-
-/** A copy at the level that the models know best. */
-export function evenLevel(samples) {
-  const peak = samples.reduce(
-    (most, value) => Math.max(most, Math.abs(value)),
-    0,
-  );
-  const gain = Math.min(MOST_GAIN, EVEN_PEAK / peak);
-  return samples.map(value => value * gain);
 }
 
 /** The time between `from` and `to` at which a cut does least harm. */

@@ -1,25 +1,23 @@
-import { readSpeech, secondsOf } from '../audio/samples.js';
+import { readSpeech } from '../audio/samples.js';
+import { inSequence, textOf } from '../words.js';
 import { listen, mainLanguage } from './listen.js';
 import { writeNumbers } from './numbers.js';
-import { punctuate } from './punctuation.js';
-import { textOf } from '../words.js';
 
-/** A short recording as plain text. `language` is that of the speech, whatever the task. */
+/** A short recording's `{text, words: [{w, start, end}], language}`, with no speakers. */
 export async function hearRecording(
-  { recogniser, findSpeech },
-  { audioPath, task },
+  parts,
+  { audioPath, language = 'auto', heardLanguages },
   signal,
 ) {
-  const samples = await readSpeech(audioPath);
-  const spans = await findSpeech(samples);
-  const audio = { samples, spans, from: 0, to: secondsOf(samples) };
-  const { words } = await listen(recogniser, audio, {
-    language: 'auto',
-    task,
-    signal,
-  });
+  const heard = await listen(
+    parts,
+    { samples: await readSpeech(audioPath) },
+    { language, heardLanguages, signal },
+  );
+  const words = writeNumbers(inSequence(heard.words, 0));
   return {
-    text: textOf(writeNumbers(punctuate(words, spans))).trim(),
+    text: textOf(words).trim(),
+    words: words.map(({ w, start, end }) => ({ w, start, end })),
     language: mainLanguage(words),
   };
 }

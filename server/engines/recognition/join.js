@@ -2,6 +2,7 @@
 // samples, so neither waits for the other's text.
 import { OVERLAP_SEC, SEGMENT_SEC } from '../../../core/segmentGrid.js';
 import { quietestAt, sampleAt, secondsOf } from '../audio/samples.js';
+import { gapsOf } from '../audio/spans.js';
 
 /** How much of a segment's end decides its join. The detector needs a run-up. */
 export const ENDING_SEC = 5;
@@ -15,12 +16,7 @@ export const isFollowed = (last, durationSec) =>
   !last && durationSec > SEGMENT_SEC - 0.01;
 
 function bestPause(spans, from, to) {
-  return [{ end: 0 }, ...spans]
-    .map(({ end }, i) => ({
-      start: Math.max(from, end),
-      end: Math.min(to, spans[i]?.start ?? to),
-    }))
-    .filter(({ start, end }) => start < end)
+  return gapsOf(spans, from, to)
     .map(({ start, end }) => ({
       start: Math.max(start, end - AMPLE_PAUSE_SEC),
       end,

@@ -1,8 +1,18 @@
-import { joinSamples } from '../audio/samples.js';
-import { withoutLoops } from '../whisper/repeats.js';
+import { liftQuiet } from '../audio/level.js';
+import { joinSamples, secondsOf } from '../audio/samples.js';
+import {
+  gapsOf,
+  inOrder,
+  mergeSpans,
+  SHORTEST_PAUSE_SEC,
+  speechSeconds,
+} from '../audio/spans.js';
+import { withMasked } from '../audio/voiceActivity.js';
+import { openingWindow, planWindows } from '../audio/windows.js';
 import { toHongKong } from '../script/index.js';
-import { planWindows, speechSeconds } from '../audio/windows.js';
+import { withoutLoops } from '../whisper/repeats.js';
 import { partsOfWord, wordsOfPieces } from '../words.js';
+import { punctuate } from './punctuation.js';
 
 const STATE_SEC = 0.02;
 // Whisper now and then passes over a sentence. This much speech without a word
@@ -11,35 +21,33 @@ const SKIPPED_SEC = 1.2;
 // Less than this is the edge of a word that was heard.
 const SLIVER_SEC = 0.3;
 
-function wordsOfTurn({ language, pieces }, window, task) {
-  const mandarin = language === 'cmn' || task === 'written-chinese';
+function inSource(window, { start, end }) {
+  const from = window.sourceTime(start);
+  return { start: from, end: from + end - start };
+}
+
+function wordsOfTurn({ language, pieces }, window) {
   // Japanese has characters of its own.
   const respell = text =>
-    language === 'ja' ? text : toHongKong(text, { mandarin });
-  return wordsOfPieces(pieces, respell).map(({ w, start, end }) => {
-    const from = window.sourceTime(start);
-    return { w, start: from, end: from + end - start, language };
+    language === 'ja'
+      ? text
+      : toHongKong(text, { mandarin: language === 'cmn' });
+  return wordsOfPieces(pieces, respell).map(word => ({
+    ...word,
+    ...inSource(window, word),
+    language,
+  }));
+}
+
+const wordsOf = (turns, window) =>
+  withoutLoops(turns.flatMap(turn => wordsOfTurn(turn, window)));
+
+/** `words` as speech that goes on, with no mark after the last. */
+function unfinished(words) {
+  return words.map((word, i) => {
+    const { before, body } = partsOfWord(word);
+    return i === words.length - 1 ? { ...word, w: before + body } : word;
   });
-}
-
-async function hearWindow(recogniser, window, options) {
-  const { turns, voiceStates } = await recogniser.recognise(window, options);
-  const words = withoutLoops(
-    turns.flatMap(turn => wordsOfTurn(turn, window, options.task)),
-  );
-  if (window.cutShort && words.length) {
-    // The recogniser takes the end of its audio for the end of a sentence.
-    const { before, body } = partsOfWord(words.at(-1));
-    words.at(-1).w = before + body;
-  }
-  return { window, words, voiceStates };
-}
-
-function skippedStretches(words, spans, from, to) {
-  const starts = [from, ...words.map(word => word.end)];
-  return starts
-    .map((start, i) => ({ start, end: words[i]?.start ?? to }))
-    .filter(gap => speechSeconds(spans, gap.start, gap.end) >= SKIPPED_SEC);
 }
 
 function statesOf(heard) {
@@ -56,40 +64,96 @@ function statesOf(heard) {
   return { data, width, times: Float32Array.from(times) };
 }
 
+/** Characters of each language: those `before`, and those of `words`. */
+function countLanguages(words, before) {
+  const counts = { ...before };
+  for (const { language, w } of words) {
+    counts[language] = (counts[language] ?? 0) + w.length;
+  }
+  return counts;
+}
+
 /**
- * The words spoken in `samples` between `from` and `to`, each with its language,
- * and the recogniser's `states` for telling voices apart, if it has any.
+ * The punctuated `words` spoken in `samples` between `from` and `to`, the `spans`
+ * of speech, and the recogniser's `states` for telling voices apart, if it has any.
+ * If the audio `goesOn`, its end is no pause. `onWords` gets the words so far.
+ * With `previews` the first of them come early, from a short window that serves only that.
  *
- * A recogniser is `{recognise({samples, spans}, options)}`, which gives
- * `{turns: [{language, pieces: [{text, start, end}]}], voiceStates?}`.
+ * A recogniser is `{recognise({samples, spans}, {language, heardLanguages, signal, onTurns})}`.
+ * It gives `{turns: [{language, pieces: [{text, start, end, risk?}]}], spans?, voiceStates?}`,
+ * where `spans` are those in which it found speech and `risk` is the chance of an error.
  */
 export async function listen(
-  recogniser,
-  { samples, spans, from, to },
-  options,
+  { recogniser, findSpeech },
+  { samples, from = 0, to = secondsOf(samples), goesOn, previews },
+  { onWords, ...options },
 ) {
-  async function hearBetween(start, end, speech, onWords) {
+  const detected = await findSpeech(samples);
+  const lifted = liftQuiet(samples);
+  const words = [];
+  const spoken = [];
+
+  function punctuated(more = []) {
+    const spans = mergeSpans([...detected, ...spoken]);
+    if (
+      goesOn &&
+      spans.at(-1)?.end >= secondsOf(samples) - SHORTEST_PAUSE_SEC
+    ) {
+      spans.at(-1).end = Infinity;
+    }
+    return punctuate(inOrder([...words, ...more]), spans);
+  }
+
+  let shownUntil = 0;
+  function show(soFar) {
+    if (soFar.at(-1)?.end > shownUntil) {
+      shownUntil = soFar.at(-1).end;
+      onWords?.(unfinished(soFar));
+    }
+  }
+
+  async function hear(window) {
+    options.signal?.throwIfAborted();
+    const draft = turns => show(punctuated(wordsOf(turns, window)));
+    const result = await recogniser.recognise(window, {
+      ...options,
+      heardLanguages: countLanguages(words, options.heardLanguages),
+      onTurns: onWords && draft,
+    });
+    draft(result.turns);
+    return result;
+  }
+
+  async function hearBetween(speech, ...limits) {
     const heard = [];
-    for (const window of planWindows(samples, speech, start, end)) {
-      options.signal?.throwIfAborted();
-      heard.push(await hearWindow(recogniser, window, options));
-      onWords?.(heard.flatMap(part => part.words));
+    for (const window of planWindows(lifted, speech, ...limits)) {
+      const result = await hear(window);
+      // The recogniser takes the end of its audio for the end of a sentence.
+      const said = wordsOf(result.turns, window);
+      words.push(...(window.cutShort ? unfinished(said) : said));
+      const spans = result.spans ?? window.spans.filter(span => !span.unsure);
+      spoken.push(...spans.map(span => inSource(window, span)), ...said);
+      heard.push({ window, voiceStates: result.voiceStates });
     }
     return heard;
   }
 
-  const heard = await hearBetween(from, to, spans, options.onWords);
-  const words = heard.flatMap(part => part.words);
-  const gaps = words.length ? skippedStretches(words, spans, from, to) : [];
-  for (const { start, end } of gaps) {
-    const unheard = spans.filter(
-      span => speechSeconds([span], start, end) > SLIVER_SEC,
-    );
-    const again = await hearBetween(start, end, unheard);
-    words.push(...again.flatMap(part => part.words));
+  const opening = previews && onWords && openingWindow(lifted, detected);
+  if (opening) {
+    await hear(opening);
+  }
+  const heard = await hearBetween(withMasked(samples, detected), from, to);
+  const speech = mergeSpans(spoken);
+  for (const gap of words.length ? gapsOf(words, from, to) : []) {
+    const secondsIn = spans => speechSeconds(spans, gap.start, gap.end);
+    if (secondsIn(speech) >= SKIPPED_SEC) {
+      const unheard = speech.filter(span => secondsIn([span]) > SLIVER_SEC);
+      await hearBetween(unheard, gap.start, gap.end);
+    }
   }
   return {
-    words: words.sort((a, b) => a.start - b.start),
+    words: punctuated(),
+    spans: mergeSpans([...detected, ...spoken]),
     states: statesOf(heard),
   };
 }

@@ -5,8 +5,8 @@ import {
   sampleAt,
   secondsOf,
 } from '../audio/samples.js';
-import { SHORTEST_PAUSE_SEC } from '../audio/voiceActivity.js';
 import { inSequence, textOf } from '../words.js';
+import { doubted } from './doubt.js';
 import {
   ENDING_SEC,
   isFollowed,
@@ -15,8 +15,8 @@ import {
 } from './join.js';
 import { listen, mainLanguage } from './listen.js';
 import { writeNumbers } from './numbers.js';
-import { punctuate, spaceAfter } from './punctuation.js';
-import { preferVocabulary } from './vocabulary.js';
+import { spaceAfter } from './punctuation.js';
+import { preferring } from './vocabulary.js';
 
 /**
  * @typedef {object} Request One grid segment.
@@ -83,58 +83,44 @@ async function readSegment(request, findSpeech) {
   };
 }
 
-/** Speech that reaches the end of a segment goes on in the next. */
-const openEnded = (spans, endSec) =>
-  spans.map(span =>
-    span.end < endSec - SHORTEST_PAUSE_SEC ? span : { ...span, end: Infinity },
-  );
-
 /**
  * @param {Request} request
  * @returns {Promise<Result>} Until then, `update({text})` gives the words so far.
  */
 export async function transcribeSegment(
-  { recogniser, findSpeech, speakers },
+  parts,
   request,
   { signal, update } = {},
 ) {
-  const { startSec, language = 'auto', vocabulary = [] } = request;
+  const { startSec, language = 'auto', heardLanguages } = request;
   // Until the result is made, times count from the first of `samples`.
-  const { samples, goesOn, origin, from, to } = await readSegment(
-    request,
-    findSpeech,
-  );
-  const found = await findSpeech(samples);
-  const spans = goesOn ? openEnded(found, secondsOf(samples)) : found;
+  const { origin, ...audio } = await readSegment(request, parts.findSpeech);
+  const preferTerms = preferring(request.vocabulary ?? []);
 
   function written(heard) {
-    const words = writeNumbers(
-      preferVocabulary(inSequence(punctuate(heard, spans), from), vocabulary),
-    );
+    const words = writeNumbers(preferTerms(inSequence(heard, audio.from)));
     if (words.length && startSec > 0) {
       words[0].w = spaceAfter({ w: '' }, words[0]) + words[0].w.trimStart();
     }
     return words;
   }
 
+  const onWords = soFar => update({ text: textOf(written(soFar)) });
   const heard = await listen(
-    recogniser,
-    { samples, spans, from, to },
-    {
-      language,
-      task: 'transcribe',
-      signal,
-      onWords: update && (soFar => update({ text: textOf(written(soFar)) })),
-    },
+    parts,
+    { ...audio, previews: startSec === 0 },
+    { language, heardLanguages, signal, onWords: update && onWords },
   );
   const words = written(heard.words);
-  const { voices, voiceprints, phrases, voiceModel } = await speakers.label({
-    samples,
-    spans: found,
-    words,
-    states: heard.states,
-    voiceModel: request.voiceModel,
-  });
+  const doubts = doubted(words);
+  const { voices, voiceprints, phrases, voiceModel } =
+    await parts.speakers.label({
+      samples: audio.samples,
+      spans: heard.spans,
+      words,
+      states: heard.states,
+      voiceModel: request.voiceModel,
+    });
 
   const jobTime = seconds => Math.round((origin + seconds) * 100) / 100;
   const inJob = ({ start, end }) => ({
@@ -147,10 +133,10 @@ export async function transcribeSegment(
       w: word.w,
       ...inJob(word),
       voice: voices[i],
-      ...(word.doubt && { doubt: true }),
+      ...(doubts.has(word) && { doubt: true }),
     })),
     voiceprints,
-    phrases: (phrases ?? []).map(phrase => ({ ...phrase, ...inJob(phrase) })),
+    phrases: phrases.map(phrase => ({ ...phrase, ...inJob(phrase) })),
     voiceModel,
     language: mainLanguage(words),
   };

@@ -60,14 +60,19 @@ function findSpeech(samples) {
 }
 
 const speakers = {
-  label: ({ words }) => ({ voices: words.map(() => 0), voiceprints: [] }),
+  label: ({ words }) => ({
+    voices: words.map(() => 0),
+    voiceprints: [],
+    phrases: [],
+  }),
 };
 
 async function transcribe(
   { samples, characters },
-  { drifts = [0], hears = pieces => pieces, alone = false } = {},
+  { drifts = [0], hears = pieces => pieces, alone = false, drafting } = {},
 ) {
   const windows = [];
+  const drafts = [];
   const segments = [];
   const count = segmentCountOf(secondsOf(samples));
   let previous = null;
@@ -95,12 +100,16 @@ async function transcribe(
       encodeWav(floatToPcm(samples.subarray(start, last ? undefined : end))),
     );
     const parts = { recogniser: { recognise }, findSpeech, speakers };
-    const segment = await transcribeSegment(parts, {
-      ...own,
-      last,
-      previous,
-      nextBeganAlone: alone,
-    });
+    const segment = await transcribeSegment(
+      parts,
+      {
+        ...own,
+        last,
+        previous,
+        nextBeganAlone: alone,
+      },
+      { update: drafting && (({ text }) => drafts.push(text)) },
+    );
     assert.equal(segment.words.map(word => word.w).join(''), segment.text);
     previous = alone ? null : own;
     segments.push(segment);
@@ -112,7 +121,7 @@ async function transcribe(
       (word, i) => word.start < word.end && !(word.start < words[i - 1]?.start),
     ),
   );
-  return { text, words, windows };
+  return { text, words, windows, drafts };
 }
 
 const bare = text => text.replace(/\p{P}/gu, '');
@@ -169,6 +178,7 @@ test('silence is never sent to the recogniser, and a long pause costs nothing', 
     text: '',
     words: [],
     windows: [],
+    drafts: [],
   });
   const { windows } = await transcribe(
     record(29, [
@@ -190,6 +200,38 @@ test('a sentence that the recogniser passes over is heard again', async () => {
   assert.equal(
     (await transcribe(record(8, lines), { hears })).text,
     '早晨。今日天氣真係幾好。再見。',
+  );
+});
+
+test("a job's first draft comes from a short window, and drafts only grow", async () => {
+  const lines = [1, 5, 9, 13, 17, 21].map(at => [
+    at,
+    '今日天氣真係幾好所以我哋去行山',
+  ]);
+  const { text, windows, drafts } = await transcribe(record(26, lines), {
+    drafting: true,
+  });
+  assert.ok(windows[0] < 3.5);
+  assert.equal(drafts.length, 3);
+  assert.ok(
+    drafts.every(
+      (draft, i) =>
+        text.startsWith(draft.slice(0, -1)) &&
+        !(draft.length <= drafts[i - 1]?.length),
+    ),
+  );
+  assert.equal(text, lines.map(([, line]) => `${line}。`).join(''));
+});
+
+test('the riskiest words are doubted, but never more than a fifth', async () => {
+  const hears = pieces =>
+    pieces.map((piece, i) => ({ ...piece, risk: 0.5 + i / 100 }));
+  const { words } = await transcribe(record(4, [[1, '聽日朝早喺碼頭等你哋']]), {
+    hears,
+  });
+  assert.deepEqual(
+    words.filter(word => word.doubt).map(word => word.w),
+    ['你', '哋。'],
   );
 });
 

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { readingsOf, soundGap } from './sounds.js';
+import { readingsOf, soundGap } from '../script/sounds.js';
 import {
   bodyOf,
   isUnspaced,
@@ -73,9 +73,12 @@ function spellingMiss(heard, listed) {
   return miss <= slips && !isOtherWord && !isUnspaced(said) ? miss : Infinity;
 }
 
-function matchesOf(heard, entry) {
+function termOf(entry) {
   const text = entry.normalize().trim();
-  const listed = unitsOf(wordsOfPieces([{ text, start: 0, end: 0 }]));
+  return { text, listed: unitsOf(wordsOfPieces([{ text, start: 0, end: 0 }])) };
+}
+
+function matchesOf(heard, { text, listed }) {
   const size = listed.length;
   const [missOf, lengths] = isUnspaced(text)
     ? [soundMiss, [size]]
@@ -102,11 +105,11 @@ function matchesOf(heard, entry) {
   return matches;
 }
 
-/** Writes each listed name or term wherever the words sound like it. The longest, then the nearest, wins. */
-export function preferVocabulary(words, vocabulary) {
+// The longest term wins, then the nearest.
+function withTerms(words, terms) {
   const heard = unitsOf(words);
-  const matches = vocabulary
-    .flatMap(entry => matchesOf(heard, entry))
+  const matches = terms
+    .flatMap(term => matchesOf(heard, term))
     .sort((a, b) => b.size - a.size || a.miss - b.miss);
   const chosen = [];
   for (const match of matches) {
@@ -116,7 +119,15 @@ export function preferVocabulary(words, vocabulary) {
   }
   const result = [...words];
   for (const { from, to, text } of chosen.sort((a, b) => b.from - a.from)) {
-    result.splice(from, to - from, ...rewrite(words.slice(from, to), text));
+    // The list settles what the recogniser was unsure of.
+    const replaced = words.slice(from, to).map(({ risk, ...word }) => word);
+    result.splice(from, to - from, ...rewrite(replaced, text));
   }
   return result;
+}
+
+/** A function that writes each listed name or term wherever words sound like it. */
+export function preferring(vocabulary) {
+  const terms = vocabulary.map(termOf);
+  return words => (terms.length ? withTerms(words, terms) : words);
 }

@@ -1,11 +1,12 @@
 import { secondsOf } from '../audio/samples.js';
+import { spansWithin } from '../audio/spans.js';
+import { timePieces } from '../whisper/alignment.js';
 import { createGuides } from '../whisper/guide/index.js';
 import { openWordList } from '../whisper/guide/wordList.js';
-import { timePieces } from '../whisper/alignment.js';
+import { heardSpans } from '../whisper/heardSpans.js';
 import {
   detectLanguage,
   languageToken,
-  STRAY_LETTERS,
   turnsOf,
 } from '../whisper/languages.js';
 import { openModel } from '../whisper/model.js';
@@ -15,50 +16,62 @@ import { after } from '../whisper/tokenTree.js';
 
 const MOST_TOKENS_A_SECOND = 20;
 const SPARE_SEC = 0.5;
+const DRAFT_MS = 300;
 
-/** Whisper as a recogniser. The adapter, if there is one, serves the `transcribe` task. */
+/** Calls `onTurns` with what a search has written so far, a few times a second. */
+function drafting(onTurns, spans, detected) {
+  let due = 0;
+  return steps => {
+    if (performance.now() >= due && steps.some(step => step.text)) {
+      const reach = Math.max(
+        spans[0].start,
+        ...steps.slice(-3).map(step => step.focus),
+      );
+      const soFar = spansWithin(spans, 0, reach + SPARE_SEC);
+      onTurns(turnsOf(timePieces(steps, soFar), detected));
+      due = performance.now() + DRAFT_MS;
+    }
+  };
+}
+
+/** Whisper as a recogniser (see listen.js), with its adapter if it has one. */
 export async function openWhisper(options) {
-  const { config, tokens, encode, openSyllableHead, openDecoder } =
-    await openModel(options);
+  const {
+    config,
+    tokens,
+    encode,
+    openLateLayers,
+    openSyllableHead,
+    openDecoder,
+  } = await openModel(options);
   const { adapterPath } = options.model;
   const hearSyllables = adapterPath && (await openSyllableHead(adapterPath));
   const guideFor = adapterPath && createGuides(await openWordList());
-  const adapterFor = task => (task === 'transcribe' ? adapterPath : undefined);
-  const decoders = new Map();
-  let latest;
+  const treeFor = await openDecoder(adapterPath);
+  await openLateLayers();
+  const start = config.decoder_start_token_id;
 
-  async function decoderFor(task) {
-    const path = adapterFor(task);
-    if (!decoders.has(path)) {
-      decoders.set(path, await openDecoder(path));
-    }
-    return decoders.get(path);
-  }
-
-  // Translation asks for two texts of the same audio, one after the other.
-  async function encodeOnce(samples) {
-    const bytes = Buffer.from(
-      samples.buffer,
-      samples.byteOffset,
-      samples.byteLength,
-    );
-    if (!latest?.bytes.equals(bytes)) {
-      latest = { bytes, ...(await encode(samples)) };
-    }
-    return latest;
-  }
-
-  async function recognise({ samples, spans }, { language, task, signal }) {
-    const { states, layers, voiceStates } = await encodeOnce(samples);
-    const frames = (adapterFor(task) ? await hearSyllables(layers) : []).slice(
+  async function recognise(window, { signal, onTurns, ...asked }) {
+    const { states, layers, voiceStates } = await encode(window.samples);
+    const seconds = secondsOf(window.samples) + SPARE_SEC;
+    const frames = (adapterPath ? await hearSyllables(layers) : []).slice(
       0,
-      (secondsOf(samples) + SPARE_SEC) / SYLLABLE_FRAME_SEC,
+      seconds / SYLLABLE_FRAME_SEC,
     );
-    const tree = await (await decoderFor(task))(states);
-    const start = config.decoder_start_token_id;
+    const spans = adapterPath
+      ? heardSpans(window.spans, frames)
+      : window.spans.filter(span => !span.unsure);
+    if (!spans.length) {
+      return { turns: [], spans, voiceStates };
+    }
+    const tree = await treeFor(states);
     const [scores] = await tree.grow([after(null, start)]);
-    const detected = detectLanguage(config, scores, language, frames);
-    const isAdapted = detected === 'zh' && adapterFor(task);
+    const { code: detected, forbidden } = detectLanguage(
+      config,
+      { scores, frames, spans },
+      asked,
+    );
+    const isAdapted = detected === 'zh' && adapterPath;
     const opening = [
       start,
       languageToken(config, isAdapted ? 'yue' : detected),
@@ -69,22 +82,18 @@ export async function openWhisper(options) {
       opening,
       tokens,
       spans,
-      inOrder: true,
       guide: isAdapted ? guideFor(frames) : undefined,
-      forbidden: detected === 'zh' ? STRAY_LETTERS : undefined,
+      forbidden,
       mostTokens: Math.min(
         config.max_target_positions - opening.length,
-        Math.ceil(MOST_TOKENS_A_SECOND * (secondsOf(samples) + SPARE_SEC)),
+        Math.ceil(MOST_TOKENS_A_SECOND * seconds),
       ),
       signal,
+      onSteps: onTurns && drafting(onTurns, spans, detected),
     });
-    return { turns: turnsOf(timePieces(steps, spans), detected), voiceStates };
+    const turns = turnsOf(timePieces(steps, spans), detected);
+    return { turns, spans, voiceStates };
   }
 
-  return {
-    recognise,
-    async prepare(task) {
-      await decoderFor(task);
-    },
-  };
+  return { recognise };
 }

@@ -1,5 +1,4 @@
 import { hearRecording } from './hear.js';
-import { checkTranscription } from './selfCheck.js';
 import { openSenseVoice } from './senseVoice.js';
 import { createSpeakerFinder } from '../speakers/index.js';
 import { transcribeSegment } from './transcribe.js';
@@ -11,14 +10,11 @@ const OPENERS = { sensevoice: openSenseVoice, whisper: openWhisper };
 export default async function open(options) {
   const parts = {
     speakers: await createSpeakerFinder(options),
-    findSpeech: await openVoiceActivity(),
-    recogniser: options.model && (await OPENERS[options.model.kind](options)),
+    findSpeech: await openVoiceActivity(options.detectorFolder),
+    recogniser: await OPENERS[options.model.kind](options),
   };
   return {
-    // Opening the speaker finder was its check.
-    checkSpeakers() {},
-    checkTranscription: () => checkTranscription(parts),
-    prepare: task => parts.recogniser.prepare(task),
+    prepare: () => {},
     transcribe: (request, call) => transcribeSegment(parts, request, call),
     hear: (request, { signal }) => hearRecording(parts, request, signal),
   };

@@ -29,7 +29,7 @@ export const ALWAYS = [
     '嚇',
   ),
   rule('(?<=[这那哪心家夜])里|里(?=[面边头])', '裏'),
-  rule('(?<=千)其(?=[唔咪要记])', '祈'),
+  rule('(?<=千)[其奇](?=[唔咪要记])', '祈'),
 ];
 
 /** For text that may be Simplified. */

@@ -12,12 +12,16 @@ const LONGEST_PIECE_SEC = 0.8;
 /** Steps grouped so that each piece ends with a whole character. */
 function piecesOf(steps) {
   const pieces = [];
-  let rows = [];
-  for (const { text, attention } of steps) {
-    rows.push(...attention);
-    if (text) {
-      pieces.push({ text, rows });
-      rows = [];
+  let own = [];
+  for (const step of steps) {
+    own.push(step);
+    if (step.text) {
+      pieces.push({
+        text: step.text,
+        rows: own.flatMap(({ attention }) => attention),
+        risk: 1 - own.reduce((chance, { sureness }) => chance * sureness, 1),
+      });
+      own = [];
     }
   }
   return pieces;
@@ -82,7 +86,7 @@ function onsetsOf(pieces, spans) {
 }
 
 /**
- * A search's `steps` as pieces `{text, start, end}`, timed by where the
+ * A search's `steps` as pieces `{text, start, end, risk}`, timed by where the
  * alignment heads looked. A piece lies within one of the `spans` of speech and
  * lasts until the next. Punctuation takes no time.
  */
@@ -101,8 +105,8 @@ export function timePieces(steps, spans) {
     });
   });
   let at = said[0].start;
-  return pieces.map(({ text, start = at, end = at }) => {
+  return pieces.map(({ text, start = at, end = at, risk }) => {
     at = end;
-    return { text, start, end };
+    return { text, start, end, risk };
   });
 }

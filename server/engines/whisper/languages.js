@@ -1,3 +1,4 @@
+import { lengthOf } from '../audio/spans.js';
 import { anyCantonese, anyForeign, anyMandarin } from './guide/syllables.js';
 
 // The adapter hears English and Mandarin well under the Cantonese token, so
@@ -5,6 +6,13 @@ import { anyCantonese, anyForeign, anyMandarin } from './guide/syllables.js';
 const CLEAR_LEAD = 4.5;
 // Whisper calls a window English even if it holds a Chinese turn this long.
 const TURN_SYLLABLES = 4;
+// What the job's language gains in a window with one second of speech.
+const HABIT = 12;
+const PRESUMED_CHARACTERS = 10;
+const SCRIPTS = {
+  ja: '\\p{scx=Hiragana}\\p{scx=Katakana}',
+  ko: '\\p{sc=Hangul}',
+};
 const CANTONESE = /[嘅咗喺唔佢哋冇啲嗰嘢咁噉乜咩㗎喇啦嚟睇畀俾]/;
 const MANDARIN = /[的是了在們们這这那他她沒没嗎吗很]/;
 const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
@@ -25,31 +33,61 @@ function longestChineseTurn(frames) {
   return longest;
 }
 
+// Whisper says `zh` for Cantonese and Mandarin alike.
+const whisperCode = code => (['yue', 'cmn'].includes(code) ? 'zh' : code);
+
+/** The job's language so far, which is Chinese until enough of another has been heard. */
+function usualLanguage(heardLanguages = {}) {
+  const counts = { zh: PRESUMED_CHARACTERS };
+  for (const [code, count] of Object.entries(heardLanguages)) {
+    counts[whisperCode(code)] = (counts[whisperCode(code)] ?? 0) + count;
+  }
+  return Object.entries(counts).reduce((a, b) => (a[1] >= b[1] ? a : b));
+}
+
+// Under the Chinese token Whisper takes slurred Cantonese for Vietnamese, and a
+// lone syllable for Korean. So other letters need some sign of their language.
+function strayLetters(isPossible) {
+  const allowed = Object.entries(SCRIPTS)
+    .filter(([code]) => isPossible(code))
+    .map(([, letters]) => letters);
+  return new RegExp(`[\\p{L}--[a-zA-Zé\\p{scx=Han}${allowed.join('')}]]`, 'v');
+}
+
 /**
- * The language to decode in, from the `scores` of the first step and the syllable
- * head's `frames`. Whisper says `zh` for Cantonese too. Only `auto` looks beyond
- * Chinese and English.
+ * The `code` of the language to decode a window in, and the letters that are
+ * `forbidden` there, from the `scores` of the first step, the syllable head's
+ * `frames` and the `spans` of speech. The less speech it has, the more the job's
+ * language counts. Only `auto` looks beyond Chinese and English.
  */
-export function detectLanguage(config, scores, asked, frames) {
-  const scoreOf = code => scores[languageToken(config, code)];
+export function detectLanguage(
+  config,
+  { scores, frames, spans },
+  { language, heardLanguages },
+) {
+  const [usual, characters] = usualLanguage(heardLanguages);
+  const habit =
+    (characters > PRESUMED_CHARACTERS ? HABIT : HABIT / 2) / lengthOf(spans);
+  const scoreOf = code =>
+    scores[languageToken(config, code)] + (code === usual ? habit : 0);
   const codes =
-    asked === 'auto'
+    language === 'auto'
       ? Object.keys(config.lang_to_id).map(name => name.slice(2, -2))
       : ['en'];
   const likeliest = codes.reduce((a, b) => (scoreOf(a) >= scoreOf(b) ? a : b));
+  const leadOf = code => scoreOf(code) - scoreOf('zh');
 
-  const leads = scoreOf(likeliest) > scoreOf('zh') + CLEAR_LEAD;
-  if (likeliest !== 'en') {
-    return leads && likeliest !== 'yue' ? likeliest : 'zh';
+  const leads = leadOf(likeliest) > CLEAR_LEAD;
+  const isChinese =
+    likeliest === 'en'
+      ? longestChineseTurn(frames) >= (leads ? TURN_SYLLABLES : 1)
+      : !leads || likeliest === 'yue';
+  if (!isChinese) {
+    return { code: likeliest };
   }
-  return longestChineseTurn(frames) >= (leads ? TURN_SYLLABLES : 1)
-    ? 'zh'
-    : 'en';
+  const isPossible = code => codes.includes(code) && leadOf(code) > -CLEAR_LEAD;
+  return { code: 'zh', forbidden: strayLetters(isPossible) };
 }
-
-/** Letters that Chinese text may not have: Whisper takes slurred Cantonese for Vietnamese. */
-export const STRAY_LETTERS =
-  /[\p{L}--[\0-\xff\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}]]/v;
 
 function chineseOf(text) {
   if (CANTONESE.test(text)) {

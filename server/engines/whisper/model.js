@@ -46,6 +46,7 @@ export async function openModel({ model, folder, threads }) {
   const quarter = config.encoder_layers / 4;
   const early = await stage(0, quarter);
   let late;
+  const openLateLayers = () => (late ??= stage(quarter, config.encoder_layers));
 
   /** The first quarter of the layers, whose states tell voices apart. */
   async function encodeEarly(samples, paddingSec = PADDING_SEC) {
@@ -72,9 +73,8 @@ export async function openModel({ model, folder, threads }) {
 
   /** The states of `samples`. The silence after them is thinned from `paddingSec` on. */
   async function encode(samples, paddingSec) {
-    late ??= await stage(quarter, config.encoder_layers);
     const { onward, voiceStates } = await encodeEarly(samples, paddingSec);
-    const layers = await late.run(onward);
+    const layers = await (await openLateLayers()).run(onward);
     return { states: layers.y, layers, voiceStates };
   }
 
@@ -102,5 +102,13 @@ export async function openModel({ model, folder, threads }) {
       new TokenTree(decoder, config, await listener.run({ x: states }));
   }
 
-  return { config, tokens, encodeEarly, encode, openSyllableHead, openDecoder };
+  return {
+    config,
+    tokens,
+    encodeEarly,
+    encode,
+    openLateLayers,
+    openSyllableHead,
+    openDecoder,
+  };
 }

@@ -1,6 +1,6 @@
 import { NO_GUIDE } from './guide/index.js';
 import { endingLoop } from './repeats.js';
-import { speechSeconds } from '../audio/windows.js';
+import { speechSeconds } from '../audio/spans.js';
 import { advance, focusOf, rewoundAt, START } from './progress.js';
 import { appendBytes } from './tokens.js';
 import { after, chain } from './tokenTree.js';
@@ -12,8 +12,6 @@ const MARGIN = 4;
 // The spare candidates stand in for those that would break a character.
 const CANDIDATES = BEAMS + 6;
 const LOOP = { rounds: 4, least: 14 };
-// Nothing ties a translation to the audio, so there a sentence said twice is a loop.
-const LOOSE_LOOP = { rounds: 2, least: 12 };
 // What a text loses for each second of speech that it stops short of, once past
 // the time that its last few tokens take.
 const COST_OF_SECOND_LEFT = 4;
@@ -70,24 +68,23 @@ function continuations(beam, scores, { tokens, spans, forbidden }) {
 }
 
 /**
- * The likeliest text after the `opening` tokens, as steps `{text, attention}`,
+ * The likeliest text after the `opening` tokens, as steps `{text, attention, sureness}`,
  * by a narrow beam search. It writes only whole characters and stops at a loop.
- * It writes nothing that matches `forbidden`. A text that is `inOrder` follows
- * the speech: it may not go back over it, nor stop short without cost. A `guide`
- * adds its own score to each text, and its own candidates.
+ * It writes nothing that matches `forbidden`. The text follows the speech: it may
+ * not go back over it, nor stop short without cost. A `guide`
+ * adds its own score to each text, and its own candidates. `onSteps` gets the
+ * leading text after each step.
  */
 export async function search(tree, options) {
-  const { opening, spans, inOrder, mostTokens, signal } = options;
+  const { opening, spans, mostTokens, signal } = options;
   const { guide = NO_GUIDE } = options;
   const blank = { pending: Buffer.alloc(0), guide };
   const shortfall = ({ progress }) =>
-    inOrder
-      ? COST_OF_SECOND_LEFT *
-        Math.max(
-          0,
-          speechSeconds(spans, progress.reach, Infinity) - LAST_TOKENS_SEC,
-        )
-      : 0;
+    COST_OF_SECOND_LEFT *
+    Math.max(
+      0,
+      speechSeconds(spans, progress.reach, Infinity) - LAST_TOKENS_SEC,
+    );
   const merit = beam =>
     beam.score +
     (beam.isEnded
@@ -95,12 +92,22 @@ export async function search(tree, options) {
       : beam.last.guided);
   const byMerit = (a, b) => merit(b) - merit(a);
 
+  /** Gives each new step its share of the chance among its rivals. */
+  function weigh(rivals) {
+    const open = rivals.filter(beam => !beam.isEnded);
+    const most = Math.max(...open.map(merit));
+    const chances = open.map(beam => Math.exp(merit(beam) - most));
+    const total = chances.reduce((sum, chance) => sum + chance, 0);
+    open.forEach((beam, i) => (beam.last.sureness = chances[i] / total));
+    return rivals;
+  }
+
   function endIfAstray(beam) {
     const keep =
-      (inOrder ? rewoundAt(beam.progress) : undefined) ??
+      rewoundAt(beam.progress) ??
       endingLoop(
         beam.steps.map(step => step.token),
-        inOrder ? LOOP : LOOSE_LOOP,
+        LOOP,
       )?.keep ??
       (beam.steps.length < mostTokens ? undefined : mostTokens);
 
@@ -123,7 +130,7 @@ export async function search(tree, options) {
       beams.map(beam => beam.node),
     );
     const ranked = beams
-      .flatMap((beam, i) => continuations(beam, scores[i], options))
+      .flatMap((beam, i) => weigh(continuations(beam, scores[i], options)))
       .sort(byMerit);
     const kept = ranked.length
       ? ranked
@@ -139,6 +146,7 @@ export async function search(tree, options) {
       beam => !beam.isEnded && (!best || merit(beam) > merit(best)),
     );
     fresh = beams.map(beam => beam.node);
+    options.onSteps?.((beams[0] ?? best).steps);
   }
 
   return best.steps;

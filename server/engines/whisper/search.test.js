@@ -4,8 +4,10 @@ import { createGuides } from './guide/index.js';
 import { framesOf } from './guide/testing/frames.js';
 import { createWordList } from './guide/wordList.js';
 import { timePieces } from './alignment.js';
+import { heardSpans } from './heardSpans.js';
 import { detectLanguage, turnsOf } from './languages.js';
 import { search } from './search.js';
+import { SYLLABLE_FRAME_SEC } from './syllableGraph.js';
 
 const LIFT = Buffer.from('𨋢');
 const SPELLINGS = [
@@ -46,7 +48,6 @@ async function run(next, options) {
     tokens,
     spans: [{ start: 0, end: 1 }],
     mostTokens: 100,
-    inOrder: true,
   };
   return search(tree, { ...defaults, ...options });
 }
@@ -114,24 +115,58 @@ test('under a guide, English neither starts over nor runs on past a stray syllab
   assert.equal(textOf(await run(onward, { guide })), ' a b');
 });
 
+const LANGUAGES = ['zh', 'en', 'vi', 'ko'];
+const config = {
+  lang_to_id: Object.fromEntries(LANGUAGES.map((id, i) => [`<|${id}|>`, i])),
+};
+const detect = (likeliest, said, seconds, heardLanguages) =>
+  detectLanguage(
+    config,
+    {
+      scores: LANGUAGES.map(code => (code === likeliest ? 0 : -9)),
+      frames: framesOf(said),
+      spans: [{ start: 0, end: seconds }],
+    },
+    { language: 'auto', heardLanguages },
+  );
+
 test('a Cantonese turn makes an English window Chinese, but no other', () => {
-  const config = { lang_to_id: { '<|zh|>': 0, '<|en|>': 1, '<|vi|>': 2 } };
-  const detect = (scores, said) =>
-    detectLanguage(config, scores, 'auto', framesOf(said));
   const turn = 'foreign gei2 dim2 hoi1 wui2';
-  assert.equal(detect([-9, 0, -9], 'si1 dou1 foreign hou2 laa1'), 'en');
-  assert.equal(detect([-9, 0, -9], turn), 'zh');
-  assert.equal(detect([-9, -9, 0], turn), 'vi');
+  assert.equal(detect('en', 'si1 dou1 foreign hou2 laa1', 9).code, 'en');
+  assert.equal(detect('en', turn, 9).code, 'zh');
+  assert.equal(detect('vi', turn, 9).code, 'vi');
 });
 
-test('a loop ends, even of punctuation or in a translation', async () => {
+test("one short window changes neither the job's language nor its script", () => {
+  assert.equal(detect('vi', 'ngo5 dei6', 1).code, 'zh');
+  assert.equal(detect('vi', 'ngo5 dei6', 2, { yue: 90 }).code, 'zh');
+  assert.equal(detect('vi', 'ngo5 dei6', 9, { yue: 90 }).code, 'vi');
+  assert.equal(detect('zh', 'foreign', 0.5, { ko: 90 }).code, 'ko');
+  assert.match('네', detect('ko', 'nei5', 0.4).forbidden);
+});
+
+test('a loop ends, even of punctuation', async () => {
   assert.equal(textOf(await run(() => ({ [STOP]: 0 }))), '。。');
-  assert.equal(
-    textOf(
-      await run(({ length }) => ({ [length % 6]: 0 }), { inOrder: false }),
-    ),
-    '甲乙丙丁戊己',
+});
+
+test('a step is as sure as it leads its rivals', async () => {
+  const script = [{ 0: 0 }, { 1: -0.7, 2: -0.7 }, { [END]: 0 }];
+  const steps = await run(written => script[written.length]);
+  assert.deepEqual(
+    steps.map(step => step.sureness.toFixed(2)),
+    ['1.00', '0.50'],
   );
+});
+
+test('the syllable head finds speech in a loud pause, but not in a stray mark or a tone', () => {
+  const frames = framesOf('ngo5 dei6 heoi3 sik6 faan6');
+  const end = frames.length * SYLLABLE_FRAME_SEC;
+  assert.equal(heardSpans([{ start: 0, end, unsure: true }], frames).length, 1);
+  assert.deepEqual(
+    heardSpans([{ start: 0, end, unsure: true }], framesOf('aa3')),
+    [],
+  );
+  assert.deepEqual(heardSpans([{ start: 5, end: 6 }], frames), []);
 });
 
 test('a piece starts where the heads looked, and ends with its speech', async () => {
@@ -146,7 +181,8 @@ test('a piece starts where the heads looked, and ends with its speech', async ()
     { start: 2, end: 2.4 },
   ];
   const steps = await run(written => script[written.length], { spans: apart });
-  assert.deepEqual(timePieces(steps, apart), [
+  const pieces = timePieces(steps, apart).map(({ risk, ...piece }) => piece);
+  assert.deepEqual(pieces, [
     { text: '甲', start: 0.2, end: 0.5 },
     { text: '。', start: 0.5, end: 0.5 },
     { text: '乙', start: 2, end: 2.4 },

@@ -48,6 +48,13 @@ test('English and digits stand for their syllables, and punctuation for none', (
   );
 });
 
+test('Cantonese spelt in Latin letters pays for each syllable as it goes', () => {
+  const guide = guideFor(framesOf('ngo5 dei6 maan6 maan6 haang4'));
+  for (const text of ['ngo ti man', 'ngotiman', 'NTM']) {
+    assert.ok(guide.after(text).score(WHOLE) < -7, text);
+  }
+});
+
 test('in Mandarin the guide only counts syllables, and refuses Cantonese words', () => {
   const guide = guideFor(framesOf('mandarin mandarin'));
   const scoreOf = text => guide.after(text).finalScore();

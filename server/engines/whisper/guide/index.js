@@ -2,8 +2,7 @@
 // words. A guide scores each text that the search tries by both, and proposes
 // characters that Whisper would not think of.
 import { toHongKong } from '../../script/index.js';
-import { readingsOf } from '../../recognition/sounds.js';
-import { isSaid } from '../../words.js';
+import { readingsOf } from '../../script/sounds.js';
 import {
   anyCantonese,
   anyForeign,
@@ -24,6 +23,11 @@ const PROPOSALS = 8;
 const LEAST_PROPOSED = 1e-3;
 const UNPROPOSED = 1e-4;
 const HAN = /\p{sc=Han}/u;
+// Letters and digits hardly tell their syllables, but each of these needs one at
+// least: a word, a number, a further vowel, a capital of an abbreviation. If they
+// cost nothing, Whisper would spell a short Cantonese phrase in Latin letters.
+const BEGINS_SYLLABLE =
+  /(?:(?<![\p{L}'’])\p{L}|(?<![\d.,])\d|(?<=[aeiouyAEIOU][^\P{L}aeiouy]+)[aiou]|(?<=[A-Z])[A-Z])$/u;
 const NEVER_MANDARIN = /[嘅咗喺佢哋冇啲嗰嘢咁噉乜㗎嚟睇]/;
 
 const cantoneseNumeral = cantoneseSound(
@@ -78,7 +82,7 @@ class Guide {
   #trail;
   #score;
   #context;
-  // Letters and digits do not tell their syllables, so a run of them is one sound.
+  // What has been written since the last Chinese character.
   #run;
   #chanceOf;
   #likely;
@@ -89,7 +93,7 @@ class Guide {
     this.#trail = trail;
     this.#score = score;
     this.#context = context ?? BETWEEN_WORDS;
-    this.#run = run;
+    this.#run = run ?? '';
   }
 
   /** The guide for this text followed by more. */
@@ -143,19 +147,21 @@ class Guide {
       const entry = this.#lexicon.entryOf(character);
       return this.#hearing({ sound: entry.sound, ...this.#asWord(entry) });
     }
+    const run = this.#run + character;
+    if (!BEGINS_SYLLABLE.test(run)) {
+      return this.#with({ trail: this.#trail, score: this.#score, run });
+    }
     const sound = /\d/.test(character) ? number : foreignWord;
-    return isSaid(character) && sound !== this.#run
-      ? this.#hearing({ sound, repeats: true, gain: 0 })
-      : this.#with({ trail: this.#trail, score: this.#score, run: this.#run });
+    return this.#hearing({ sound, repeats: true, gain: 0, run });
   }
 
-  #hearing({ context, gain, ...heard }) {
+  #hearing({ context, gain, run, ...heard }) {
     const { chance, trail } = extendTrail(this.#frames, this.#trail, heard);
     return this.#with({
       trail,
       context,
       score: this.#score + soundScore(chance) + gain,
-      run: heard.repeats && heard.sound,
+      run,
     });
   }
 

@@ -1,6 +1,6 @@
 // A frame is the syllable head's chances for 40 ms. A sound is a function from
 // a frame to the chance that it is said there.
-import { readingsOf } from '../../recognition/sounds.js';
+import { readingsOf } from '../../script/sounds.js';
 
 /** What a frame holds, in order: kind, initial, vowel, ending and tone. Each group sums to 1. */
 export const GROUPS = [

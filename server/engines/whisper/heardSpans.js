@@ -1,0 +1,41 @@
+// The syllable head is a second opinion on where people speak: it finds speech
+// that music hid from the detector, and none in tones that the detector took for it.
+import { mergeSpans, spansWithin } from '../audio/spans.js';
+import { anySyllable } from './guide/syllables.js';
+import { SYLLABLE_FRAME_SEC } from './syllableGraph.js';
+
+const MARKED = 0.2;
+const BEFORE_MARK_SEC = 0.14;
+const AFTER_MARK_SEC = 0.2;
+// The syllables that a span needs, when the detector was sure of it and when it was not.
+const LEAST_SURE = 0.3;
+const LEAST_UNSURE = 2.6;
+
+/** The parts of a window's `spans` in which the head's `frames` hold speech. */
+export function heardSpans(spans, frames) {
+  const marks = frames.map((frame, i) => ({
+    at: i * SYLLABLE_FRAME_SEC,
+    chance: anySyllable(frame),
+  }));
+  const syllablesIn = ({ start, end }) =>
+    marks
+      .filter(({ at }) => at > start - BEFORE_MARK_SEC && at < end)
+      .reduce((sum, { chance }) => sum + chance, 0);
+  const sure = spans.filter(
+    span => !span.unsure && syllablesIn(span) >= LEAST_SURE,
+  );
+  const marked = marks
+    .filter(({ chance }) => chance >= MARKED)
+    .map(({ at }) => ({
+      start: at - BEFORE_MARK_SEC,
+      end: at + AFTER_MARK_SEC,
+    }));
+  const found = spans
+    .filter(span => span.unsure)
+    .flatMap(({ start, end }) => spansWithin(mergeSpans(marked), start, end));
+  return mergeSpans([...sure, ...found]).filter(
+    span =>
+      spansWithin(sure, span.start, span.end).length ||
+      syllablesIn(span) >= LEAST_UNSURE,
+  );
+}
