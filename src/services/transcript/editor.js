@@ -150,8 +150,11 @@ export function createEditor({ player, getLines, isWritten, onEmptied }) {
     hearDoubt(line, doubt);
   }
 
-  function type(draft) {
-    set({ draft });
+  function type(draft, caret) {
+    set({
+      draft,
+      ...(caret >= 0 && { selection: { from: caret, to: caret } }),
+    });
     clearTimeout(timer);
     timer = setTimeout(saveTyping, SAVE_AFTER_MS);
   }
@@ -187,9 +190,7 @@ export function createEditor({ player, getLines, isWritten, onEmptied }) {
 
     /** Puts in an offered word, `{from, to, text}`. */
     choose(offer) {
-      const at = offer.from + offer.text.length;
-      type(spliced(get().draft, [offer]));
-      set({ selection: { from: at, to: at } });
+      type(spliced(get().draft, [offer]), offer.from + offer.text.length);
       refocus();
       saveTyping();
     },

@@ -107,7 +107,8 @@ export function LineEditor({ speaker }) {
         selectionColor={tone.info.text}
         style={styles.input}
         value={draft}
-        onChangeText={editor.type}
+        // A browser does not report the caret when an input method commits a word.
+        onChangeText={text => editor.type(text, input.current.selectionEnd)}
         onSelectionChange={({ nativeEvent: { selection } }) =>
           editor.select({ from: selection.start, to: selection.end })
         }
