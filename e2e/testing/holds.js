@@ -6,17 +6,6 @@ async function hold(page, install) {
   return () => release.evaluate(end => end());
 }
 
-/** Countdowns stand still. */
-export const holdClock = page =>
-  hold(page, () => {
-    const { now } = Date;
-    const heldAt = now();
-    Date.now = () => heldAt;
-    return () => {
-      Date.now = now;
-    };
-  });
-
 /** Toasts stay, retries wait, and no press becomes a long one. */
 export const holdLongTimers = page =>
   hold(page, () => {

@@ -77,7 +77,8 @@ export const en = {
   hideModels: 'Hide models',
   willTry: 'Will try {{model}}',
   speakerModel: 'Speakers: {{model}}',
-  skipped: 'Not using {{id}}: {{why}}',
+  skipped: 'Not using {{id}}',
+  engineProblem: 'Not working. Ask whoever runs the server.',
   errors: {
     bad_email: 'Enter an email address, such as name@example.com.',
     email_taken: 'This address already has an account. Sign in instead.',
@@ -165,7 +166,8 @@ export const zhHant = {
   hideModels: '隱藏模型詳情',
   willTry: '將嘗試使用 {{model}}',
   speakerModel: '講者辨識：{{model}}',
-  skipped: '未有使用 {{id}}：{{why}}',
+  skipped: '未有使用 {{id}}',
+  engineProblem: '未能運作，請聯絡伺服器的營運者。',
   errors: {
     bad_email: '請輸入電郵地址，例如 name@example.com。',
     email_taken: '這個電郵已有帳戶，請直接登入。',

@@ -36,7 +36,7 @@ export const en = {
     unreachable:
       'The server cannot be reached. Check your connection, and the server address in Account.',
     engine_unavailable:
-      'The server’s model is not ready, and nothing was charged. Account shows why.',
+      'The server’s model is not ready, and nothing was charged. Try again later.',
     engine_failed: 'The server could not finish this. Any charge was refunded.',
     timed_out: 'The server took too long. Any charge was refunded.',
     internal_error: 'The server had a fault. Try again shortly.',
@@ -91,8 +91,7 @@ export const zhHant = {
     sign_in_needed: '請登入以繼續。裝置上的資料不會遺失。',
     offline: '目前離線，此功能需要網絡連線。',
     unreachable: '無法連接伺服器。請檢查網絡，以及「帳戶」內的伺服器地址。',
-    engine_unavailable:
-      '伺服器的模型尚未就緒，沒有扣點。原因可在「帳戶」查看。',
+    engine_unavailable: '伺服器的模型尚未就緒，沒有扣點。請稍後再試。',
     engine_failed: '伺服器未能完成處理，已扣的點數已退回。',
     timed_out: '伺服器處理逾時，已扣的點數已退回。',
     internal_error: '伺服器出現故障，請稍後再試。',

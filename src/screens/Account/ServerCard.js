@@ -90,7 +90,7 @@ function Engine({
   const details = [
     model && (onFirstUse ? t('willTry', { model }) : model),
     speakerModel && t('speakerModel', { model: speakerModel }),
-    ...skipped.map(({ id, why }) => t('skipped', { id, why })),
+    ...skipped.map(({ id }) => t('skipped', { id })),
   ];
   return (
     <View style={styles.engine}>
@@ -104,11 +104,13 @@ function Engine({
           label={t('engineStates.loading')}
         />
       )}
-      {[problem, ...(detailed ? details : [])].filter(Boolean).map(note => (
-        <Label key={note} kind="small" color="muted">
-          {note}
-        </Label>
-      ))}
+      {[problem && t('engineProblem'), ...(detailed ? details : [])]
+        .filter(Boolean)
+        .map(note => (
+          <Label key={note} kind="small" color="muted">
+            {note}
+          </Label>
+        ))}
     </View>
   );
 }

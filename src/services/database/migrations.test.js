@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 import { Dirs } from 'react-native-file-access';
 import { readReceipts } from '../account/credits';
+import { openSqlite } from '../device/sqlite';
 import { readJob, transcriptText } from '../jobs';
 import { readLibrary } from '../library';
 import { readProject } from '../studio/projectStore';
@@ -49,6 +50,28 @@ test('what version 0.1.0 stored opens whole', async () => {
   expect(await readLibrary({ query: '粟米' })).toHaveLength(2);
   const { rows } = await readReceipts(null);
   expect(rows.map(receipt => receipt.delta)).toEqual([-1, -1, -2, 20]);
+});
+
+test('what 0.1.0 had been refused, or had still to delete, is not bought or forgotten', async () => {
+  const file = `${Dirs.DocumentDir}/waiting.db`;
+  fs.copyFileSync(`${__dirname}/fixtures/0.1.0.db`, file);
+  const old = await openSqlite('waiting.db');
+  for (const sql of [
+    "UPDATE jobs SET status = 'partial', needsCredit = 1 WHERE source = 'upload'",
+    `UPDATE summaries SET text = NULL, error = '{"status":402}'`,
+    `UPDATE clips SET filePath = NULL, error = '{"status":500}'`,
+    "INSERT INTO deletedJobs VALUES ('gone')",
+  ]) {
+    await old.execute(sql, []);
+  }
+  await old.close();
+  const { db } = await openWorkspace('waiting');
+  expect(await db.all('SELECT kind, state FROM work ORDER BY kind')).toEqual([
+    { kind: 'deletion', state: 'running' },
+    { kind: 'job', state: 'needsCredit' },
+    { kind: 'speech', state: 'failed' },
+    { kind: 'summary', state: 'needsCredit' },
+  ]);
 });
 
 test('a migrated database has the same tables as a new one', async () => {
