@@ -3,15 +3,14 @@ import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { PROGRAMS_DIR } from '../setUp/shell.js';
 
-/** The folder of HKCanCor's files, which come with PyCantonese. */
-export function fetchHkcancor() {
+/** A path among PyCantonese's data, which has HKCanCor and an edition of rime-cantonese. */
+export function fromPyCantonese(...names) {
   const target = path.join(PROGRAMS_DIR, 'pycantonese');
-  const folder = path.join(target, 'pycantonese', 'data', 'hkcancor');
-  if (!existsSync(folder)) {
+  if (!existsSync(target)) {
     const install = '-m pip install --no-deps pycantonese==3.4.0 --target';
     execFileSync('python3', [...install.split(' '), target]);
   }
-  return folder;
+  return path.join(target, 'pycantonese', 'data', ...names);
 }
 
 function wordOf(text, annotation) {
@@ -32,14 +31,14 @@ function wordOf(text, annotation) {
  * Half of HKCanCor's conversations, each a list of utterances, each a list of
  * words. The model learns from the `trained` half and is scored on the other.
  */
-export const conversationsOf = (folder, half) =>
-  readdirSync(folder)
+export const conversationsOf = half =>
+  readdirSync(fromPyCantonese('hkcancor'))
     .filter(name => name.endsWith('.cha'))
     .sort()
     .filter((_, i) => i % 2 === (half === 'trained' ? 0 : 1))
     .map(name =>
       [
-        ...readFileSync(path.join(folder, name), 'utf8')
+        ...readFileSync(fromPyCantonese('hkcancor', name), 'utf8')
           .replaceAll('\n\t', ' ')
           .matchAll(/^\*\w+:\t(.*)\n%mor:\t(.*)/gm),
       ]

@@ -8,7 +8,7 @@ const PASSES = 30;
 const STEP = 0.35;
 const SHRINK = 0.012;
 const SMALLEST_WEIGHT = 0.15;
-const FEWEST_SURPRISES = 2;
+const FEWEST_SURPRISES = 3;
 
 /** An example for each labelled character of `words`; `labels` has a reading or null for each. */
 export function examplesOf(words, labels, lexicon, weight = 1) {
@@ -88,33 +88,29 @@ export const learn = examples =>
       .map(([character, own]) => [character, fit(own)]),
   );
 
-// The corpus's spelling, what people often type in its place, and how often.
+// The corpus's spelling, and what people type in its place.
 const AS_TYPED = [
-  ['哩', '呢', 1],
-  ['噉', '咁', 1],
-  ['喺', '係', 0.1],
+  ['哩', '呢'],
+  ['噉', '咁'],
 ];
 
-function labelled(words, lexicon, respell = text => text, weight = 1) {
+function labelled(words, lexicon, respell = text => text) {
   const text = inListedForms(words.map(word => word.text).join(''));
   const labels = words.flatMap(({ text: word, readings, isFree }) =>
     // Of the particles only 呢 is taught, since it is also "this".
     Array.from(word, (one, i) => (isFree && one !== '呢' ? null : readings[i])),
   );
-  return examplesOf(lexicon.findWords(respell(text)), labels, lexicon, weight);
+  return examplesOf(lexicon.findWords(respell(text)), labels, lexicon);
 }
 
 /** Examples from utterances of HKCanCor, cut into words as the reader cuts them. */
 export const spokenExamples = (utterances, lexicon) =>
   utterances.flatMap(words => [
     ...labelled(words, lexicon),
-    ...AS_TYPED.flatMap(([spelt, typed, weight]) =>
+    ...AS_TYPED.flatMap(([spelt, typed]) =>
       words.some(({ text }) => text.includes(spelt))
-        ? labelled(
-            words,
-            lexicon,
-            text => text.replaceAll(spelt, typed),
-            weight,
+        ? labelled(words, lexicon, text =>
+            text.replaceAll(spelt, typed),
           ).filter(({ character }) => character === typed)
         : [],
     ),

@@ -3,11 +3,17 @@ import path from 'node:path';
 import { getJyutpingCandidates, getJyutpingText } from 'to-jyutping';
 import { listedForm } from '../../server/engines/speech/reading/cantonese/lexicon.js';
 
-const LONGEST_WORD = 6;
+const LONGEST_WORD = 5;
 // A rarer word is kept only if it changes a reading.
-const COMMON = 30;
+const COMMON = 20;
 const ADDED_COUNT = 3000;
+// The older edition is trusted only for these.
+const READ_BY_SENSE =
+  '會長處上為率量行重轉調應相將好傳種數假樂位返藏朝降難分易';
 const UNCOUNTED = 3;
+// The counts are a keyboard's, which favour single characters: 愛好 would be 愛 and 好.
+const wordCount = count => 4 * count + 300;
+const IS_CHINESE = /^\p{Script=Han}+$/u;
 const OFTEN_HEARD = 5;
 
 export const inListedForms = text => Array.from(text, listedForm).join('');
@@ -20,7 +26,7 @@ const rowsOf = file =>
   readFileSync(file, 'utf8')
     .split('\n')
     .map(line => line.split('\t'))
-    .filter(([word, value]) => value && /^\p{Script=Han}+$/u.test(word));
+    .filter(([word, value]) => value && IS_CHINESE.test(word));
 
 function commonestTags(utterances) {
   const met = Map.groupBy(utterances.flat(), ({ text }) => inListedForms(text));
@@ -65,18 +71,64 @@ function characterReadings(utterances) {
   return readings;
 }
 
-/** Each word's reading. Where rime-cantonese has several, ToJyutping knows the usual one. */
-export function wordReadings(rime) {
-  const readings = new Map();
-  const listed = rowsOf(path.join(rime, 'jyut6ping3.words.dict.yaml'));
-  for (const [word, said] of listed) {
+/** Whether ToJyutping reads a word as its parts would not be read, and so lists it. */
+function isListed(word) {
+  const characters = [...word];
+  const said = getJyutpingText(word);
+  const inTwo = at =>
+    [characters.slice(0, at), characters.slice(at)]
+      .map(part => getJyutpingText(part.join('')))
+      .join(' ');
+  return characters.every((_, at) => at === 0 || inTwo(at) !== said);
+}
+
+/**
+ * Each word's reading. Both editions of rime-cantonese have slips, so ToJyutping's
+ * stands if any of them agrees. The older only adds words that change a reading.
+ */
+function wordReadings({ rime, olderRime }, counted) {
+  const ballots = new Map();
+  const vote = (word, said) => {
     const form = inListedForms(word);
-    const syllables = said.split(' ');
-    if (
-      syllables.length === [...word].length &&
-      (!readings.has(form) || said === getJyutpingText(word))
-    ) {
-      readings.set(form, syllables);
+    const syllables = said.match(/[a-z]+\d/g) ?? [];
+    if (syllables.length > 1 && syllables.length === [...word].length) {
+      const ballot = ballots.get(form) ?? { word, votes: [] };
+      ballots.set(form, ballot);
+      ballot.votes.push(syllables.join(' '));
+    }
+  };
+  const listed = rowsOf(path.join(rime, 'jyut6ping3.words.dict.yaml'));
+  for (const [word] of [...listed, ...counted]) {
+    if (!ballots.has(inListedForms(word)) && isListed(word)) {
+      vote(word, getJyutpingText(word));
+    }
+  }
+  listed.forEach(([word, said]) => vote(word, said));
+  const isCurrent = new Set(ballots.keys());
+  Object.entries(JSON.parse(readFileSync(olderRime, 'utf8')))
+    .filter(([word]) => IS_CHINESE.test(word))
+    .forEach(([word, said]) => vote(word, said));
+
+  const readings = new Map();
+  for (const [form, { word, votes }] of ballots) {
+    const pieced = getJyutpingText(word);
+    const best = (votes.includes(pieced) ? pieced : votes[0]).split(' ');
+    const characters = [...form];
+    const changed = best.flatMap((said, at) =>
+      said === pieced.split(' ')[at] ? [] : at,
+    );
+    // A long entry that rereads a word inside it, as 感興趣 does 興趣, is a slip.
+    const isSlip = at =>
+      !readingsOf([...word][at]).includes(best[at]) ||
+      (!isCurrent.has(form) && !READ_BY_SENSE.includes(characters[at])) ||
+      (characters.length > 2 &&
+        [at - 1, at].some(
+          from =>
+            from >= 0 &&
+            isCurrent.has(characters.slice(from, from + 2).join('')),
+        ));
+    if (!changed.some(isSlip) && (isCurrent.has(form) || changed.length)) {
+      readings.set(form, best);
     }
   }
   return readings;
@@ -91,15 +143,16 @@ const amendments = () =>
     .map(entry => inListedForms(entry).split(':'));
 
 /** The rows that `createLexicon` reads. */
-export function lexiconRows(rime, utterances) {
+export function lexiconRows(sources, utterances) {
   const counts = new Map();
-  for (const [word, count] of rowsOf(path.join(rime, 'essay-cantonese.txt'))) {
+  const counted = rowsOf(path.join(sources.rime, 'essay-cantonese.txt'));
+  for (const [word, count] of counted) {
     const form = inListedForms(word);
     counts.set(form, (counts.get(form) ?? 0) + Number(count));
   }
   const tags = commonestTags(utterances);
   const characters = characterReadings(utterances);
-  const words = wordReadings(rime);
+  const words = wordReadings(sources, counted);
   const usual = word => Array.from(word, one => characters.get(one)?.[0]);
   for (const [word, said] of amendments()) {
     if (word.startsWith('-')) {
@@ -114,13 +167,16 @@ export function lexiconRows(rime, utterances) {
         word,
         known.map((one, i) => (given[i]?.length > 1 ? given[i] : one)),
       );
-      counts.set(word, Math.max(counts.get(word) ?? 0, ADDED_COUNT));
+      // 我哋 is counted only as 我 and 哋.
+      const least = word.endsWith('哋') ? counts.get('哋') / 4 : ADDED_COUNT;
+      counts.set(word, Math.max(counts.get(word) ?? 0, least));
     }
   }
 
   const row = (word, said) => {
     // Two figures are as good as more, and compress better.
-    const count = Math.max(counts.get(word) ?? 0, UNCOUNTED).toPrecision(2);
+    const met = counts.get(word) || UNCOUNTED;
+    const count = (characters.has(word) ? met : wordCount(met)).toPrecision(2);
     return [word, Number(count), tags.get(word), said.join('')].join('\t');
   };
   return [

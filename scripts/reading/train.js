@@ -11,7 +11,7 @@ import {
   alternativesOf,
   readSyllables,
 } from '../../server/engines/speech/reading/syllables/index.js';
-import { conversationsOf, fetchHkcancor } from './hkcancor.js';
+import { conversationsOf, fromPyCantonese } from './hkcancor.js';
 import { examplesOf, learn, spokenExamples } from './learn.js';
 import { inListedForms, lexiconRows } from './lexicon.js';
 
@@ -54,8 +54,14 @@ function exampleWords(words, language) {
   return examples;
 }
 
-const utterances = conversationsOf(fetchHkcancor(), 'trained').flat();
-const rows = lexiconRows(process.argv[2], utterances);
+const utterances = conversationsOf('trained').flat();
+const rows = lexiconRows(
+  {
+    rime: process.argv[2],
+    olderRime: fromPyCantonese('rime_cantonese', 'chars_to_jyutping.json'),
+  },
+  utterances,
+);
 const lexicon = createLexicon(rows);
 write('cantonese/lexicon.tsv', rows.join('\n'));
 write(

@@ -143,3 +143,18 @@ reads(
   `
   几多只猫 → 几gei2 只zek3 ¦ 干部 → 干gon3 ¦ 头发好长 → 发faat3 长coeng4 ¦ 音乐 → 乐ngok6`,
 );
+
+reads(
+  'yue',
+  'names, and words that only look like them',
+  `
+  曾俊華同區瑞強 → 曾zang1 區au1 ¦ 單小姐 → 單sin6 ¦ 老曾 → 曾zang1 ¦ 區議員 → 區keoi1
+  張單太貴 → 單daan1 ¦ 佢曾成功登頂 → 曾cang4 ¦ 他曾任教授 → 曾cang4 任jam6`,
+);
+
+spoken(
+  'labels that only look like quantities, and the reverse',
+  `
+  68X改道 → 六十八X改道 ¦ 970、970X及971繞道 → 九七零九七零X及九七一繞道 ¦ 搭120個人 → 搭一百二十個人
+  維他命D同鈣 → 維他命D同鈣 ¦ **第5**名 → 第五名 ¦ 佔3/10 → 佔十分之三 ¦ 1/2、1/4 → 二分之一四分之一`,
+);

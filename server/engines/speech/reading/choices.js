@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { remembered } from './remembered.js';
 import { alternativesOf } from './syllables/index.js';
 
 /** Names a sentence, for choices that hold "only here". */
@@ -34,21 +35,14 @@ export function createChooser(choices, language) {
     }))
     .sort((a, b) => a.rank - b.rank)
     .map(({ choice }, rank) => ({ ...choice, choice, rank }));
-  // Of choices for the same thing, only the last can ever win.
-  const latest = new Map(
-    ranked.map(one => [
-      [one.figure, one.word, one.at, one.here].join(' '),
-      one,
-    ]),
-  );
-  const byTarget = Map.groupBy(latest.values(), one =>
+  const byTarget = Map.groupBy(ranked, one =>
     one.here
       ? `${one.figure ?? characterOf(one)} ${one.here}`
       : (one.figure ?? one.word),
   );
   const beginnings = new Set(
     ranked.flatMap(({ word = '' }) =>
-      Array.from(word, (_, end) => Array.from(word).slice(0, end).join('')),
+      Array.from({ length: word.length }, (_, end) => word.slice(0, end)),
     ),
   );
   const found = target => byTarget.get(target) ?? [];
@@ -56,32 +50,35 @@ export function createChooser(choices, language) {
   const heldBack = new Map();
 
   /** A winner that changes nothing still matters if it holds back a choice that does. */
-  function record(winner, rivals, hasChanged) {
+  function record(winner, groups, hasChanged) {
     if (hasChanged) {
       changing.add(winner.choice);
-      return;
-    }
-    const beaten = heldBack.get(winner.choice) ?? new Set();
-    heldBack.set(winner.choice, beaten);
-    for (const rival of rivals) {
-      if (outcomeOf(rival) !== outcomeOf(winner)) {
-        beaten.add(rival.choice);
-      }
+    } else {
+      const beaten = heldBack.get(winner.choice) ?? new Set();
+      heldBack.set(winner.choice, beaten);
+      groups.forEach(group => beaten.add(group));
     }
   }
 
-  // A lone character's choice holds only where it stands alone, or 行 would change 銀行.
-  function wordChoicesAt(tokens, start, fits) {
-    let text = '';
+  /** The choices for `text` and for words that begin it, grouped by `at`, each group's best last. */
+  const groupsOf = remembered(text => {
+    const characters = Array.from(text);
+    const all = characters
+      .slice(1)
+      .flatMap((_, i) => found(characters.slice(0, i + 2).join('')));
+    return [...Map.groupBy(all, ({ at }) => at).values()];
+  });
+
+  function longestWordAt(tokens, start) {
+    let [text, longest] = ['', ''];
     for (let end = start; beginnings.has(text); end++) {
       if (tokens[end]?.kind !== 'syllable') {
-        return;
+        break;
       }
       text += tokens[end].text;
-      if (end > start || tokens[start].word === text) {
-        found(text).forEach(one => fits[start + one.at].push(one));
-      }
+      longest = byTarget.has(text) ? text : longest;
     }
+    return longest;
   }
 
   return {
@@ -96,13 +93,21 @@ export function createChooser(choices, language) {
       }
       const fits = tokens.map(() => []);
       placesOf(key, tokens).forEach((here, i) => {
-        wordChoicesAt(tokens, i, fits);
+        for (const group of groupsOf(longestWordAt(tokens, i))) {
+          fits[i + group[0].at].push(group);
+        }
         const token = tokens[i];
-        const rivals = [...fits[i], ...found(`${token.text} ${here}`)];
-        fits[i] = null;
-        if (rivals.length) {
-          const winner = rivals.reduce((a, b) => (b.rank > a.rank ? b : a));
-          record(winner, rivals, winner.reading !== token.reading);
+        const groups = [
+          ...fits[i],
+          // A lone character's choice holds only where it stands alone, or 行 would change 銀行.
+          token.word === token.text ? found(token.text) : [],
+          token.kind === 'syllable' ? found(`${token.text} ${here}`) : [],
+        ].filter(group => group.length);
+        if (groups.length) {
+          const winner = groups
+            .map(group => group.at(-1))
+            .reduce((a, b) => (b.rank > a.rank ? b : a));
+          record(winner, groups, winner.reading !== token.reading);
           Object.assign(token, { reading: winner.reading, chosen: true });
         }
       });
@@ -112,7 +117,13 @@ export function createChooser(choices, language) {
       choices.filter(
         choice =>
           changing.has(choice) ||
-          [...(heldBack.get(choice) ?? [])].some(one => changing.has(one)),
+          [...(heldBack.get(choice) ?? [])].some(group =>
+            group.some(
+              one =>
+                changing.has(one.choice) &&
+                outcomeOf(one) !== outcomeOf(choice),
+            ),
+          ),
       ),
   };
 }

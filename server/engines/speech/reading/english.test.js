@@ -61,3 +61,14 @@ spoken(
   Henry VIII → Henry the eighth ¦ World War II → World War two
   pls come w/ me → please come with me ¦ Jan-Mar → January to March`,
 );
+
+says(
+  'en',
+  'routes, rates, pages and hours',
+  `
+  Take bus 101 or 296A → Take bus one zero one or two nine six A ¦ Page 1/2 → Page one of two
+  It is $15/30 mins → It is fifteen dollars per thirty minutes ¦ She ran a 10K → She ran a ten K
+  It was 80µg/m³ → It was eighty micrograms per cubic metre ¦ P.1-P.6 pupils → P one to P six pupils
+  Rate: P-2.25% → Rate P minus two point two five percent ¦ Deadline: 15/11 → Deadline the fifteenth of November
+  Open 0900-1800 → Open nine o'clock to eighteen hundred`,
+);

@@ -109,6 +109,7 @@ test('a choice that is no reading of its character is ignored', () => {
     { word: '', at: 0, reading: 'hong2' },
   ];
   assert.equal(readingsOf('銀行', wrong), 'ngan4 hong4');
+  assert.equal(readingsOf('Hi', wrong, 'en'), '');
 });
 
 const chosenIn = (text, choices, language = 'yue') => {

@@ -81,7 +81,7 @@ export function readSentence(
     const changes = figures.map(({ chosen, choices }, number) => {
       const hasChanged = chosen && bareWords(chosen) !== guessed[number];
       if (chosen) {
-        chooser.record(choices.at(-1), choices, hasChanged);
+        chooser.record(choices.at(-1), [choices], hasChanged);
       }
       return hasChanged ? chosen : undefined;
     });

@@ -5,6 +5,10 @@ const FIGURE = /^[零一二兩三四五六七八九十廿百千萬億幾半]+$/;
 
 // What the dictionary's reading scores before any evidence: alone, and inside a word.
 const HEAD_START = { alone: 1, inWord: 3.5 };
+// The model learnt from talk, so it needs more evidence in a sentence with no sign of any.
+const WRITTEN_HEAD_START = 2;
+const SIGN_OF_TALK =
+  /[嘅咗喺啲佢唔冇係嘢咁噉呢哩嗰哋㗎啦喇嚹呀啊囉囖喎睇嚟咩乜搵畀啱仲𠻺誒嘞啫吖]|而家|點解/u;
 
 function kindOf(word, lexicon) {
   if (/^[A-Za-z]/.test(word)) {
@@ -67,20 +71,24 @@ export function scoresOf({ readings, features }, present, listed, isAlone) {
 }
 
 /** A reading for each character of `words`: the dictionary's, unless the neighbours outweigh it. */
-export const readWords = (words, lexicon, model) =>
-  words.flatMap((word, index) => {
+export function readWords(words, lexicon, model) {
+  const caution = SIGN_OF_TALK.test(words.join('')) ? 0 : WRITTEN_HEAD_START;
+  return words.flatMap((word, index) => {
     const characters = Array.from(word);
     return lexicon.read(word).map((listed, at) => {
       const weights = model[characters[at]];
       if (!weights?.readings.includes(listed)) {
         return listed;
       }
+      const present = featuresOf(words, index, at, lexicon);
       const scores = scoresOf(
         weights,
-        featuresOf(words, index, at, lexicon),
+        present,
         listed,
         characters.length === 1,
       );
+      scores[weights.readings.indexOf(listed)] += caution;
       return weights.readings[scores.indexOf(Math.max(...scores))];
     });
   });
+}

@@ -7,7 +7,7 @@ import { MEASURE, cardinal, digits, rangeWord, words } from './numerals.js';
 const LEAD_IN = String.raw`(?:${words('號碼 號 係 是 為 去 畀 俾 給 我')}|[A-Z :：.#]){0,4}$`;
 const PHONE_BEFORE = pattern`(?:${words('電話 手機 手提 熱線 傳真 分機 內線 致電 撥 撥打 打 報警')}|[Tt]el|[Ff]ax|[Cc]all|[Ww]hats[Aa]pp)${LEAD_IN}`;
 const CODE_BEFORE = pattern`(?:${words('密碼 驗證碼 編號 號碼 代號 代碼 編碼 單號 房號 房間號 學號 郵編 區號 帳號 賬號 戶口 尾號 車牌 航班 訂單 股票 統編 卡號 台北 臺北 搭 坐 乘坐')}|[Rr]oom|Rm|[Ff]lat|[Cc]ode|PIN|ID)${LEAD_IN}`;
-const CODE_AFTER = pattern`^[A-Z]?${words('室 房 號房 號巴士 號小巴 巴士 路公交 路公車 路車 次列車 航班 熱線 報警 大樓 高校 專線 大促 工作制 晚會 連假 地震 事件 事變')}`;
+const CODE_AFTER = pattern`^[A-Z]?${words('室 房 號房 號巴士 號小巴 巴士 路公交 路公車 路車 次列車 航班 熱線 報警 大樓 高校 專線 大促 工作制 晚會 連假 地震 事件 事變 急升 急跌 股價')}`;
 const COUNT_AFTER = pattern`^[多幾几餘余]?${MEASURE}`;
 const NOT_A_COUNT = pattern`^${words('打 轉 分機 就 部門 人工 大家 小姐 本人 下單 地址')}`;
 
@@ -96,7 +96,10 @@ export const CODE_RULES = [
     if (figure.length === 2) {
       return null;
     }
-    if (CODE_AFTER.test(style.after)) {
+    if (
+      CODE_AFTER.test(style.after) ||
+      (/[A-Z]$/.test(style.before) && /^[次班]/.test(style.after))
+    ) {
       return dialled(figure, style);
     }
     if (isCount(style)) {

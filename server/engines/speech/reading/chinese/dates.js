@@ -87,7 +87,16 @@ function isCalendarYear(figure, { before, after }) {
 const HOURS_BEFORE = pattern`(?:${words('時間 時段 營業 開放 辦公 服務 返 更 每日 每天 假期 平日')}|(?:星期|[週周至])[一二三四五六日])[:： )]{0,2}$`;
 const FOUR_DIGIT_TIME = String.raw`([01]\d|2[0-4])([0-5][05]|[25]9)`;
 
+const DURATION_BEFORE = pattern`${words('成績 紀錄 用時 需時 片長 長 馬 跑出 造出 以')}[係是為为 :：]?$`;
+
 export const DATE_RULES = [
+  rule(
+    /(?<![\d:])(\d\d?):([0-5]\d):([0-5]\d)(?!\d)/,
+    ([, hours, minutes, seconds], { before }) =>
+      DURATION_BEFORE.test(before)
+        ? `${Number(hours)}小時${Number(minutes)}分${Number(seconds)}秒`
+        : null,
+  ),
   rule(
     pattern`(?<![\d$-])${FOUR_DIGIT_TIME}(${DASH}|至|到)${FOUR_DIGIT_TIME}(?![\d年蚊元人呎個-])`,
     ([found, hour, minute, joint, toHour, toMinute], { before }) =>

@@ -54,7 +54,7 @@ export const LABEL_RULES = [
   rule(
     /(?<![A-Za-z\d$.])(\d{1,3}(?:\.\d)?)[Kk](?![A-Za-z])/,
     ([, distance], { before, after }) =>
-      /[跑行游踩][咗了完]?$|全程$/.test(before) ||
+      /[跑行游踩][咗了完]?$|全程$|南下$|北上$/.test(before) ||
       /^.?(?:跑|[賽赛]|挑[戰战]|[組组]|步行|越野)/.test(after)
         ? `${distance}公里`
         : after.startsWith('金')

@@ -70,7 +70,7 @@ export const QUANTITY_RULES = [
   ),
   rule(pattern`(?<=\d|\d[cm]?m) ?[*xX×] ?(?=\d)`, () => '乘'),
   rule(
-    pattern`(?<![A-Za-z\d])(${NUMBER})[xX×](?![A-Za-z])`,
+    pattern`(?<![A-Za-z\d])(${NUMBER})(?:[x×]|(?<!\d\d)X(?=${words('變焦 光學 放大 速 快')})|(?<=\.\d)X)(?![A-Za-z])`,
     ([, figure]) => `${figure}倍`,
   ),
   rule(pattern`(?<=${HAN})[xX×](\d+)`, ([, figure]) => `乘${figure}`),

@@ -73,7 +73,7 @@ export const NAMED_DATE_RULES = [
 export const DATE_RULES = [
   ...fullDateRules((date, context) => sayDay(date, context) + year(date.year)),
   rule(
-    /(?<=\b(?:on|by|until|due|from|before) )(\d\d?)\/(\d\d?)(?![\d/]| of)/i,
+    /(?<=\b(?:on|by|until|due|from|before|deadline|date|dated|after|starts?|ends?):? )(\d\d?)\/(\d\d?)(?![\d/]| of)/i,
     ([, first, second], context) => {
       const date = dayAndMonth(first, second, context.dayFirst);
       return date && sayDay(date, context);

@@ -59,7 +59,7 @@ const FLOORS = {
   B: 'basement',
 };
 const CODE_BEFORE =
-  /(?:\b(?:call|dial|phone|telephone|fax|hotline|extension|room|flat|flight|code|pin|id|order|account)(?: number| is| me| us| on| at|:)* |[A-Z]{2}(?<!FY)|\b[A-Z])$/i;
+  /(?:\b(?:call|dial|phone|telephone|fax|hotline|extension|room|flat|flight|code|pin|id|order|account|bus|route|train|tram|stock)(?: number| is| me| us| on| at|:)* |[A-Z]{2}(?<!FY)|\b[A-Z])$/i;
 
 const CODE_RULES = [
   rule(FLOOR, ([, level]) => {
@@ -95,6 +95,18 @@ function fraction(top, bottom) {
 }
 
 const QUANTITY_RULES = [
+  rule(/(?<=\b[Pp]age \d{1,4})\/(?=\d)/, () => ' of '),
+  rule(/(?<![\d.$])(?:5|10|21|42)K\b/, ([race], { before, after }) =>
+    /\b(?:ran|run|runs|running)(?: a| the)? $/.test(before) ||
+    /^ (?:run|race|walk)/.test(after)
+      ? `${race.slice(0, -1)} K`
+      : null,
+  ),
+  rule(
+    /(?<=\bin )(\d\d?):([0-5]\d)(?!\d)/,
+    ([, minutes, seconds]) => `${minutes} minutes ${Number(seconds)}`,
+  ),
+  rule(/(?<=\d)\/(?=\d{2,3} ?mmHg)/, () => ' over '),
   rule(
     /(?<!\d)(\d)' ?(\d\d?)["”]/,
     ([, feet, inches]) => `${feet} foot ${inches}`,
@@ -170,12 +182,26 @@ const SIGNS = {
 const PERIODS = { wk: 'week', mo: 'month', yr: 'year' };
 
 const FIGURE_RULES = [
+  rule(/(?<=\b(?:[PH]|[Pp]rime|HIBOR)) ?- ?(?=[\d.]{1,6}%)/, () => ' minus '),
+  rule(
+    /\b([A-Z])\.?(\d\d?)-\1\.?(?=\d)/,
+    ([, letter, from]) => `${letter} ${from} to ${letter} `,
+  ),
+  rule(
+    /(?<![\d-])(0\d)([0-5]\d)-([01]\d|2[0-4])([0-5]\d)(?![\d-])/,
+    ([, a, b, c, d]) => `${a}:${b}-${c}:${d}`,
+  ),
+  rule(/(?<![\d$.,])\d{3}(?=[ACDEHNPRSX]\b)/, ([route]) => `${digits(route)} `),
+  rule(
+    pattern`(?<=\$[\d.,]{1,9}|\d ?(?:L|m?g|kWh)) ?\/ ?(?=[1-9]\d{0,2}0 ?${UNIT})`,
+    () => ' per ',
+  ),
   rule(/^(\d\d?)\.(?!\d)/, ([, item]) => `${item},`),
   rule(/(?<=^| )~(?=[$£€]?\d)/, (_, { before }) =>
     /\d $/.test(before) ? null : 'about ',
   ),
   rule(
-    pattern`(?<=\d ?[A-Za-z]{0,7})(?<![\d ][kK]?[mM](?=\/[hHs])) ?\/ ?(?:(hour|day|night|week|month|year|person|head)|(wk|mo|yr)|(${UNIT}))\b`,
+    pattern`(?<=\d ?[A-Za-zμ]{0,7})(?<![\d ][kK]?[mM](?=\/[hHs])) ?\/ ?(?:(hour|day|night|week|month|year|person|head)|(wk|mo|yr)|(${UNIT}))\b`,
     ([, word, short, unit]) =>
       ` per ${word ?? PERIODS[short] ?? unitName(unit, 'en').one}`,
   ),

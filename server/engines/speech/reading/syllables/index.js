@@ -17,7 +17,9 @@ const ALTERNATIVES = Object.fromEntries(
 );
 
 export const alternativesOf = (character, language) =>
-  /^\p{Script=Han}$/u.test(character) ? ALTERNATIVES[language](character) : [];
+  READERS[language] && /^\p{Script=Han}$/u.test(character)
+    ? ALTERNATIVES[language](character)
+    : [];
 
 /**
  * A syllable token for each code point of `said` that has a reading, else null.

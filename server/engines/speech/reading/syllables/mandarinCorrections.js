@@ -59,7 +59,13 @@ const GRAMMAR = [
     `(?<=[价格额率数期别约均则共度量金费]|时间)为(?=${FIGURE}|[上下]午)`,
     'wei2',
   ),
-  where('干(?=[什嘛吗啥活完])', 'gan4'),
+  where(
+    '干(?=[什嘛吗啥活完])|(?<=[难好想肯苦白在去来])干(?![净燥旱涉扰预杯了的])',
+    'gan4',
+  ),
+  where('(?<=[药事钱])得(?=[空先要按赶再]|马上)', 'dei3'),
+  where('背(?=着|[个起]?(?:书包|背包|行李))', 'bei1'),
+  where('盛(?=[一了]?[碗杯盘勺])', 'cheng2'),
   where('(?<=[资计累数用总产销流重])量(?![一体身血])', 'liang4'),
   where('量(?=一[下量]|体温|血压|身高)', 'liang2'),
   where('(?<=[青川西驻入进])藏|藏(?=[族语文区人军])', 'zang4'),
@@ -76,6 +82,6 @@ const WORDS = wordList(`
   朝鲜:chao2,xian3 挨打:ai2,_ 挨饿:ai2,_ 挣脱:zheng4,_ 畜牧:xu4,_ 高句丽:_,gou1,li2 东莞:_,guan3
   葵涌:_,chong1 东涌:_,chong1 喀什:_,shi2 薄膜:bo2,_ 相差:_,cha1 阆中:lang4,_ 范蠡:_,li3 冷轧:_,zha2
   热轧:_,zha2 对不起:_,bu5,_ 数一数:shu3,_,shu3 贴吧:_,ba1 幺:yao1
-  数数:shu3,shu4 盛饭:cheng2,_ 盛汤:cheng2,_ 卡住:qia3,_`);
+  数数:shu3,shu4 盛饭:cheng2,_ 盛汤:cheng2,_ 卡住:qia3,_ 数了数:shu3,_,shu3 连假:_,jia4`);
 
 export const correctMandarin = corrections([...GRAMMAR, ...WORDS]);

@@ -45,7 +45,9 @@ const NO_NAME_AFTER =
 // 太 is "too" in 單太貴, and 總 "always".
 const ADVERB =
   /^[太總总][多少大細小貴贵平快慢遠远近高低長长短難难好耐遲早舊過过係是會会共有要]/;
-const COMMON_WORD = 400;
+const OF_A_DISTRICT =
+  /^[區区](?:[議议]員|议员|主任|主席|[經经]理|[總总]|[會会][長长]|[書书][記记]|府|宅)/;
+const COMMON_WORD = 4000;
 
 function isName({ 0: name, 1: given, index, input }, edges) {
   const before = input.slice(Math.max(0, index - 1), index);
@@ -55,6 +57,7 @@ function isName({ 0: name, 1: given, index, input }, edges) {
     edges.has(index + name.length) &&
     !NO_NAME_AFTER.test(before) &&
     !NO_NAME_AFTER.test(before + name[0]) &&
+    !OF_A_DISTRICT.test(name) &&
     !ADVERB.test(input.slice(index + 1, index + 3)) &&
     !(given && (isCommon(given) || isCommon(name.slice(0, 2)))) &&
     !(name.length === 2 && isCommon(name) && !/[生太]$/.test(name))
