@@ -14,7 +14,7 @@ const LABEL = new RegExp(
 const FIELD =
   /(?:[日時时限]期|[時时][間间段]|地[點点址]|[費费]用?|[價价][錢钱格]?|[名金總总]?[額额]|[備备附]?[註注]|注意|事[項项由]|[電电][話话郵邮]|[傳传]真|[網网][址站]|查[詢询]|[報报]名|[對对]象|[內内]容|[主標标問问][題题旨]|名[稱称]|姓名|[編编]?[號号]碼?|[主協协承][辦办]|方[法式]|[詳详]情|截止|[聯联][絡络繫系]人?|[負负][責责]人|出席者?|摘要|[結结][論论果]|原因|材料|做法|天[氣气]|[溫温]度|提示|例[如子]|如下|[早午晚]餐|[上下中]午|晚上|(?:星期|[週周]).|[步驟骤]\d*)$|^(?:date|time|when|where|what|venue|place|location|address|fees?|price|cost|total|notes?|n\.?b\.?|p\.?s\.?|tel\.?|phone|fax|e-?mail|website|contact|subject|re|from|to|cc|title|topic|name|agenda|deadline|rsvp|summary|warning|tip|example|step \d+|day \d+|(?:mon|tues|wednes|thurs|fri|satur|sun)day)$/i;
 const MALE =
-  /(?:先生|[^醫医學学女]生|[男哥叔伯爸爺爷仔弟公]|sir)$|^(?:mr|dad)\b/i;
+  /(?:先生|[^醫医學学女]生|[男哥叔伯爸爺爷仔弟公強强明豪偉伟傑輝雄]|sir)$|^(?:mr|dad)\b/i;
 const FEMALE =
   /[女太姐媽妈婆姨嬸婶妹芳玲欣怡美珍儀婷]$|^(?:mrs|ms|miss|m[ou]m)\b/i;
 const PERSON =

@@ -33,7 +33,7 @@ test('names get voices that suit them, that differ, and that were chosen', () =>
   const voicesOf = (names, chosen = {}) =>
     castRoles(names, findVoice('yue-female'), chosen).map(r => r.voiceId);
   assert.deepEqual(voicesOf(['甲', '乙']), ['yue-female', 'yue-male']);
-  assert.deepEqual(voicesOf(['阿明', '陳太']), ['yue-male', 'yue-female']);
+  assert.deepEqual(voicesOf(['職員', '陳太']), ['yue-male', 'yue-female']);
   assert.deepEqual(voicesOf(['constructor', 'Tom'], { Tom: 'en-male' }), [
     'yue-female',
     'en-male',

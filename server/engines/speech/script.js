@@ -76,6 +76,8 @@ function readTurns(text, request, read) {
  */
 export function readScript(text, request) {
   const { turns, readings, ...rest } = readTurns(text, request, readText);
+  // A sentence that reaches into a pause mark takes the whole of it.
+  const markEnds = new Set(rest.pauses.map(({ end }) => end));
   let turn = 0;
   const sentences = readings
     .flatMap(reading => reading.sentences)
@@ -84,7 +86,8 @@ export function readScript(text, request) {
       while (turns[turn + 1]?.start < sentence.end) {
         turn += 1;
       }
-      return { ...sentence, voice: turns[turn].voice };
+      const end = sentence.end + (markEnds.has(sentence.end + 1) ? 1 : 0);
+      return { ...sentence, end, voice: turns[turn].voice };
     });
   return { sentences, ...rest };
 }

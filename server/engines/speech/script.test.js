@@ -53,5 +53,9 @@ test('pauses are silence of their length, first, inside a sentence and last', ()
     ),
     [1, 'rests 0', 5, 5, 'rests 0', 0.5],
   );
+  assert.equal(
+    text.slice(sentences[0].start, sentences[0].end),
+    '蘋果（停頓十秒）',
+  );
   assert.equal(describeScript(text, { voiceId }).spoken, '蘋果。\n香蕉。');
 });

@@ -105,7 +105,10 @@ export function VoiceScreen({ navigation }) {
       ...texts.map(() =>
         price ? t('credits', { count: price }) : t('paidFor'),
       ),
-    ].join(' · ');
+    ]
+      // On a small phone the line breaks between the two, and inside neither.
+      .map(words => words.replace(/ /g, '\u00a0'))
+      .join(' · ');
 
   return (
     <Speaking title={t('tabs.Voice')} playerKey="draft" texts={texts}>
