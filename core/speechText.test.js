@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { countCharacters, splitForSpeech } from './speechText.js';
+import {
+  countCharacters,
+  splitForSpeech,
+  withoutCharacters,
+} from './speechText.js';
 
 test('characters are code points after NFC, trimming and one kind of line end', () => {
   assert.equal(countCharacters(' 搭𨋢\r\ne\u0301 '), 4);
@@ -26,4 +30,8 @@ test('an English cut falls between words, never inside a price', () => {
 test('text with no place to cut is cut between whole characters', () => {
   const pieces = splitForSpeech(`a${'𨋢'.repeat(5000)}`);
   assert.deepEqual(pieces, [`a${'𨋢'.repeat(4999)}`, '𨋢']);
+});
+
+test('what is left unsaid takes its punctuation with it, and no other', () => {
+  assert.equal(withoutCharacters('好，𨋢。OK, go!', ['好', '𨋢']), 'OK, go!');
 });

@@ -1,20 +1,12 @@
-import {
-  useIsFocused,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { castRoles, findLabels, findNames } from '../../core/dialogue';
 import { speechPrice } from '../../core/prices';
 import { MAX_READING_CHOICES } from '../../core/speechText';
 import { findVoice, VOICE_LANGUAGES } from '../../core/voices';
-import { findClip, readClip, readPlace } from '../services/voice/clipStore';
-import { speak, usePlayer } from '../services/voice/playback';
+import { findClip } from '../services/voice/clipStore';
 import { readingOf, withChoice } from '../services/voice/readings';
-import { startOf, totalSeconds } from '../services/voice/timeline';
 import {
   getPreference,
   setPreference,
@@ -25,71 +17,6 @@ import { useLocalQuery } from './useLocalQuery';
 import { usePreference } from './usePreference';
 
 const TYPING_REST_MS = 350;
-// Anything shorter is simply heard again from its start.
-const LONG_CLIP_SEC = 60;
-
-/** The key of the speech screen that is in front, if any. */
-export const useScreenInFront = create(() => ({ key: null }));
-
-/**
- * The player as the screen called `key` sees it: idle unless this screen started it.
- * `play(requests, options)` is `speak`.
- */
-export function usePlayerOf(key, title) {
-  const navigation = useNavigation();
-  const { name, params } = useRoute();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (isFocused) {
-      useScreenInFront.setState({ key });
-      return () =>
-        useScreenInFront.setState(front =>
-          front.key === key ? { key: null } : front,
-        );
-    }
-  }, [isFocused, key]);
-  const state = usePlayer(
-    useShallow(({ origin, status, piece, speed, error }) =>
-      origin?.key === key
-        ? { isActive: status !== 'idle', piece, speed, error }
-        : { isActive: false, error: null },
-    ),
-  );
-  function play(requests, options) {
-    const tabs = navigation.getParent().getState();
-    const tab = tabs.routes[tabs.index].name;
-    const origin = { key, title, tab, route: { screen: name, params } };
-    speak(requests, { ...options, origin });
-  }
-  return { ...state, play };
-}
-
-export const useClip = id =>
-  useLocalQuery({
-    key: ['clip', id],
-    tables: ['clips'],
-    read: () => readClip(id),
-  }).data;
-
-/** `{piece, part, position}`: where listening to a long text stopped, or null. */
-export function usePlace(clips) {
-  const ids = clips.map(clip => clip?.id);
-  const { data } = useLocalQuery({
-    key: ['place', ids],
-    tables: ['clipPlaces'],
-    read: () => readPlace(ids),
-  });
-  const piece = data ? ids.indexOf(data.clipId) : -1;
-  const parts = clips[piece]?.parts;
-  if (!parts || data.part === null) {
-    return null;
-  }
-  const isLong = totalSeconds(parts) >= LONG_CLIP_SEC;
-  const part = isLong ? data.part : 0;
-  return piece + part > 0
-    ? { piece, part, position: startOf(parts, part) }
-    : null;
-}
 
 /** The people of `text` if it reads as a dialogue, and their `roles` once that is accepted. */
 export function useDialogue(text, voice) {

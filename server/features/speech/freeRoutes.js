@@ -35,7 +35,7 @@ const SAMPLE = {
       reading: { type: 'string', maxLength: 16 },
     }),
     fields({
-      figure: matching('^[\\p{Nd}\\p{P}\\p{Sm} ]{1,40}$', 'a figure'),
+      figure: matching('^\\d[\\d,./~ -]{0,39}$', 'a figure'),
       as: { enum: FIGURE_KINDS },
     }),
   ],

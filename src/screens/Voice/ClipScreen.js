@@ -12,7 +12,7 @@ import {
   WorkNotice,
 } from '../../components/common';
 import { useAction } from '../../hooks/useAction';
-import { useClip, usePlace, usePlayerOf } from '../../hooks/useSpeech';
+import { useClip, usePlace, usePlayerOf } from '../../hooks/useSpeechPlayer';
 import { deleteNow } from '../../services/runner';
 import { SPEECH } from '../../services/voice/making';
 import { confirm } from '../../stores/dialogs';
@@ -64,14 +64,7 @@ export function ClipScreen({ route, navigation }) {
     );
   }
   if (player.isActive) {
-    return (
-      <Listening
-        title={title}
-        text={clip.text}
-        clip={clip}
-        onSpeed={setSpeed}
-      />
-    );
+    return <Listening title={title} onSpeed={setSpeed} />;
   }
 
   const speed = movedSpeed ?? clip.speed;

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Page, Row, WorkNotice } from '../../components/common';
+import { useHeardClip } from '../../hooks/useSpeechPlayer';
 import { SPEECH } from '../../services/voice/making';
 import {
   keepSpeed,
@@ -15,8 +16,10 @@ import { SpokenText } from './SpokenText';
 import { Transport } from './Transport';
 
 /** A screen while it plays: the text fills it, above the controls. */
-export function Listening({ title, text, clip, toolbar, onSpeed }) {
+export function Listening({ title, toolbar, onSpeed }) {
   const styles = useStyles();
+  const clip = useHeardClip();
+  const text = usePlayer(state => state.text);
   const parts = usePlayer(state => state.parts);
   const speed = usePlayer(state => state.speed);
   const footer = (

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Label, Row, Touchable } from '../../components/common';
-import { useScreenInFront } from '../../hooks/useSpeech';
+import { useHeardTitle, useScreenInFront } from '../../hooks/useSpeechPlayer';
 import { stop, usePlayer } from '../../services/voice/playback';
 import { totalSeconds } from '../../services/voice/timeline';
 import { themedStyles } from '../../theme';
 import { formatClock } from '../../utils/format';
-import { useHeardTitle } from './SpeechSound';
 import { PauseButton, useWaitingWords } from './Transport';
 
 function Bar({ origin }) {

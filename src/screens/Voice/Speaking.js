@@ -15,12 +15,8 @@ import {
 } from '../../components/common';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { usePreference } from '../../hooks/usePreference';
-import {
-  useDialogue,
-  usePlace,
-  usePlayerOf,
-  useSpeechRequests,
-} from '../../hooks/useSpeech';
+import { useDialogue, useSpeechRequests } from '../../hooks/useSpeech';
+import { usePlace, usePlayerOf } from '../../hooks/useSpeechPlayer';
 import { wakeVoices } from '../../services/voice/making';
 import { forgetError } from '../../services/voice/playback';
 import { ClipCard } from './ClipCard';
@@ -142,15 +138,7 @@ export function Speaking({ title, playerKey, subject, texts, children }) {
     />
   );
   if (player.isActive) {
-    return (
-      <Listening
-        title={title}
-        text={texts[piece]}
-        clip={clips[piece]}
-        toolbar={pieces}
-        onSpeed={setSpeed}
-      />
-    );
+    return <Listening title={title} toolbar={pieces} onSpeed={setSpeed} />;
   }
 
   const isDialogue = dialogue.roles.length > 0;

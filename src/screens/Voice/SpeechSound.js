@@ -1,12 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMediaUri } from '../../hooks/useMediaUri';
-import { useClip, useScreenInFront } from '../../hooks/useSpeech';
+import {
+  useHeardClip,
+  useHeardTitle,
+  useScreenInFront,
+} from '../../hooks/useSpeechPlayer';
 import { describeError } from '../../i18n';
 import { openMediaControls } from '../../services/device/mediaControls';
 import { MediaView } from '../../services/device/MediaView';
 import { inBackground } from '../../services/runner';
-import { titleOf } from '../../services/voice/clipStore';
 import {
   filePlayed,
   finishPiece,
@@ -20,20 +23,6 @@ import { totalSeconds } from '../../services/voice/timeline';
 import { toast } from '../../stores/dialogs';
 
 const { getState: player } = usePlayer;
-
-/** The clip being heard, as it is stored now; null once it is deleted. */
-export function useHeardClip() {
-  const heard = usePlayer(state => state.clip);
-  const stored = useClip(heard?.id);
-  return heard ? (stored === undefined ? heard : stored) : undefined;
-}
-
-export function useHeardTitle() {
-  const { t } = useTranslation('voice');
-  const clip = useHeardClip();
-  const title = usePlayer(({ origin }) => origin?.title);
-  return clip?.title ?? title ?? (clip ? titleOf(clip) : t('clip'));
-}
 
 /** Plays a saved clip's file, whose own seconds are shorter by its speed. */
 function SavedAudio({ clip }) {

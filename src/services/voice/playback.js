@@ -29,13 +29,14 @@ const BETWEEN_PIECES = {
 
 /**
  * `status` is idle, playing or paused. `origin` is `{key, title?, tab, route}`, the screen
- * that started it, and `piece` says which of its requests is being heard.
+ * that started it, and `piece` and `text` say which of its requests is being heard.
  */
 export const usePlayer = create(() => ({
   ...BETWEEN_PIECES,
   status: 'idle',
   origin: null,
   piece: 0,
+  text: '',
   speed: 1,
   error: null,
 }));
@@ -140,7 +141,8 @@ const hasGivenUp = ({ state, error }) =>
 
 async function playPiece(current, piece, part = 0) {
   closeLive();
-  set({ ...BETWEEN_PIECES, piece, waiting: true });
+  const { text } = current.requests[piece];
+  set({ ...BETWEEN_PIECES, piece, text, waiting: true });
   try {
     const clip = await obtainPiece(current, piece);
     if (current !== session) {
