@@ -8,8 +8,6 @@ import { changeJob, changeJobIn } from './jobChange.js';
 import { requireJob } from './lookups.js';
 import { bequeathMinutes, segmentsOfVideo } from './sameVideo.js';
 
-export { supportedLink } from './linkJobs.js';
-
 function changeKnownJob(context, userId, jobId, apply) {
   const key = ownedKey(userId, jobId);
   return changeJob(context, { userId, key }, async change => {

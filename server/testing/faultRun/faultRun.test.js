@@ -2,16 +2,13 @@
 // and FAULT_REQUESTS set the least that each database must go through. Without
 // them, the two share one fault of each kind.
 import assert from 'node:assert/strict';
-import { mkdtemp, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { startLoopbackPlatform } from '../../engines/links/testing/loopbackPlatform.js';
-import { remove } from '../../plumbing/storage/files.js';
-import { createClient, newAccount, until, wavOf } from '../client.js';
+import { startLinkHarness } from '../../engines/links/testing/harness.js';
+import { createClient, newAccount, until } from '../client.js';
 import { API, BOTH, startCluster, WORKER } from '../cluster.js';
 import { startPostgres } from '../postgres.js';
+import { videoOfLength } from '../standIn/index.js';
 import { createBadNetwork } from './badNetwork.js';
 import { createDice } from './dice.js';
 import { createSabotage } from './sabotage.js';
@@ -38,17 +35,15 @@ const LIMITS = {
   linksPerMinute: 10_000,
 };
 
-async function servedLink(t) {
-  const platform = await startLoopbackPlatform();
-  const folder = await mkdtemp(path.join(tmpdir(), 'cantonese-faults-'));
-  t.after(() => Promise.all([platform.close(), remove(folder)]));
-  const file = path.join(folder, 'talk.wav');
-  await writeFile(file, wavOf(LINK_SECONDS));
-  return {
-    url: await platform.add('k3Vx9LmQw7A', { file }),
-    ytDlp: platform.ytDlp,
-  };
+async function servedLink() {
+  const { platform, makeMedia } = await startLinkHarness();
+  const file = await makeMedia('talk.wav', [`sine=d=${LINK_SECONDS}:r=16000`]);
+  const url = await platform.add('k3Vx9LmQw7A', { file });
+  return { url, ytDlp: platform.ytDlp };
 }
+
+const REAL_LINK = await servedLink();
+const SCRIPTED_LINK = { url: videoOfLength(LINK_SECONDS), ytDlp: '' };
 
 async function causeFaults(run, share) {
   const { tally } = run;
@@ -84,7 +79,7 @@ async function causeFaults(run, share) {
 }
 
 async function faultRun(t, { roles, env, share }) {
-  const video = await servedLink(t);
+  const video = IS_LONG || share.includes('yt-dlp') ? REAL_LINK : SCRIPTED_LINK;
   const cluster = await startCluster({
     roles,
     env: { ...env, YT_DLP: video.ytDlp },
@@ -147,7 +142,9 @@ async function faultRun(t, { roles, env, share }) {
   const parts = [
     causeFaults(run, share).then(() => (isCalm = true)),
     countSideBySide(),
-    ...[[link], [sameVideoTwice], QUICK_STORIES].map(keepTelling),
+    ...[...(IS_LONG ? [[link]] : []), [sameVideoTwice], QUICK_STORIES].map(
+      keepTelling,
+    ),
   ];
   await Promise.all(
     parts.map(part => part.catch(error => failed.abort(error))),
