@@ -117,3 +117,17 @@ test('a worker stops cleanly, and its segment goes on without losing an attempt'
   const [{ status, attempts }] = (await user.reach('job')).segments;
   assert.deepEqual([status, attempts, await user.balance()], ['done', 0, 0]);
 });
+
+test("a worker's drafts reach a stream in another process", async () => {
+  await worker.stop();
+  await cluster.add({ ...WORKER, segmentMs: 600_000 });
+  await until(isReady);
+  const user = await newAccount(cluster, 1);
+  await user.segment('job', 0, AT_ONCE);
+  for await (const { event, data } of user.stream('job')) {
+    if (event === 'draft') {
+      assert.match(data.text, /^大家好/);
+      break;
+    }
+  }
+});

@@ -79,9 +79,9 @@ export async function startCluster({
   const members = [];
   async function add(role) {
     const member = await startMember(shared, {
-      ...role,
       segmentMs,
       slots,
+      ...role,
       limits: { ...TEST_LIMITS, turnsPerJob: LIMITS.turnsPerJob, ...limits },
     });
     members.push(member);

@@ -3,5 +3,8 @@ import { createScriptedRecognition } from './standIn/scriptedRecognition.js';
 
 export default async function open(options) {
   const { transcribe } = createScriptedRecognition(options);
-  return { transcribe };
+  return {
+    transcribe: (request, { signal, update }) =>
+      transcribe(request, { signal, onUpdate: update }),
+  };
 }

@@ -82,16 +82,16 @@ export function createScriptedRecognition({ segmentMs, slots = 1 }) {
     const draft = () =>
       onUpdate?.({ text: SCRIPT[(index * TURNS_PER_SEGMENT) % SCRIPT.length] });
     draft();
-    // A stream that opens during the hold gets the draft too.
+    // A stream that opens meanwhile gets the draft too.
     const redraft = setInterval(draft, REDRAFT_MS);
     try {
       while (isHeld(index)) {
         await once(changes, 'hold', { signal });
       }
+      await sleep(segmentMs, undefined, { signal });
     } finally {
       clearInterval(redraft);
     }
-    await sleep(segmentMs, undefined, { signal });
     if (failures.get(index) > 0) {
       failures.set(index, failures.get(index) - 1);
       throw new Error(`Segment ${index} was scripted to fail`);
