@@ -7,7 +7,7 @@ import { selectSegments } from '../jobs/lookups.js';
 const EXAMPLES = 5;
 const OVERDUE = "now() - interval '1 hour'";
 
-// The same key as ownedKey in storage/files.js.
+// The same key as ownedKey in plumbing/storage/files.js.
 const ownedKey = id =>
   `left(encode(sha256(convert_to(l.user_id || ':' || ${id}, 'utf8')), 'hex'), 32)`;
 const SEGMENT_INDEX = `(case when l.reason = 'transcribe'
