@@ -21,9 +21,9 @@ const SKIPPED_SEC = 1.2;
 // Less than this is the edge of a word that was heard.
 const SLIVER_SEC = 0.3;
 
-function inSource(window, { start, end }) {
+function inSource(window, { start, end, ...rest }) {
   const from = window.sourceTime(start);
-  return { start: from, end: from + end - start };
+  return { ...rest, start: from, end: from + end - start };
 }
 
 function wordsOfTurn({ language, pieces }, window) {
@@ -33,7 +33,6 @@ function wordsOfTurn({ language, pieces }, window) {
       ? text
       : toHongKong(text, { mandarin: language === 'cmn' });
   return wordsOfPieces(pieces, respell).map(word => ({
-    ...word,
     ...inSource(window, word),
     language,
   }));
@@ -93,8 +92,11 @@ export async function listen(
   const words = [];
   const spoken = [];
 
+  const allSpans = () =>
+    mergeSpans([...detected, ...spoken.filter(span => !span.unsure), ...words]);
+
   function punctuated(more = []) {
-    const spans = mergeSpans([...detected, ...spoken]);
+    const spans = mergeSpans([...allSpans(), ...more]);
     if (
       goesOn &&
       spans.at(-1)?.end >= secondsOf(samples) - SHORTEST_PAUSE_SEC
@@ -132,7 +134,7 @@ export async function listen(
       const said = wordsOf(result.turns, window);
       words.push(...(window.cutShort ? unfinished(said) : said));
       const spans = result.spans ?? window.spans.filter(span => !span.unsure);
-      spoken.push(...spans.map(span => inSource(window, span)), ...said);
+      spoken.push(...spans.map(span => inSource(window, span)));
       heard.push({ window, voiceStates: result.voiceStates });
     }
     return heard;
@@ -143,7 +145,7 @@ export async function listen(
     await hear(opening);
   }
   const heard = await hearBetween(withMasked(samples, detected), from, to);
-  const speech = mergeSpans(spoken);
+  const speech = [...spoken];
   for (const gap of words.length ? gapsOf(words, from, to) : []) {
     const secondsIn = spans => speechSeconds(spans, gap.start, gap.end);
     if (secondsIn(speech) >= SKIPPED_SEC) {
@@ -153,7 +155,7 @@ export async function listen(
   }
   return {
     words: punctuated(),
-    spans: mergeSpans([...detected, ...spoken]),
+    spans: allSpans(),
     states: statesOf(heard),
   };
 }

@@ -3,7 +3,7 @@ import { spansWithin } from '../audio/spans.js';
 import { timePieces } from '../whisper/alignment.js';
 import { createGuides } from '../whisper/guide/index.js';
 import { openWordList } from '../whisper/guide/wordList.js';
-import { heardSpans } from '../whisper/heardSpans.js';
+import { heardSpans, withoutGuesses } from '../whisper/heardSpans.js';
 import {
   detectLanguage,
   languageToken,
@@ -18,6 +18,9 @@ const MOST_TOKENS_A_SECOND = 20;
 const SPARE_SEC = 0.5;
 const DRAFT_MS = 300;
 
+const turnsIn = (steps, spans, detected) =>
+  turnsOf(withoutGuesses(timePieces(steps, spans), spans), detected);
+
 /** Calls `onTurns` with what a search has written so far, a few times a second. */
 function drafting(onTurns, spans, detected) {
   let due = 0;
@@ -28,7 +31,7 @@ function drafting(onTurns, spans, detected) {
         ...steps.slice(-3).map(step => step.focus),
       );
       const soFar = spansWithin(spans, 0, reach + SPARE_SEC);
-      onTurns(turnsOf(timePieces(steps, soFar), detected));
+      onTurns(turnsIn(steps, soFar, detected));
       due = performance.now() + DRAFT_MS;
     }
   };
@@ -91,7 +94,7 @@ export async function openWhisper(options) {
       signal,
       onSteps: onTurns && drafting(onTurns, spans, detected),
     });
-    const turns = turnsOf(timePieces(steps, spans), detected);
+    const turns = turnsIn(steps, spans, detected);
     return { turns, spans, voiceStates };
   }
 

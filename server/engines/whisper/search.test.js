@@ -4,7 +4,7 @@ import { createGuides } from './guide/index.js';
 import { framesOf } from './guide/testing/frames.js';
 import { createWordList } from './guide/wordList.js';
 import { timePieces } from './alignment.js';
-import { heardSpans } from './heardSpans.js';
+import { heardSpans, withoutGuesses } from './heardSpans.js';
 import { detectLanguage, turnsOf } from './languages.js';
 import { search } from './search.js';
 import { SYLLABLE_FRAME_SEC } from './syllableGraph.js';
@@ -167,6 +167,22 @@ test('the syllable head finds speech in a loud pause, but not in a stray mark or
     [],
   );
   assert.deepEqual(heardSpans([{ start: 5, end: 6 }], frames), []);
+});
+
+test('where only the head heard speech, guesses are dropped and clear words kept', () => {
+  const found = [0, 3, 6].map(start => ({
+    start,
+    end: start + 2,
+    unsure: start > 0,
+  }));
+  const pieces = [
+    ['呀', 0, 0.9],
+    [' do', 3, 0.1],
+    [' do', 4, 0.1],
+    ['讀書', 6, 0.1],
+    ['喇', 7, 0.9],
+  ].map(([text, start, risk]) => ({ text, start, end: start + 1, risk }));
+  assert.equal(textOf(withoutGuesses(pieces, found)), '呀讀書喇');
 });
 
 test('a piece starts where the heads looked, and ends with its speech', async () => {
