@@ -54,6 +54,7 @@ export function readSettings(env = process.env) {
       256,
       Math.min(availableParallelism(), MAX_DEFAULT_THREADS),
     ),
+    cores: integer('THREADS', 1, 256, availableParallelism()),
     recogniser: pin('RECOGNISER', ['sensevoice', 'whisper']),
     speakerModel: pin('SPEAKER_MODEL', ['camplusplus', 'whisper']),
     languageModel: pin('LANGUAGE_MODEL', ['qwen3.5-4b', 'smollm3-3b', 'none']),

@@ -32,7 +32,7 @@ function abortOnceStarted(host, method) {
 
 test('starts at the first call, and passes typed arrays and updates', async t => {
   const host = startHost(t);
-  assert.equal(host.pid(), null);
+  assert.deepEqual(host.pids(), []);
   const updates = [];
   const result = await host.call('double', Float32Array.of(1, 2.5), {
     onUpdate: value => updates.push(value),
@@ -48,13 +48,13 @@ test('an error keeps its code and leaves the process running', async t => {
     code: 'bad',
     status: 422,
   });
-  assert.ok(host.pid());
+  assert.ok(host.pids()[0]);
 });
 
 test('an engine that cannot load says why and leaves no process', async t => {
   const host = startHost(t, { options: { refuse: 'Wrong model.' } });
   await assert.rejects(host.call('echo'), /Wrong model/);
-  assert.equal(host.pid(), null);
+  assert.deepEqual(host.pids(), []);
 });
 
 test('a crash fails only the running call', async t => {
@@ -81,7 +81,7 @@ test('urgent calls go first without starving the rest', async t => {
 test('an abort reaches a running call and removes a waiting one', async t => {
   const host = startHost(t);
   await host.call('echo');
-  const pid = host.pid();
+  const pid = host.pids()[0];
   const running = abortOnceStarted(host, 'waitForAbort');
   const controller = new AbortController();
   const waiting = host.call('crash', null, { signal: controller.signal });
@@ -89,7 +89,7 @@ test('an abort reaches a running call and removes a waiting one', async t => {
   await assert.rejects(waiting, { name: 'AbortError' });
   await assert.rejects(running, { name: 'AbortError' });
   assert.equal(await host.call('echo', 1), 1);
-  assert.equal(host.pid(), pid);
+  assert.equal(host.pids()[0], pid);
 });
 
 test('an engine that ignores an abort is replaced', async t => {
@@ -101,7 +101,7 @@ test('an engine that ignores an abort is replaced', async t => {
 test('an idle engine ends, and returns when called', async t => {
   const host = startHost(t, { idleMs: 20 });
   await host.call('echo');
-  await untilGone(host.pid());
+  await untilGone(host.pids()[0]);
   assert.equal(await host.call('echo', 1), 1);
 });
 
@@ -120,7 +120,7 @@ test('a busy engine ends when the server is killed', async () => {
   const script = `
     import { createEngineHost } from ${JSON.stringify(import.meta.resolve('./index.js'))};
     const host = createEngineHost({ name: 'test', module: ${JSON.stringify(module)} });
-    host.call('block', null, { onUpdate: () => process.stdout.write(String(host.pid())) });`;
+    host.call('block', null, { onUpdate: () => process.stdout.write(String(host.pids()[0])) });`;
   const server = spawn(process.execPath, ['--input-type=module', '-e', script]);
   const pid = String(await once(server.stdout, 'data'));
   assert.match(pid, /^\d+$/);

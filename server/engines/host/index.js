@@ -34,6 +34,9 @@
 import { startEngineProcess } from './engineProcess.js';
 import { createTurns } from './turns.js';
 
+// A pool's further processes give their memory back.
+const SPARE_IDLE_MS = 5 * 60_000;
+
 const valueOf = given => (typeof given === 'function' ? given() : given);
 
 export function createEngineHost({
@@ -83,8 +86,9 @@ export function createEngineHost({
       }
     }
     lane.busy = false;
-    if (idleMs && !stopped) {
-      lane.idleTimer = setTimeout(lane.child.kill, idleMs).unref();
+    const keptMs = idleMs ?? (lane !== lanes[0] && SPARE_IDLE_MS);
+    if (keptMs && !stopped) {
+      lane.idleTimer = setTimeout(lane.child.kill, keptMs).unref();
     }
   }
 
@@ -139,6 +143,5 @@ export function createEngineHost({
     rest,
     stop,
     pids,
-    pid: () => pids()[0] ?? null,
   };
 }

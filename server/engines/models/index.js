@@ -36,7 +36,6 @@
  * need no choosing, each checked. `withFileLock(path, work)` guards anything else that is built
  * once in a shared folder.
  */
-export { createModelChoice } from './choice.js';
 export { withFileLock } from './disk.js';
 export { HubUnreachable, ModelUnavailable } from './errors.js';
 export { createHostedModel } from './hosted.js';

@@ -61,41 +61,6 @@ export const WHISPER_TURBO = {
   ],
 };
 
-/** Translates into English, which turbo was not trained to do. */
-export const WHISPER_SMALL = {
-  id: 'openai/whisper-small',
-  kind: 'whisper',
-  revision: '973afd24965f72e36ca33b3055d56a652f456b4d',
-  licence: 'Apache-2.0',
-  files: [
-    file(
-      'config.json',
-      1967,
-      'e6a2b489da1b5aed65a8eb8d1e7466fa867ad5643a8bc138ba708bd56b2875c4',
-    ),
-    file(
-      'generation_config.json',
-      3868,
-      '71565b8ef50d0bf7a1193ed4bbed195b94e70c18894d81bba2f1233dcec3ab53',
-    ),
-    file(
-      'model.safetensors',
-      966995080,
-      '1d7734884874f1a1513ed9aa760a4f8e97aaa02fd6d93a3a85d27b2ae9ca596b',
-    ),
-    file(
-      'tokenizer.json',
-      2480466,
-      '27fc476bfe7f17299480be2273fc0608e4d5a99aba2ab5dec5374b4482d1a566',
-    ),
-    file(
-      'tokenizer_config.json',
-      282683,
-      '2a4c4281cf9f51ac6ccc406fdc711a087afe6530f671fa7b80953edc498275ce',
-    ),
-  ],
-};
-
 /** Tells SenseVoice when speech is in none of its languages. */
 export const WHISPER_TINY = {
   id: 'openai/whisper-tiny',

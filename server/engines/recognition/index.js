@@ -2,9 +2,8 @@
  * Speech recognition, in child processes. docs/recognition.md has the details.
  *
  *   transcribe(request, {signal, priority, onUpdate}) → a segment's result (transcribe.js)
- *   hear({audioPath, task}, {signal, priority}) → {text, language}
- *     `task` is transcribe or written-chinese.
- *   prepare(task, onProgress) fetches, builds and checks the model for that task.
+ *   hear(request, {signal, priority}) → a short recording's words (hear.js)
+ *   prepare(onProgress) resolves once a recogniser runs
  *   regroup({segments, count}, {signal}) → {count, turns}, with no model (speakers/regroup.js)
  *   status().slots is the number of segments that it takes at once.
  */
@@ -18,6 +17,7 @@ import {
   WHISPER_TINY,
   WHISPER_TURBO,
 } from './catalogue.js';
+import { planPool } from './pool.js';
 import { tryRecogniser } from './trial.js';
 
 const IDLE_MS = 2 * 60 * 1000;
@@ -42,6 +42,7 @@ export function createRecognitionEngine(
   { candidates = [SENSE_VOICE, WHISPER_TURBO] } = {},
 ) {
   const store = createModelStore(settings, log);
+  const pool = planPool(settings.cores);
   const folders = new Map();
   const fetched = model => ({ model, folder: folders.get(model) });
 
@@ -82,6 +83,7 @@ export function createRecognitionEngine(
 
   const main = createHostedModel({
     ...recognising,
+    ...pool,
     candidates,
     pin: settings.recogniser,
   });
@@ -99,23 +101,21 @@ export function createRecognitionEngine(
     log,
   });
 
-  // SenseVoice knows five languages, so hearing any other takes Whisper.
-  async function whisper(onProgress) {
-    const chosen = await main.choose(onProgress);
-    return chosen.model.kind === 'whisper'
-      ? chosen
-      : polyglot.choose(onProgress);
-  }
-
-  async function transcribe(request, options) {
+  // Speech in a language that SenseVoice lacks goes to Whisper.
+  const inAnyLanguage = method => async (request, options) => {
     try {
-      return await main.call('transcribe', request, options);
+      return await main.call(method, request, options);
     } catch (error) {
       if (error.code !== OTHER_LANGUAGE) {
         throw error;
       }
-      return polyglot.call('transcribe', request, options);
+      return polyglot.call(method, request, options);
     }
+  };
+
+  async function fetchModels(onProgress) {
+    await main.choose(onProgress);
+    await store.ensure(WHISPER_TURBO, { onProgress });
   }
 
   function status() {
@@ -127,7 +127,7 @@ export function createRecognitionEngine(
       trial: state.trial && { ...state.trial, ...trial },
       skipped: [...state.skipped, ...skipped],
       speakerModel: model === WHISPER_TURBO.id ? ENCODER_VOICES.id : model,
-      slots: 1,
+      slots: pool.processes,
     };
   }
 
@@ -135,14 +135,10 @@ export function createRecognitionEngine(
   return {
     start: main.start,
     status,
-    fetchModels: whisper,
-    transcribe,
-    async hear(request, options) {
-      return (await whisper()).call('hear', request, options);
-    },
-    async prepare(task, onProgress) {
-      await (await whisper(onProgress)).call('prepare', task);
-    },
+    fetchModels,
+    prepare: (_, onProgress) => main.choose(onProgress),
+    transcribe: inAnyLanguage('transcribe'),
+    hear: inAnyLanguage('hear'),
     regroup: (request, options) => grouper.call('regroup', request, options),
     pids: () => parts.flatMap(part => part.pids()),
     async stop() {
