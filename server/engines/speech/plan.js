@@ -8,7 +8,8 @@
  */
 import { PAUSE_MS } from './prosody/sounds.js';
 
-const FIRST_PART_SEC = 1.5;
+const FIRST_PART_SEC = 1.3;
+const GROWING_FROM_SEC = 1;
 const GROWTH = 0.35;
 const LONGEST_PART_SEC = 6;
 const SHORTEST_REMAINDER_SEC = 0.5;
@@ -107,7 +108,10 @@ function* partsOf(sentence, elapsed, lastRestSec) {
       (utterance === utterances.at(-1) ? lastRestSec : null) ??
       restAfter(utterance, sentence);
     for (let first = 0, last; first < tokens.length; first = last) {
-      const allowed = FIRST_PART_SEC + GROWTH * elapsed;
+      const allowed = Math.max(
+        FIRST_PART_SEC,
+        GROWING_FROM_SEC + GROWTH * elapsed,
+      );
       last = cutAfter(tokens, first, Math.min(allowed, LONGEST_PART_SEC));
       const closes = last === tokens.length;
       const restSec = closes ? rest : 0;

@@ -8,6 +8,8 @@ import { locate, secondsToWait, startOf } from './timeline';
 // Enough to play through a network fault's first retries, and little to hold.
 const AHEAD_SEC = 45;
 const ASK_AGAIN_MS = 1000;
+// What may end a wait for news of the server.
+const [START, RECKON_AGAIN] = ['start', 'reckon again'];
 
 export const samplesOf = wav => pcmToFloat(wav.subarray(WAV_HEADER_BYTES));
 
@@ -35,7 +37,7 @@ export function streamSpeech(
         return await get(current.lifetime.signal);
       } catch {
         if (current === run) {
-          await onFault(Boolean(current.held));
+          await onFault(Boolean(current.held) || secondsInHand(current) <= 0);
           await pause(ASK_AGAIN_MS);
         }
       }
@@ -47,26 +49,24 @@ export function streamSpeech(
     let count = from + 1;
     while (current === run && !isHurried) {
       const asked = count;
-      const progress = await Promise.race([
+      const news = await Promise.race([
         patiently(current, signal => getProgress(clip.id, asked, signal)),
         new Promise(resolve => (current.interrupt = resolve)),
       ]);
       current.cancelStart?.();
-      if (progress?.pace === null) {
-        count = progress.partsMade + 1;
-      } else if (progress) {
+      if (news === START || current !== run) {
+        return;
+      }
+      count = (news === RECKON_AGAIN ? from : news.partsMade) + 1;
+      // There is no pace while only silence has been made.
+      if (typeof news.pace === 'number') {
         const waitMs =
-          1000 * secondsToWait(parts, { ...progress, from, speed: speed() });
+          1000 * secondsToWait(parts, { ...news, from, speed: speed() });
         if (waitMs === 0) {
           return;
         }
-        count = progress.partsMade + 1;
-        current.cancelStart = after(waitMs, () => current.interrupt(false));
+        current.cancelStart = after(waitMs, () => current.interrupt(START));
         onChange({ startsAt: Date.now() + waitMs });
-      } else if (progress === false) {
-        return;
-      } else {
-        count = from + 1;
       }
     }
   }
@@ -157,13 +157,12 @@ export function streamSpeech(
       carryOn(true);
     },
 
-    /** A wait is worked out afresh. */
-    speedChanged: () => run?.interrupt?.(),
+    speedChanged: () => run?.interrupt?.(RECKON_AGAIN),
 
     /** Plays what there is from now on, gaps or not. */
     hurry() {
       isHurried = true;
-      run?.interrupt?.();
+      run?.interrupt?.(START);
     },
 
     /** Takes the output's progress. */

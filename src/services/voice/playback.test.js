@@ -68,7 +68,10 @@ const keepMaking = () =>
 
 beforeEach(async () => {
   setWorkspace(await openWorkspace(`voice${accounts++}`));
-  setKinds([speechKind, ...deletionKinds({ clip: { erase: deleteClip } })]);
+  setKinds([
+    speechKind,
+    ...deletionKinds({ clip: { erase: deleteClip } }, () => {}),
+  ]);
   useSession.setState({ token: 'token', online: true, serverUrl: 'server' });
   api.postSpeech.mockReset().mockResolvedValue({ parts: PARTS });
   api.getPart.mockReset().mockResolvedValue(WAV);
