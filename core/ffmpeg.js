@@ -11,6 +11,10 @@ export const probeArgs = path => [
   path,
 ];
 
+// FFmpeg exits 0 on input that stops short, and only says so in words.
+export const saysCutShort = log =>
+  /end(ed|s) prematurely|partial file/i.test(log);
+
 export const ffmpegCancelled = () => new Failure('cancelled');
 
 export function ffmpegFailed(log) {

@@ -4,13 +4,13 @@ import { readFile, stat } from 'node:fs/promises';
 import { test } from 'node:test';
 import { timeWords } from '../core/captions/words.js';
 import { captionLayer, changeLayer } from '../core/studio/captionEdits.js';
-import { addClip, keepPassages, setClip } from '../core/studio/clipEdits.js';
+import { addClip, changeClip, keepPassages } from '../core/studio/clipEdits.js';
 import { sampleArgs, splitFrames } from '../core/studio/frames.js';
 import { powerArgs, proposeHighlights } from '../core/studio/highlights.js';
 import { musicLevelAt, speechSpans } from '../core/studio/levels.js';
 import { BEDS, bedArgs, bedFor } from '../core/studio/music.js';
-import { newClip } from '../core/studio/project.js';
-import { spaceNeeded } from '../core/studio/render.js';
+import { isHdr, newClip } from '../core/studio/project.js';
+import { TONE_MAP_TRIAL, spaceNeeded } from '../core/studio/render.js';
 import { designStyle } from '../core/studio/styleDesign.js';
 import { FONTS, templateStyle } from '../core/studio/templates.js';
 import {
@@ -79,18 +79,42 @@ test('a rotated phone video comes out upright, with level captions at its foot',
   near(right - left, 6 * 0.072 * 360, 10);
 });
 
-test('each of our fonts draws 搭𨋢去攞𠝹刀啩 by itself', async () => {
+test('each of our fonts draws Hong Kong and Simplified characters', async () => {
   const project = await filmed({ seconds: 0.4 });
   for (const [font, { name }] of Object.entries(FONTS)) {
     const span = { start: 0, end: 1 };
     const output = await render(
-      captioned(project, '搭𨋢去攞𠝹刀啩', span, { font }),
+      captioned(project, '搭𨋢去攞𠝹刀啩这们', span, { font }),
       mp4(),
     );
     const log = await readFile(`${output}.log`, 'utf8');
     assert.match(log, new RegExp(`fontselect: .* -> ${name},`));
     assert.doesNotMatch(log, /Glyph 0x\w+ not found/);
   }
+});
+
+test('an HDR video keeps its colours', async () => {
+  const [source, size] = [mp4(), { width: 16, height: 16 }];
+  const toHlg =
+    'zscale=tin=bt709:pin=bt709:min=170m:rin=tv:t=linear:npl=203,format=gbrpf32le,zscale=p=bt2020:t=arib-std-b67:m=2020_ncl:r=tv:npl=203,format=yuv420p10le';
+  await ffmpeg(
+    '-f',
+    'lavfi',
+    '-i',
+    'color=0xB04030:64x64:10:d=0.5',
+    '-vf',
+    toHlg,
+    source,
+  );
+  assert.ok(isHdr(await probe(source)));
+  await ffmpeg(TONE_MAP_TRIAL);
+  const isBrickRed = (red, green, blue) =>
+    Math.hypot(red - 0xb0, green - 0x40, blue - 0x30) < 16;
+  const brickRed = async toneMaps => {
+    const output = await render(await projectOf(source), mp4(), { toneMaps });
+    return (await frameAt(output, 0.1, size)).find(isBrickRed).count;
+  };
+  assert.deepEqual([await brickRed(true), await brickRed(false)], [256, 0]);
 });
 
 test('fade, pop and word-by-word highlight change the picture over time', async () => {
@@ -144,7 +168,7 @@ test('clips sound where and as loud as the preview has them, music under speech'
     end: 2,
   });
   const { id } = project.tracks.video[0];
-  project = setClip(project, 'video', id, 'gainDb', -6);
+  project = changeClip(project, 'video', id, { gainDb: -6 });
   project = addClip(
     project,
     'voice',
@@ -202,7 +226,9 @@ test('style design answers to the frames', async () => {
     ],
   ];
   for (const [picture, ...expected] of cases) {
-    const { style, place } = designStyle(await framesOf(picture));
+    const { style, place } = designStyle(await framesOf(picture), {
+      layers: [],
+    });
     assert.deepEqual([style.templateId, place], expected, picture);
   }
 });

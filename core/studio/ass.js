@@ -1,6 +1,7 @@
 // Captions as an Advanced SubStation script, which libass burns in.
 import { WORD_JOINER, timestamp } from '../captions/subtitles.js';
 import { textOf } from '../captions/words.js';
+import { faceFor } from './glyphs.js';
 import { ANIMATION_SEC, BOX_OPACITY, POP_FROM, layOutLine } from './layout.js';
 import { placeLines } from './timeline.js';
 
@@ -39,11 +40,11 @@ const ENTRANCES = {
 };
 
 /** With \k, a word takes the first colour once the lengths before it are past. */
-function spokenText(line, words) {
+function spokenText(line, words, written) {
   const starts = [line.start, ...words.map(word => word.start), line.end].map(
     time => centiseconds(Math.max(time, line.start)),
   );
-  return ['', ...words.map(word => plain(word.w))]
+  return ['', ...words.map(word => written(word.w))]
     .map((text, i) => `{\\k${Math.max(0, starts[i + 1] - starts[i])}}${text}`)
     .join('');
 }
@@ -57,10 +58,21 @@ function eventsOf(frame, layer, depth, line) {
   const sized = length => number(length * layer.scale);
   const [x, y] = [layer.x * frame.width, layer.y * frame.height].map(number);
 
+  const faceTags = ({ name, ascent, descent }) =>
+    `\\fn${name}\\fs${sized(em * (ascent + descent))}`;
+  // libass would take a missing character from the system's fonts, and the browser has none.
+  const written = text =>
+    plain(text).replace(/[^\0-~]/gu, character => {
+      const face = faceFor(font, character);
+      return face === font
+        ? character
+        : `{${faceTags(face)}}${character}{${faceTags(font)}}`;
+    });
+
   // Even a box names a font: the browser's libass draws nothing without one.
   const event = (level, row, tags, body) =>
     `Dialogue: ${2 * depth + level},${clock(line.start)},${clock(line.end)},Default,` +
-    `{\\fn${font.name}\\org(${x},${y})\\pos(${x},${number(y + sized(row.y))})\\frz${-layer.rotation}` +
+    `{${faceTags(font)}\\org(${x},${y})\\pos(${x},${number(y + sized(row.y))})\\frz${-layer.rotation}` +
     `${tags}${ENTRANCES[layer.animation] ?? ''}}${body}\n`;
 
   function box(row) {
@@ -77,9 +89,11 @@ function eventsOf(frame, layer, depth, line) {
     event(
       1,
       row,
-      `\\fs${sized(em * (font.ascent + font.descent))}\\bord${sized(outline)}` +
+      `\\bord${sized(outline)}` +
         `\\1c${colour(spoken ?? color)}\\2c${colour(color)}\\3c${colour(backing)}`,
-      spoken ? spokenText(line, row.words) : plain(textOf(row.words)),
+      spoken
+        ? spokenText(line, row.words, written)
+        : written(textOf(row.words)),
     );
 
   return rows.map(row => (row.box ? box(row) : '') + text(row)).join('');
@@ -94,16 +108,3 @@ export const toAss = project =>
       ),
     )
     .join('');
-
-// A missing glyph that the next line of the log finds in no other font.
-const UNDRAWN =
-  /Glyph 0x(\w+) not found, selecting one more font for \((.+?),.*\n(?!.*fontselect: .*\(\2,.*->)/g;
-
-/** The characters that libass's log says no font could draw. */
-export const undrawnCharacters = log => [
-  ...new Set(
-    [...log.matchAll(UNDRAWN)]
-      .map(([, code]) => String.fromCodePoint(parseInt(code, 16)))
-      .filter(character => !/[\p{C}\p{M}]/u.test(character)),
-  ),
-];

@@ -1,7 +1,6 @@
 // Each edit takes a project and returns the next one.
 import {
   MAX_LINE_SEC,
-  MIN_LINE_SEC,
   captionLines,
   reflowLine,
   roundMs,
@@ -9,7 +8,7 @@ import {
 import { rowWidthOf } from './layout.js';
 import { SPEECH_GAP_SEC } from './levels.js';
 import { LAYER_PLACES, clamp, newLayer } from './project.js';
-import { mergeSpans, videoClipAt } from './timeline.js';
+import { fitWords, mergeSpans, placeLines, videoClipAt } from './timeline.js';
 
 export const LAYER_RANGES = {
   x: [0, 1],
@@ -57,22 +56,10 @@ export const changeLayer = (project, layerId, changes) =>
     return next;
   });
 
-/** Keeps each word inside its line, squeezing them all if they overhang. */
-export function fitWords({ start, end, words }) {
-  const from = Math.min(start, words[0]?.start ?? start);
-  const to = Math.max(end, words.at(-1)?.end ?? end);
-  const fit = time =>
-    roundMs(start + ((time - from) * (end - start)) / (to - from));
-  return words.map(word => ({
-    w: word.w,
-    start: fit(word.start),
-    end: fit(word.end),
-  }));
-}
-
-const stored = (line, newId) => ({
+const stored = (line, newId, isTyped = false) => ({
   ...line,
   id: newId(),
+  isTyped,
   words: fitWords(line),
 });
 
@@ -86,6 +73,26 @@ export function captionLayer(project, layerId, words, newId) {
   );
 }
 
+// Only speech is split for its length, so typed words are laid out as if brief.
+function reflowed(line, rowWidth) {
+  if (!line.isTyped || line.end - line.start <= MAX_LINE_SEC) {
+    return reflowLine(line, rowWidth);
+  }
+  const pace = (line.end - line.start) / (MAX_LINE_SEC - 1);
+  const brief = { ...line, end: line.start + MAX_LINE_SEC - 1 };
+  const slowed = ({ start, end, ...rest }) => ({
+    ...rest,
+    start: roundMs(line.start + (start - line.start) * pace),
+    end: roundMs(line.start + (end - line.start) * pace),
+  });
+  return reflowLine({ ...brief, words: fitWords(brief) }, rowWidth).map(
+    part => ({
+      ...slowed(part),
+      words: part.words.map(slowed),
+    }),
+  );
+}
+
 /**
  * Adds `line`, or replaces the one with its id. No words removes it, and more
  * than two rows of them become several lines.
@@ -95,56 +102,44 @@ export const saveLine = (project, layerId, line, newId) =>
     const words = fitWords(line);
     const parts =
       words.length > 0
-        ? reflowLine({ ...line, words }, rowWidthOf(project.video))
+        ? reflowed({ ...line, words }, rowWidthOf(project.video))
         : [];
     return {
       lines: [
         ...lines.filter(other => other.id !== line.id),
-        ...parts.map(part => stored(part, newId)),
+        ...parts.map(part => stored(part, newId, line.isTyped)),
       ].sort((a, b) => a.start - b.start),
     };
   });
 
-/** An empty line in the first gap from `time` on, or null if its clip has none. */
+/** An empty `line` in the first gap from `time` on, and where it is `placed`; or null if its clip has none. */
 export function blankLine(project, layer, time) {
   const clip = videoClipAt(project, time);
   const shift = clip.at - clip.in;
   let start = clamp(time - shift, clip.in, clip.out - NEW_LINE_SEC.shortest);
-  for (const next of [...layer.lines, { start: clip.out, end: Infinity }]) {
+  // Typed lines that a cut has moved here take room too.
+  const shown = placeLines(project, layer).map(line => ({
+    start: line.start - shift,
+    end: line.end - shift,
+  }));
+  const taken = [...layer.lines, ...shown].sort((a, b) => a.start - b.start);
+  for (const next of [...taken, { start: clip.out, end: Infinity }]) {
     const end = Math.min(next.start, clip.out, start + NEW_LINE_SEC.usual);
     if (roundMs(end - start) >= NEW_LINE_SEC.shortest) {
       const span = { start: roundMs(start), end: roundMs(end) };
-      return { line: { ...span, text: '', words: [] }, shift };
+      return {
+        line: { ...span, text: '', words: [], isTyped: true },
+        placed: {
+          start: roundMs(start + shift),
+          end: roundMs(end + shift),
+          shift,
+        },
+      };
     }
     start = Math.max(start, next.end);
   }
   return null;
 }
-
-/** How far `original`, now timed as `draft`, may move each of its ends. */
-export function lineLimits(project, layer, original, draft) {
-  const others = layer.lines.filter(line => line.id !== original.id);
-  const before = others.filter(line => line.start < original.start).at(-1);
-  const after = others.find(line => line.start >= original.start);
-  const last =
-    after?.start ?? Math.max(project.video.durationSec, original.end);
-  return {
-    start: [
-      Math.max(before?.end ?? 0, draft.end - MAX_LINE_SEC),
-      draft.end - MIN_LINE_SEC,
-    ],
-    end: [
-      draft.start + MIN_LINE_SEC,
-      Math.min(last, draft.start + MAX_LINE_SEC),
-    ],
-  };
-}
-
-/** How far a word may move each of its ends, keeping the words in order. */
-export const wordLimits = ({ start, end, words }, index) => ({
-  start: [words[index - 1]?.start ?? start, words[index].end],
-  end: [words[index].start, words[index + 1]?.end ?? end],
-});
 
 /** Moves a word's `start` or `end`; a neighbour gives way. */
 export const retimeWord = (words, index, times) => {

@@ -1,11 +1,10 @@
 // Each edit takes a project and returns the next one. Video clips play back to
 // back, so they move by changing places; voice and music clips move freely.
 import { roundMs } from '../captions/lines.js';
-import { GAIN_DB } from './levels.js';
-import { clamp } from './project.js';
+import { MUSIC_GAIN_DB } from './music.js';
 import { clipEnd, durationOf } from './timeline.js';
 
-const MIN_CLIP_SEC = 0.2;
+export const MIN_CLIP_SEC = 0.2;
 
 function backToBack(clips) {
   let at = 0;
@@ -22,25 +21,10 @@ function withTrack(project, kind, change) {
   return { ...project, tracks: { ...project.tracks, [kind]: placed } };
 }
 
-/** The range of each thing that can be set on a clip. */
-export const clipLimits = (project, clip) => ({
-  at: [0, Math.max(0, durationOf(project) - MIN_CLIP_SEC)],
-  in: [0, Math.max(0, clip.out - MIN_CLIP_SEC)],
-  out: [Math.min(clip.in + MIN_CLIP_SEC, clip.length), clip.length],
-  gainDb: [GAIN_DB.muted, GAIN_DB.max],
-});
-
-/** Sets a clip's `at`, `in`, `out` or `gainDb`. */
-export const setClip = (project, kind, clipId, name, value) =>
+/** Sets any of a clip's `at`, `in`, `out` and `gainDb`. */
+export const changeClip = (project, kind, clipId, changes) =>
   withTrack(project, kind, clips =>
-    clips.map(clip =>
-      clip.id === clipId
-        ? {
-            ...clip,
-            [name]: roundMs(clamp(value, ...clipLimits(project, clip)[name])),
-          }
-        : clip,
-    ),
+    clips.map(clip => (clip.id === clipId ? { ...clip, ...changes } : clip)),
   );
 
 /** Adds a clip at its `at`, or as much earlier as lets it finish in time. */
@@ -81,17 +65,55 @@ export const splitClip = (project, kind, clipId, time, newId) =>
     }),
   );
 
+/** A passage of the source as `{in, out, gainDb}` parts, with the gains that `clips` gave it. */
+function partsByGain({ start, end }, clips) {
+  const inside = clips
+    .flatMap(clip => [clip.in, clip.out])
+    .filter(edge => edge > start && edge < end);
+  const edges = [...new Set([start, ...inside, end])].sort((a, b) => a - b);
+  const parts = [];
+  edges.slice(1).forEach((out, at) => {
+    const gainDb =
+      clips.find(clip => clip.in <= edges[at] && edges[at] < clip.out)
+        ?.gainDb ?? 0;
+    if (parts.at(-1)?.gainDb === gainDb) {
+      parts.at(-1).out = out;
+    } else {
+      parts.push({ in: edges[at], out, gainDb });
+    }
+  });
+  return parts;
+}
+
 /** Makes the video track these `{start, end}` passages of the source. */
 export const keepPassages = (project, passages, newId) =>
-  withTrack(project, 'video', ([first]) =>
-    passages.map(({ start, end }) => ({
-      ...first,
-      id: newId(),
-      in: start,
-      out: end,
-    })),
+  withTrack(project, 'video', clips =>
+    passages
+      .flatMap(passage => partsByGain(passage, clips))
+      .map(part => ({ ...clips[0], id: newId(), ...part })),
+  );
+
+/** Whether replacing the music would lose more than one choice of it. */
+export const hasEditedMusic = ({ tracks: { music } }) =>
+  music.some(
+    clip =>
+      clip.at > 0 ||
+      clip.in > 0 ||
+      clip.out < clip.length ||
+      clip.gainDb !== MUSIC_GAIN_DB,
   );
 
 /** Voice clips that the end of the video cuts short. */
 export const cutOffVoices = project =>
-  project.tracks.voice.filter(clip => clipEnd(clip) > durationOf(project));
+  project.tracks.voice.filter(
+    clip =>
+      clip.at < durationOf(project) && clipEnd(clip) > durationOf(project),
+  );
+
+/** `{kind, clip}` for each that starts after the video's end, where the timeline cannot show it. */
+export const strandedClips = project =>
+  ['voice', 'music'].flatMap(kind =>
+    project.tracks[kind]
+      .filter(clip => clip.at >= durationOf(project))
+      .map(clip => ({ kind, clip })),
+  );

@@ -3,6 +3,7 @@
 import { textOf, widthOf } from '../captions/words.js';
 import { clamp } from './project.js';
 import { FONTS, TEMPLATES, backingOf, highlightOf } from './templates.js';
+import { placeLines, spanAt } from './timeline.js';
 
 const SAFE_WIDTH = 0.9;
 const WIDEST_ROW = 18;
@@ -58,6 +59,46 @@ export function layOutLine(frame, style, line) {
       },
     })),
   };
+}
+
+/** The size of a box round all of a line's rows. */
+export function boundsOf(frame, style, line) {
+  const { em, rows } = layOutLine(frame, style, line);
+  const widest = Math.max(...rows.map(row => widthOf(textOf(row.words))));
+  return {
+    width: em * (widest + 2 * EM.boxPadding),
+    height: em * EM.pitch * rows.length,
+  };
+}
+
+/**
+ * The layer that a touch at `point`, in shares of the frame, takes hold of: the
+ * top one under it, or else the nearest that shows at `time`, if any does.
+ */
+export function layerTouched(project, time, point) {
+  const { video } = project;
+  const reaches = project.layers.flatMap(layer => {
+    const line = spanAt(placeLines(project, layer), time);
+    if (!line) {
+      return [];
+    }
+    const { width, height } = boundsOf(video, layer, line);
+    const [x, y] = [
+      (point.x - layer.x) * video.width,
+      (point.y - layer.y) * video.height,
+    ];
+    const turn = (layer.rotation * Math.PI) / 180;
+    const outside = (along, size) =>
+      Math.max(0, Math.abs(along) - (size * layer.scale) / 2);
+    const distance = Math.hypot(
+      outside(x * Math.cos(turn) + y * Math.sin(turn), width),
+      outside(y * Math.cos(turn) - x * Math.sin(turn), height),
+    );
+    return { layer, distance };
+  });
+  return (
+    reaches.reverse().sort((a, b) => a.distance - b.distance)[0]?.layer ?? null
+  );
 }
 
 /** The preview's twin of the \fad and \t tags that the export uses. */

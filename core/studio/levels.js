@@ -25,18 +25,33 @@ export const gainOf = ({ gainDb }) =>
 export function speechSpans(project) {
   const { video, speech, tracks } = project;
   const unknown = video.hasSound ? [{ start: 0, end: video.durationSec }] : [];
-  const heard = tracks.video.some(clip => gainOf(clip) > 0);
+  const isHeard = clip => gainOf(clip) > 0;
   const inVideo = speech.length > 0 ? speech : unknown;
   return mergeSpans(
     [
-      ...placeSpans(project, heard ? inVideo : []),
-      ...tracks.voice.map(clip => ({ start: clip.at, end: clipEnd(clip) })),
+      ...tracks.video
+        .filter(isHeard)
+        .flatMap(clip => placeSpans({ tracks: { video: [clip] } }, inVideo)),
+      ...tracks.voice
+        .filter(isHeard)
+        .map(clip => ({ start: clip.at, end: clipEnd(clip) })),
     ],
     SPEECH_GAP_SEC,
   );
 }
 
-const fadeEnd = (project, clip) => Math.min(clipEnd(clip), durationOf(project));
+// A split changes nothing, so music fades only where no clip plays it on.
+function fadeEnd(project, clip) {
+  const next = project.tracks.music.find(
+    other =>
+      other.src === clip.src &&
+      other.in === clip.out &&
+      Math.abs(other.at - clipEnd(clip)) < 0.005,
+  );
+  return next
+    ? fadeEnd(project, next)
+    : Math.min(clipEnd(clip), durationOf(project));
+}
 
 /** The share of its gain that a music clip has at `time`. */
 export function musicLevelAt(project, spans, clip, time) {

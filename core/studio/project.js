@@ -3,11 +3,12 @@
 //   {id, title, videoPath, video, speech, layers, tracks: {video, voice, music}}
 //   video   {width, height, fps, durationSec, hasSound}, as it is displayed
 //   layer   {id, templateId, font, color, animation, x, y, scale, rotation, lines}
-//   line    {id, start, end, text, words}
+//   line    {id, start, end, text, words, isTyped}
 //   clip    {id, src, title, length, in, out, at, gainDb}
 //
 // Lines, and the spans in `speech`, are timed in the source video, so they
-// follow every cut. Only a clip's `at` is a time in the finished video. Later
+// follow every cut. Speech loses the words that are cut; typed text stays whole.
+// Only a clip's `at` is a time in the finished video. Later
 // layers are drawn on top; x and y are a layer's centre, as shares of the frame.
 import { Failure } from '../failures.js';
 import { templateStyle } from './templates.js';
@@ -78,11 +79,18 @@ function frameRateOf(picture) {
 const hasSound = ({ streams }) =>
   streams.some(stream => stream.codec_type === 'audio');
 
-/** A project's `video`, from FFprobe's report. */
-export function describeVideo(probe) {
-  const picture = probe.streams.find(
+const pictureOf = ({ streams }) =>
+  streams.find(
     stream => stream.codec_type === 'video' && !stream.disposition.attached_pic,
   );
+
+/** Whether a video is HLG or PQ, as phones now record. */
+export const isHdr = probe =>
+  ['arib-std-b67', 'smpte2084'].includes(pictureOf(probe).color_transfer);
+
+/** A project's `video`, from FFprobe's report. */
+export function describeVideo(probe) {
+  const picture = pictureOf(probe);
   const durationSec = Number(probe.format.duration);
   if (!picture?.width || !(durationSec > 0)) {
     throw new Failure('studio_not_a_video');
@@ -101,13 +109,4 @@ export function describeVideo(probe) {
     durationSec,
     hasSound: hasSound(probe),
   };
-}
-
-/** The seconds in a sound file, from FFprobe's report. */
-export function soundLength(probe) {
-  const seconds = Number(probe.format.duration);
-  if (!hasSound(probe) || !(seconds > 0)) {
-    throw new Failure('studio_not_a_sound');
-  }
-  return seconds;
 }

@@ -1,8 +1,8 @@
 import { roundMs } from '../captions/lines.js';
 import { QUIET, flags } from '../ffmpeg.js';
 import { toAss } from './ass.js';
+import { facesNeeded } from './glyphs.js';
 import { gainOf, musicLevelExpression, speechSpans } from './levels.js';
-import { FONTS } from './templates.js';
 import { clipEnd, durationOf } from './timeline.js';
 
 const SAMPLE_RATE = 48000;
@@ -44,14 +44,28 @@ const filterValue = text =>
 const lengthOf = clip => roundMs(clip.out - clip.in);
 const samples = seconds => Math.round(seconds * SAMPLE_RATE);
 
+// HDR puts paper white at 203 nits. Mobius keeps what is below it, and rolls off the rest.
+const TONE_MAP =
+  'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:param=0.7:desat=0,' +
+  'zscale=t=bt709:m=bt709:r=tv,format=yuv420p';
+
+/** Succeeds where FFmpeg has the filters that turn HDR into ordinary colours. */
+export const TONE_MAP_TRIAL = [
+  ...QUIET,
+  ...flags('-f lavfi -i color=s=16x16:d=0.1 -vf'),
+  `setparams=color_primaries=bt2020:color_trc=arib-std-b67:colorspace=bt2020nc,${TONE_MAP}`,
+  ...flags('-f null -'),
+];
+
 // Frames are counted from the start of the whole, so cuts add up to no drift.
-function pictureChain({ width, height, fps }, clip) {
+function pictureChain({ width, height, fps }, clip, toneMaps) {
   const frames = Math.round(clipEnd(clip) * fps) - Math.round(clip.at * fps);
   return [
     `fps=${fps}:start_time=0`,
     `tpad=stop_mode=clone:stop_duration=${lengthOf(clip)}`,
     `trim=end_frame=${Math.max(1, frames)}`,
     `scale=${width}:${height}`,
+    ...(toneMaps ? [TONE_MAP] : []),
     'setsar=1',
   ].join(',');
 }
@@ -67,13 +81,13 @@ const soundChain = clip =>
     `atrim=end_sample=${samples(lengthOf(clip))}`,
   ].join(',');
 
-function soundGraph(project, overlays) {
+function soundGraph(project, overlays, track) {
   const { video, tracks } = project;
   const spans = speechSpans(project);
   const own = video.hasSound
     ? [
         ...tracks.video.map(
-          (clip, i) => `[${i}:a:0]${soundChain(clip)}[a${i}]`,
+          (clip, i) => `[${i}:${track}]${soundChain(clip)}[a${i}]`,
         ),
         `${tracks.video.map((_, i) => `[a${i}]`).join('')}concat=n=${tracks.video.length}:v=0:a=1[own]`,
       ]
@@ -96,33 +110,40 @@ function soundGraph(project, overlays) {
  * All that an export needs, for any FFmpeg: write `subtitles` to
  * `subtitlesPath`, put `fonts` in `fontsFolder`, and run `args`. `locate` turns
  * a project's path into FFmpeg's, and `reads` lists the paths that it opens.
+ * `track` is the video's stream of sound, and `toneMaps` is for an HDR video.
  */
 export function renderPlan(
   project,
-  { locate, subtitlesPath, outputPath, fontsFolder, encoder },
+  {
+    locate,
+    subtitlesPath,
+    outputPath,
+    fontsFolder,
+    encoder,
+    track = 'a:0',
+    toneMaps,
+  },
 ) {
-  const { video, tracks, layers } = project;
+  const { video, tracks } = project;
   const overlays = [...tracks.voice, ...tracks.music].filter(
     clip => clip.at < durationOf(project),
   );
   const clips = [...tracks.video, ...overlays];
   const graph = [
     ...tracks.video.map(
-      (clip, i) => `[${i}:V:0]${pictureChain(video, clip)}[v${i}]`,
+      (clip, i) => `[${i}:V:0]${pictureChain(video, clip, toneMaps)}[v${i}]`,
     ),
     `${tracks.video.map((_, i) => `[v${i}]`).join('')}concat=n=${tracks.video.length},` +
       `settb=1/${video.fps},setpts=N,format=yuv420p,` +
       `ass=filename=${filterValue(locate(subtitlesPath))}:fontsdir=${filterValue(fontsFolder)}[picture]`,
-    ...soundGraph(project, overlays),
+    ...soundGraph(project, overlays, track),
   ];
   return {
     subtitles: toAss(project),
-    fonts: [...new Set(layers.map(layer => FONTS[layer.font].name))],
+    fonts: facesNeeded(project),
     reads: [subtitlesPath, ...clips.map(clip => clip.src)],
     args: [
       ...QUIET,
-      // Only at this level does libass name the glyphs that it lacks.
-      ...flags('-v info'),
       ...clips.flatMap(clip => [
         ...flags(`-ss ${clip.in} -t ${lengthOf(clip)} -i`),
         locate(clip.src),

@@ -1,5 +1,5 @@
 import { FRAME_SIDE, mean } from './frames.js';
-import { LAYER_PLACES } from './project.js';
+import { LAYER_PLACES, clamp } from './project.js';
 import { COLOURS, templateStyle } from './templates.js';
 
 const BAND_HALF_HEIGHT = 0.08;
@@ -47,14 +47,28 @@ function readableOn({ colour, detail }) {
 }
 
 /**
- * A readable style and height for captions over these frames, with the reason:
- * `ground` is busy, bright or dark, and `place` is bottom or top.
+ * A readable style and height for a layer over these frames, clear of the other
+ * layers, with the reason: `ground` is busy, bright or dark, and `place` is
+ * bottom, top or kept.
  */
-export function designStyle(frames) {
-  const bottom = bandAt(frames, LAYER_PLACES.bottom);
-  const top = bandAt(frames, LAYER_PLACES.top);
-  const isTop = bottom.detail > BUSY_DETAIL && top.detail < BUSY_DETAIL / 2;
-  const place = isTop ? 'top' : 'bottom';
-  const { ground, style } = readableOn(isTop ? top : bottom);
-  return { ground, place, style: { ...style, y: LAYER_PLACES[place] } };
+export function designStyle(frames, { layers }, layerId) {
+  const isFree = place =>
+    layers.every(
+      ({ id, lines, y, scale }) =>
+        id === layerId ||
+        lines.length === 0 ||
+        Math.abs(y - LAYER_PLACES[place]) > BAND_HALF_HEIGHT * (1 + scale),
+    );
+  const isTopCalmer =
+    bandAt(frames, LAYER_PLACES.bottom).detail > BUSY_DETAIL &&
+    bandAt(frames, LAYER_PLACES.top).detail < BUSY_DETAIL / 2;
+  const place =
+    (isTopCalmer ? ['top', 'bottom'] : ['bottom', 'top']).find(isFree) ??
+    'kept';
+  const y = LAYER_PLACES[place] ?? layers.find(({ id }) => id === layerId).y;
+  const margin = BAND_HALF_HEIGHT + 2 / FRAME_SIDE;
+  const { ground, style } = readableOn(
+    bandAt(frames, clamp(y, margin, 1 - margin)),
+  );
+  return { ground, place, style: { ...style, y } };
 }

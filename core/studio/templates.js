@@ -1,9 +1,23 @@
 // Ascent and descent are each font's own (OS/2 table, in ems). libass sizes
 // and centres text by them, so the preview does too.
+const REGULAR = { ascent: 1.082, descent: 0.304 };
+const BOLD = { ascent: 1.132, descent: 0.314 };
+const SIMPLIFIED_BOLD = { name: 'NotoSansHans-Bold', ...BOLD };
+
+/** `simplified` is the face that draws what the Traditional one lacks. */
 export const FONTS = {
-  regular: { name: 'NotoSansHant-Regular', ascent: 1.082, descent: 0.304 },
-  bold: { name: 'NotoSansHant-Bold', ascent: 1.132, descent: 0.314 },
-  black: { name: 'NotoSansHant-Black', ascent: 1.16, descent: 0.32 },
+  regular: {
+    name: 'NotoSansHant-Regular',
+    ...REGULAR,
+    simplified: { name: 'NotoSansHans-Regular', ...REGULAR },
+  },
+  bold: { name: 'NotoSansHant-Bold', ...BOLD, simplified: SIMPLIFIED_BOLD },
+  black: {
+    name: 'NotoSansHant-Black',
+    ascent: 1.16,
+    descent: 0.32,
+    simplified: SIMPLIFIED_BOLD,
+  },
 };
 
 export const COLOURS = {

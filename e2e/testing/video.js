@@ -11,7 +11,7 @@ import { renderPlan } from '../../core/studio/render.js';
 
 const PACKAGED_FONTS = path.join(
   import.meta.dirname,
-  '../../node_modules/@embedpdf/fonts-tc/fonts',
+  '../../node_modules/@embedpdf',
 );
 const RATE = 8000;
 
@@ -87,10 +87,19 @@ export async function render(project, outputPath, options) {
   });
   await writeFile(subtitlesPath, subtitles);
   for (const name of fonts) {
-    const font = await readFile(path.join(PACKAGED_FONTS, `${name}.otf`));
+    const font = await readFile(
+      path.join(
+        PACKAGED_FONTS,
+        name.includes('Hans') ? 'fonts-sc' : 'fonts-tc',
+        `fonts/${name}.otf`,
+      ),
+    );
     await writeFile(path.join(fontsFolder, name), withFullCharacterMap(font));
   }
-  await writeFile(`${outputPath}.log`, (await execa('ffmpeg', args)).stderr);
+  await writeFile(
+    `${outputPath}.log`,
+    (await execa('ffmpeg', [...args, '-v', 'info'])).stderr,
+  );
   return outputPath;
 }
 

@@ -2,17 +2,20 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { isCancelled } from '../../core/failures';
 import { changeLayer } from '../../core/studio/captionEdits';
-import { replaceMusic } from '../../core/studio/clipEdits';
+import { hasEditedMusic, replaceMusic } from '../../core/studio/clipEdits';
 import { proposeHighlights } from '../../core/studio/highlights';
 import { bedFor } from '../../core/studio/music';
 import { designStyle } from '../../core/studio/styleDesign';
+import { translate } from '../i18n';
 import { measurePower, sampleFrames } from '../services/studio/analysis';
 import {
   exportSubtitles,
+  inspectSource,
   renderVideo,
   shareVideo,
 } from '../services/studio/exporting';
 import { bedClip, pickedMusicClip } from '../services/studio/projectMedia';
+import { confirm } from '../stores/dialogs';
 import { editIfOpen } from '../stores/editor';
 
 /** A mutation whose `work(input, signal)` stops on `cancel` or on leaving. */
@@ -46,7 +49,11 @@ const useMeasurement = (queryKey, measure) =>
 export const useStyleDesign = (project, onDesigned) =>
   useCancellable(
     async (layerId, signal) => {
-      const design = designStyle(await sampleFrames(project, signal));
+      const design = designStyle(
+        await sampleFrames(project, signal),
+        project,
+        layerId,
+      );
       editIfOpen(project.id, current =>
         changeLayer(current, layerId, design.style),
       );
@@ -60,9 +67,20 @@ export const useSuggestedBed = project =>
     bedFor(await sampleFrames(project, signal)),
   );
 
+const mayReplaceMusic = project =>
+  !hasEditedMusic(project) ||
+  confirm({
+    title: translate('studio:replaceMusic'),
+    message: translate('studio:replaceMusicDetail'),
+    confirmLabel: translate('studio:replace'),
+  });
+
 /** `mutate(bedName)`, or `mutate(null)` for the person's own file. */
 export const useAddMusic = (project, onAdded) =>
   useCancellable(async (bed, signal) => {
+    if (!(await mayReplaceMusic(project))) {
+      return;
+    }
     const clip = await (bed
       ? bedClip(project, bed, signal)
       : pickedMusicClip(project));
@@ -90,10 +108,17 @@ export function useHighlights(project, targetSec) {
 export function useExport(project) {
   const [share, setShare] = useState(0);
   const sharing = useMutation({ mutationFn: () => shareVideo(project) });
+  const source = useMeasurement(['videoSource', project.id], () =>
+    inspectSource(project),
+  );
   const video = useCancellable(
     (_, signal) => {
       setShare(0);
-      return renderVideo(project, { signal, onProgress: setShare });
+      return renderVideo(project, {
+        source: source.data,
+        signal,
+        onProgress: setShare,
+      });
     },
     { onSuccess: () => sharing.mutate() },
   );
@@ -101,5 +126,5 @@ export function useExport(project) {
     mutationFn: ({ layer, extension }) =>
       exportSubtitles(project, layer, extension),
   });
-  return { video, share, sharing, subtitles };
+  return { source, video, share, sharing, subtitles };
 }

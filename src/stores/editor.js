@@ -4,7 +4,12 @@ import * as history from '../../core/studio/history';
 import { settledTime } from '../../core/studio/layout';
 import { clamp } from '../../core/studio/project';
 import { durationOf, placeLines } from '../../core/studio/timeline';
-import { readProject, updateProject } from '../services/studio/projectStore';
+import { claimSound } from '../services/sound';
+import {
+  readProject,
+  storeTitle,
+  updateProject,
+} from '../services/studio/projectStore';
 import { workspace } from '../services/workspace';
 
 const fresh = (project, db) => ({
@@ -68,12 +73,25 @@ function advance(step) {
 export const edit = (change, gesture) =>
   advance(state => history.record(state, change(state.project), gesture));
 
-const isOpen = projectId => getState().project.id === projectId;
+const isOpen = projectId => getState().project?.id === projectId;
 
 /** For work that ends later, when another project may be open. */
 export function editIfOpen(projectId, change) {
   if (isOpen(projectId)) {
     edit(change);
+  }
+}
+
+/** A title is no step of undo, so the whole history takes it. */
+export async function renameProject(id, title) {
+  await storeTitle(id, title);
+  if (isOpen(id)) {
+    const retitled = project => ({ ...project, title });
+    setState(({ past, project, future }) => ({
+      past: past.map(retitled),
+      project: retitled(project),
+      future: future.map(retitled),
+    }));
   }
 }
 
@@ -98,6 +116,7 @@ export function play() {
   if (time >= durationOf(project)) {
     seek(0);
   }
+  claimSound(pause);
   setState({ playing: true });
 }
 

@@ -4,7 +4,7 @@ import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { execa } from 'execa';
-import { flags } from '../../../core/ffmpeg.js';
+import { flags, saysCutShort } from '../../../core/ffmpeg.js';
 import { MAX_AUDIO_SEC } from '../../../core/limits.js';
 import { hasSound, speechOutput } from '../../../core/sound.js';
 import { BYTES_PER_SAMPLE, SPEECH_RATE } from '../../../core/wav.js';
@@ -39,9 +39,8 @@ export const startDecoder = (
     { reject: false, killSignal: 'SIGKILL', ...options },
   );
 
-// ffmpeg exits 0 on input that stops short, and only says so in words.
 export const decodingFailed = ({ failed, stderr }) =>
-  failed || /end(ed|s) prematurely|partial file/i.test(stderr);
+  failed || saysCutShort(stderr);
 
 export function decoderFault({ stderr, code, signal }) {
   const text = String(stderr || (code ?? signal));

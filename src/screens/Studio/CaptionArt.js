@@ -18,7 +18,7 @@ export function CaptionArt({ frame, look, line, time }) {
   const type = {
     y: (em * (font.ascent - font.descent)) / 2,
     fontSize: em,
-    fontFamily: fontFamilyOf(font.name),
+    fontFamily: fontFamilyOf(font),
     textAnchor: 'middle',
   };
   return rows.map(({ words, y, box }) => {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -11,26 +11,49 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { LAYER_RANGES, changeLayer } from '../../../core/studio/captionEdits';
+import { boundsOf, layerTouched } from '../../../core/studio/layout';
 import { placeLines, spanAt } from '../../../core/studio/timeline';
 import {
   edit,
+  selectLayer,
   useEditor,
   useProject,
   useSelectedLayer,
 } from '../../stores/editor';
+import { useTheme } from '../../theme';
 import { CaptionArt } from './CaptionArt';
 
 const [SMALLEST, LARGEST] = LAYER_RANGES.scale;
 
 const poseOf = ({ x, y, scale, rotation }) => ({ x, y, scale, rotation });
 
+function SelectionMark({ frame, layer, line }) {
+  const { color } = useTheme();
+  const { width, height } = boundsOf(frame, layer, line);
+  const stroke = Math.max(frame.width, frame.height) / 250 / layer.scale;
+  return (
+    <Rect
+      testID="selection"
+      x={-width / 2}
+      y={-height / 2}
+      {...{ width, height }}
+      fill="none"
+      stroke={color.onVideo}
+      strokeWidth={stroke}
+      strokeDasharray={[3 * stroke, 2 * stroke]}
+    />
+  );
+}
+
 /** `live` is the pose under the fingers, which only the selected layer has. */
 function Layer({ project, layer, size, live }) {
   const lines = useMemo(() => placeLines(project, layer), [project, layer]);
   const time = useEditor(state => state.time);
+  const isMarked =
+    useEditor(state => !state.playing) && live && project.layers.length > 1;
   const line = spanAt(lines, time);
   const stored = poseOf(layer);
   const pose = useAnimatedStyle(() => {
@@ -58,20 +81,41 @@ function Layer({ project, layer, size, live }) {
             line={line}
             time={time}
           />
+          {isMarked && (
+            <SelectionMark frame={project.video} layer={layer} line={line} />
+          )}
         </Svg>
       )}
     </Animated.View>
   );
 }
 
-function useFreeTransform(layer, size) {
+function useFreeTransform(layer, size, room) {
   const live = useSharedValue(poseOf(layer));
   const touches = useSharedValue(0);
   useEffect(() => {
     live.value = poseOf(layer);
   }, [layer, live]);
 
-  const commit = pose => edit(project => changeLayer(project, layer.id, pose));
+  const held = useRef(null);
+  function takeHold(x, y) {
+    const { project, time } = useEditor.getState();
+    held.current = layerTouched(project, time, {
+      x: 0.5 + (x - room.width / 2) / size.width,
+      y: 0.5 + (y - room.height / 2) / size.height,
+    });
+    if (held.current) {
+      live.value = poseOf(held.current);
+      selectLayer(held.current.id);
+    }
+  }
+  function commit(pose) {
+    if (held.current) {
+      edit(project => changeLayer(project, held.current.id, pose));
+    } else {
+      live.value = poseOf(layer);
+    }
+  }
   const move = changes => {
     'worklet';
     live.value = { ...live.value, ...changes };
@@ -91,6 +135,10 @@ function useFreeTransform(layer, size) {
   const pan = usePanGesture({
     minDistance: 2,
     averageTouches: true,
+    onBegin: ({ x, y }) => {
+      'worklet';
+      scheduleOnRN(takeHold, x, y);
+    },
     onActivate,
     onDeactivate,
     onUpdate: ({ changeX, changeY }) => {
@@ -123,11 +171,11 @@ function useFreeTransform(layer, size) {
   return { live, gesture: useSimultaneousGestures(pan, pinch, turn) };
 }
 
-/** Every layer over a picture of `size`. Touches anywhere move the selected one. */
-export function CaptionOverlay({ size }) {
+/** Every layer over a picture of `size`. A touch selects and moves the one that it is on. */
+export function CaptionOverlay({ size, room }) {
   const project = useProject();
   const selected = useSelectedLayer();
-  const { live, gesture } = useFreeTransform(selected, size);
+  const { live, gesture } = useFreeTransform(selected, size, room);
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.surface}>

@@ -1,23 +1,26 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   canSplit,
-  clipLimits,
+  changeClip,
   removeClip,
   reorderClip,
-  setClip,
   splitClip,
 } from '../../../core/studio/clipEdits';
+import { checkClip, draftOf } from '../../../core/studio/drafts';
 import { GAIN_DB } from '../../../core/studio/levels';
 import { newId } from '../../services/device/ids';
 import { edit, useEditor, useProject } from '../../stores/editor';
 import { Button, Row, Sheet } from '../../components/common';
 import { SliderRow } from './SliderRow';
-import { TimeField } from './TimeField';
+import { TimeFields, mayDiscard } from './TimeFields';
 
 export function ClipSheet({ kind, clipId, onClose }) {
   const { t } = useTranslation('studio');
   const project = useProject();
   const time = useEditor(state => state.time);
+  const [typed, setTyped] = useState(null);
+  const [wasRefused, setRefused] = useState(false);
   const clips = project.tracks[kind];
   const index = clips.findIndex(({ id }) => id === clipId);
   const clip = clips[index];
@@ -25,19 +28,30 @@ export function ClipSheet({ kind, clipId, onClose }) {
     return null;
   }
   const isVideo = kind === 'video';
-  const set = name => value =>
-    edit(
-      current => setClip(current, kind, clipId, name, value),
-      `${clipId}:${name}`,
-    );
-  const action = (name, change, allowed) => (
+  const draft =
+    typed ?? draftOf(clip, ['in', 'out', ...(isVideo ? [] : ['at'])]);
+  const { trim, problems } = checkClip(project, clip, draft);
+  const change = (changes, gesture) =>
+    edit(now => changeClip(now, kind, clipId, changes), gesture);
+
+  function save() {
+    setRefused(Boolean(problems));
+    if (typed && trim) {
+      change(trim);
+    }
+    return !problems;
+  }
+
+  const action = (name, step, allowed) => (
     <Button
       title={t(`clip.${name}`)}
       kind="quiet"
       disabled={!allowed}
       onPress={() => {
-        onClose();
-        edit(change);
+        if (name === 'remove' || save()) {
+          onClose();
+          edit(step);
+        }
       }}
     />
   );
@@ -46,20 +60,15 @@ export function ClipSheet({ kind, clipId, onClose }) {
   return (
     <Sheet
       title={t(`tracks.${kind}`)}
-      onClose={onClose}
-      footer={<Button title={t('done')} onPress={onClose} />}
+      onClose={async () => (save() || (await mayDiscard())) && onClose()}
+      footer={<Button title={t('done')} onPress={() => save() && onClose()} />}
     >
-      <Row wrap>
-        {['in', 'out', ...(isVideo ? [] : ['at'])].map(name => (
-          <TimeField
-            key={name}
-            label={t(`clip.${name}`)}
-            value={clip[name]}
-            limits={clipLimits(project, clip)[name]}
-            onChange={set(name)}
-          />
-        ))}
-      </Row>
+      <TimeFields
+        labels="clip"
+        draft={draft}
+        problems={wasRefused && problems}
+        onChange={setTyped}
+      />
       <SliderRow
         label={t('clip.gain')}
         value={clip.gainDb}
@@ -67,7 +76,7 @@ export function ClipSheet({ kind, clipId, onClose }) {
         max={GAIN_DB.max}
         step={1}
         format={db => (db === GAIN_DB.muted ? t('clip.muted') : `${db} dB`)}
-        onCommit={set('gainDb')}
+        onCommit={gainDb => change({ gainDb }, `${clipId}:gain`)}
       />
       <Row wrap>
         {isVideo && move('moveEarlier', -1)}
@@ -75,7 +84,7 @@ export function ClipSheet({ kind, clipId, onClose }) {
         {action(
           'split',
           now => splitClip(now, kind, clipId, time, newId),
-          canSplit(clip, time),
+          canSplit({ ...clip, ...trim }, time),
         )}
         {action(
           'remove',

@@ -59,13 +59,13 @@ function useSheets() {
     openLine(placed) {
       const line = current().layer.lines.find(({ id }) => id === placed.id);
       seek(settledTime(placed));
-      open(LineSheet, { line, shift: placed.shift });
+      open(LineSheet, { line, placed });
     },
     addLine() {
       const { project, layer, time } = current();
       const blank = blankLine(project, layer, time);
       if (blank) {
-        seek(settledTime(blank.line) + blank.shift);
+        seek(settledTime(blank.placed));
         open(LineSheet, blank);
       } else {
         toast(t('noRoom'));
@@ -171,7 +171,7 @@ export function Editor() {
             }
           >
             <ErrorNotice error={saveError} onRetry={saveProject} />
-            <Tools />
+            <Tools onOpenClip={openClip} />
             {!isTimelineFixed && timeline}
           </View>
           {isTimelineFixed ? (

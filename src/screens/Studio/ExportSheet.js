@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { undrawnCharacters } from '../../../core/studio/glyphs';
 import { mainLayer } from '../../../core/studio/project';
 import { estimatedBytes } from '../../../core/studio/render';
 import { placeLines } from '../../../core/studio/timeline';
@@ -21,15 +22,25 @@ import {
 } from '../../components/common';
 import { layerName } from './LayerPanel';
 
-function VideoExport({ project, video, share, sharing }) {
+function VideoExport({ project, source, video, share, sharing }) {
   const { t } = useTranslation('studio');
   const size = megabytes(estimatedBytes(project));
-  const characters = video.data?.undrawn.join(' ');
+  const characters = useMemo(
+    () => undrawnCharacters(project).join(' '),
+    [project],
+  );
   return (
     <Card title={t('exportVideo')}>
       <Label color="muted">
         {t('videoDetail', { ...project.video, size })}
       </Label>
+      {characters !== '' && (
+        <Notice tone="waiting" message={t('undrawn', { characters })} />
+      )}
+      {source.data?.losesColour && (
+        <Notice tone="waiting" message={t('losesColour')} />
+      )}
+      <ErrorNotice error={source.error} onRetry={source.refetch} />
       <ErrorNotice error={video.error ?? sharing.error} />
       {video.isPending && (
         <>
@@ -42,10 +53,7 @@ function VideoExport({ project, video, share, sharing }) {
       )}
       {video.isSuccess && (
         <>
-          <Notice
-            tone={characters ? 'waiting' : 'success'}
-            message={t(characters ? 'undrawn' : 'videoReady', { characters })}
-          />
+          <Notice tone="success" message={t('videoReady')} />
           <Button
             title={t('shareVideo')}
             busy={sharing.isPending}
@@ -56,6 +64,8 @@ function VideoExport({ project, video, share, sharing }) {
       {(video.isIdle || video.isError) && (
         <Button
           title={t('exportAs', { format: 'MP4' })}
+          busy={source.isPending}
+          disabled={!source.data}
           onPress={() => video.mutate()}
         />
       )}

@@ -1,13 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { textOf, timeWords } from '../../../core/captions/words';
-import {
-  fitWords,
-  lineLimits,
-  retimeWord,
-  saveLine,
-  wordLimits,
-} from '../../../core/studio/captionEdits';
+import { retimeWord, saveLine } from '../../../core/studio/captionEdits';
+import { checkLine, checkWord, draftOf } from '../../../core/studio/drafts';
+import { fitWords } from '../../../core/studio/timeline';
 import { newId } from '../../services/device/ids';
 import { edit, useProject, useSelectedLayer } from '../../stores/editor';
 import {
@@ -18,36 +14,61 @@ import {
   Row,
   Sheet,
 } from '../../components/common';
-import { TimeField } from './TimeField';
+import { TimeFields, mayDiscard } from './TimeFields';
 
 const ENDS = ['start', 'end'];
 const LONGEST_TEXT = 200;
 
-/** Edits a line and its words. Closing saves, as one step of undo. */
-export function LineSheet({ line, shift, onClose }) {
+/** Edits a stored `line`, which the video shows as `placed`. Closing saves, as one step of undo. */
+export function LineSheet({ line, placed, onClose }) {
   const { t } = useTranslation('studio');
   const project = useProject();
   const layer = useSelectedLayer();
   // `draft.words` are the last timed ones; the typed text is timed against them.
   const [draft, setDraft] = useState(line);
+  const [times, setTimes] = useState(null);
   const [picked, setPicked] = useState(null);
-  const change = changes => setDraft({ ...draft, ...changes });
-  const words = fitWords({
-    ...draft,
-    words: timeWords(draft.text, draft, fitWords(draft)),
+  const [wasRefused, setRefused] = useState(false);
+
+  const shownTimes = times ?? draftOf(placed, ENDS);
+  const { span, problems } = checkLine(
+    project,
+    layer,
+    { line, placed },
+    shownTimes,
+  );
+  const timed = { ...draft, ...span };
+  const fitted = fitWords({
+    ...timed,
+    words: timeWords(timed.text, timed, fitWords(timed)),
   });
-  const word = picked && words[picked.index];
+  const word = picked && fitted[picked.index];
+  const { shift } = placed;
+  const wordTimes =
+    word &&
+    (picked.times ??
+      draftOf({ start: word.start + shift, end: word.end + shift }, ENDS));
+  const retimed =
+    word &&
+    checkWord({ ...timed, words: fitted }, picked.index, shift, wordTimes);
+  const words = retimed?.times
+    ? retimeWord(fitted, picked.index, retimed.times)
+    : fitted;
 
   const store = kept =>
     edit(current =>
-      saveLine(current, layer.id, { ...draft, words: kept }, newId),
+      saveLine(current, layer.id, { ...timed, words: kept }, newId),
     );
 
-  function finish() {
-    if (line.id ? draft !== line : words.length > 0) {
+  function save() {
+    if (problems || retimed?.problems) {
+      setRefused(true);
+      return false;
+    }
+    if (line.id ? draft !== line || times || picked?.times : words.length > 0) {
       store(words);
     }
-    onClose();
+    return true;
   }
 
   function remove() {
@@ -55,34 +76,31 @@ export function LineSheet({ line, shift, onClose }) {
     onClose();
   }
 
+  /** Keeps the times typed for the word that was picked, unless they are refused. */
+  function leaveWord(next, changes) {
+    if (retimed?.problems && !changes) {
+      setRefused(true);
+      return;
+    }
+    if (picked?.times || changes) {
+      setDraft({ ...draft, ...(picked?.times && { words }), ...changes });
+    }
+    setPicked(next);
+  }
+
   const pick = index =>
-    setPicked({
+    leaveWord({
       index,
       text: words[index].w.trimStart(),
       before: textOf(words.slice(0, index)) + /^\s*/.exec(words[index].w)[0],
       after: textOf(words.slice(index + 1)),
     });
 
-  const timeFields = (prefix, span, limits, onChange, key) => (
-    <Row wrap key={key}>
-      {ENDS.map(end => (
-        <TimeField
-          key={end}
-          label={t(`${prefix}.${end}`)}
-          value={span[end]}
-          limits={limits[end]}
-          shift={shift}
-          onChange={seconds => onChange({ [end]: seconds })}
-        />
-      ))}
-    </Row>
-  );
-
   return (
     <Sheet
       title={t(line.id ? 'editLine' : 'addLine')}
-      onClose={finish}
-      footer={<Button title={t('done')} onPress={finish} />}
+      onClose={async () => (save() || (await mayDiscard())) && onClose()}
+      footer={<Button title={t('done')} onPress={() => save() && onClose()} />}
     >
       <Field
         label={t('line.text')}
@@ -91,17 +109,14 @@ export function LineSheet({ line, shift, onClose }) {
         multiline
         maxLength={LONGEST_TEXT}
         autoFocus={!line.id}
-        onChangeText={text => {
-          setPicked(null);
-          change({ text });
-        }}
+        onChangeText={text => leaveWord(null, { text })}
       />
-      {timeFields(
-        'line',
-        draft,
-        lineLimits(project, layer, line, draft),
-        change,
-      )}
+      <TimeFields
+        labels="line"
+        draft={shownTimes}
+        problems={wasRefused && problems}
+        onChange={setTimes}
+      />
       {words.length > 0 && (
         <Label kind="tag" color="muted">
           {t('pickWord')}
@@ -124,18 +139,18 @@ export function LineSheet({ line, shift, onClose }) {
           maxLength={LONGEST_TEXT}
           onChangeText={text => {
             setPicked({ ...picked, text });
-            change({ text: picked.before + text + picked.after });
+            setDraft({ ...draft, text: picked.before + text + picked.after });
           }}
         />
       )}
-      {word &&
-        timeFields(
-          'word',
-          word,
-          wordLimits({ ...draft, words }, picked.index),
-          times => change({ words: retimeWord(words, picked.index, times) }),
-          picked.index,
-        )}
+      {word && (
+        <TimeFields
+          labels="word"
+          draft={wordTimes}
+          problems={wasRefused && retimed.problems}
+          onChange={next => setPicked({ ...picked, times: next })}
+        />
+      )}
       {line.id && (
         <Button title={t('deleteLine')} kind="quiet" onPress={remove} />
       )}

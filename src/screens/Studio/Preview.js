@@ -103,7 +103,7 @@ export function Preview({ style }) {
       {fit > 0 && (
         <>
           <Picture project={project} size={size} />
-          <CaptionOverlay size={size} />
+          <CaptionOverlay size={size} room={room} />
         </>
       )}
       <Sounds project={project} />

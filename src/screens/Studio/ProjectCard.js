@@ -1,21 +1,33 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { Card, IconButton, Label, Touchable } from '../../components/common';
+import {
+  Card,
+  IconButton,
+  Label,
+  PromptSheet,
+  Touchable,
+} from '../../components/common';
 import { usePoster } from '../../hooks/useProjects';
 import { inBackground } from '../../services/runner';
 import { deleteProject } from '../../services/studio/projectStore';
 import { confirm } from '../../stores/dialogs';
+import { renameProject } from '../../stores/editor';
 import { themedStyles, useTheme } from '../../theme';
 import { formatClock, formatMoment } from '../../utils/format';
+
+const LONGEST_TITLE = 100;
 
 export function ProjectCard({ project, onOpen }) {
   const { t, i18n } = useTranslation('studio');
   const styles = useStyles();
   const { color } = useTheme();
+  const [isRenaming, setRenaming] = useState(false);
   const uri = usePoster(project);
-  const { id, title, durationSec, updatedAt } = project;
+  const { id, title, cutSec, updatedAt } = project;
   async function remove() {
     const agreed = await confirm({
       title: t('deleteProject', { title }),
@@ -45,11 +57,28 @@ export function ProjectCard({ project, onOpen }) {
             {title}
           </Label>
           <Label kind="small" color="muted">
-            {formatClock(durationSec)} ·{' '}
-            {formatMoment(updatedAt, i18n.language)}
+            {formatClock(cutSec)} · {formatMoment(updatedAt, i18n.language)}
           </Label>
         </View>
       </Touchable>
+      <IconButton
+        icon={Pencil}
+        iconSize={18}
+        color="muted"
+        label={t('renameProject', { title })}
+        onPress={() => setRenaming(true)}
+      />
+      {isRenaming && (
+        <PromptSheet
+          required
+          title={t('renameProject', { title })}
+          label={t('projectName')}
+          initial={title}
+          maxLength={LONGEST_TITLE}
+          onSave={text => renameProject(id, text.trim())}
+          onClose={() => setRenaming(false)}
+        />
+      )}
       <IconButton
         icon={Trash}
         iconSize={18}

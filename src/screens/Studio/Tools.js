@@ -7,7 +7,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { cutOffVoices } from '../../../core/studio/clipEdits';
+import { cutOffVoices, strandedClips } from '../../../core/studio/clipEdits';
 import { useAutoCaption } from '../../hooks/useAutoCaption';
 import { useVoiceOver } from '../../hooks/useProjects';
 import { useStyleDesign } from '../../hooks/useStudioTools';
@@ -34,6 +34,7 @@ import { VoiceOverSheet } from './VoiceOverSheet';
 import { JobProgress } from '../Transcript/JobProgress';
 
 const BADGE = 40;
+const NAMED_LENGTH = 20;
 
 function Tool({ name, icon, tone, busy = false, onPress }) {
   const { t } = useTranslation('studio');
@@ -82,7 +83,7 @@ function useClipFromRoute(insert) {
 }
 
 /** The one-tap actions, their sheets, and what they have to report. */
-export function Tools() {
+export function Tools({ onOpenClip }) {
   const { t } = useTranslation('studio');
   const project = useProject();
   const layer = useSelectedLayer();
@@ -143,6 +144,19 @@ export function Tools() {
       {cutOffVoices(project).length > 0 && (
         <Notice tone="waiting" message={t('voiceCutOff')} />
       )}
+      {strandedClips(project).map(({ kind, clip }) => (
+        <Notice
+          key={clip.id}
+          tone="waiting"
+          message={t('stranded', { title: clip.title.slice(0, NAMED_LENGTH) })}
+        >
+          <Button
+            title={t('moveOrRemove')}
+            kind="outline"
+            onPress={() => onOpenClip(kind, clip.id)}
+          />
+        </Notice>
+      ))}
       {sheet === 'voice' && (
         <VoiceOverSheet onChoose={voice.mutate} onClose={close} />
       )}

@@ -1,13 +1,19 @@
 import { toSrt, toVtt } from '../../../core/captions/subtitles';
 import { Failure } from '../../../core/failures';
-import { undrawnCharacters } from '../../../core/studio/ass';
-import { renderPlan, spaceNeeded } from '../../../core/studio/render';
+import { planSound } from '../../../core/sound';
+import { isHdr } from '../../../core/studio/project';
+import {
+  TONE_MAP_TRIAL,
+  renderPlan,
+  spaceNeeded,
+} from '../../../core/studio/render';
 import { durationOf, placeLines } from '../../../core/studio/timeline';
 import { fileNameFor } from '../../utils/format';
 import {
   FONTS_FOLDER,
   VIDEO_ENCODERS,
   ffmpegPath,
+  probeMedia,
   runFfmpeg,
 } from '../device/ffmpeg';
 import { freeBytes, removeFile, writeFile } from '../device/files';
@@ -32,7 +38,27 @@ async function assertSpace(project) {
   }
 }
 
-async function encode(project, encoders, { signal, onProgress }) {
+/** What the video's file asks of an export. `losesColour`: it is HDR, and this FFmpeg cannot convert it. */
+export async function inspectSource(project) {
+  const probe = await probeMedia(workspace().path(project.videoPath));
+  const toneMaps =
+    isHdr(probe) &&
+    (await runFfmpeg(TONE_MAP_TRIAL).then(
+      () => true,
+      () => false,
+    ));
+  const { tracks } = planSound(probe);
+  const main =
+    tracks.find(({ disposition }) => disposition.default) ?? tracks[0];
+  return {
+    track: main?.index,
+    toneMaps,
+    losesColour: isHdr(probe) && !toneMaps,
+  };
+}
+
+async function encode(project, encoders, options) {
+  const { source, signal, onProgress } = options;
   const { path } = workspace();
   const subtitlesPath = `${exportFolder(project)}/captions.ass`;
   const { subtitles, args, fonts, reads } = renderPlan(project, {
@@ -41,6 +67,7 @@ async function encode(project, encoders, { signal, onProgress }) {
     outputPath: outputOf(project),
     fontsFolder: FONTS_FOLDER,
     encoder: encoders[0],
+    ...source,
   });
   await writeFile(path(subtitlesPath), subtitles);
   return runFfmpeg(args, {
@@ -51,7 +78,7 @@ async function encode(project, encoders, { signal, onProgress }) {
     onProgress: seconds => onProgress(seconds / durationOf(project)),
   }).catch(error => {
     if (error.code === 'ffmpeg_failed' && encoders.length > 1) {
-      return encode(project, encoders.slice(1), { signal, onProgress });
+      return encode(project, encoders.slice(1), options);
     }
     throw error;
   });
@@ -59,15 +86,14 @@ async function encode(project, encoders, { signal, onProgress }) {
 
 /**
  * Renders the MP4 in place of the project's last one. `onProgress` gets a share
- * from 0 to 1. Resolves to `{undrawn}`: characters that no font had.
+ * from 0 to 1. `source` is from `inspectSource`.
  */
 export async function renderVideo(project, options) {
   const folder = workspace().path(exportFolder(project));
   await removeFile(folder);
   await assertSpace(project);
   try {
-    const log = await encode(project, VIDEO_ENCODERS, options);
-    return { undrawn: undrawnCharacters(log) };
+    await encode(project, VIDEO_ENCODERS, options);
   } catch (error) {
     await removeFile(folder);
     throw error;

@@ -1,6 +1,7 @@
 // A project keeps its own copy of every file, so deleting a transcript or a
 // voice clip never breaks it.
 import { Failure } from '../../../core/failures';
+import { QUIET, flags, saysCutShort } from '../../../core/ffmpeg';
 import { MAX_UPLOAD_BYTES } from '../../../core/limits';
 import { captionLayer } from '../../../core/studio/captionEdits';
 import { MUSIC_GAIN_DB, bedArgs } from '../../../core/studio/music';
@@ -8,11 +9,11 @@ import {
   describeVideo,
   newClip,
   newProject,
-  soundLength,
 } from '../../../core/studio/project';
 import { durationOf } from '../../../core/studio/timeline';
 import { translate } from '../../i18n';
 import { splitFileName } from '../capture/media';
+import { probeAudio } from '../device/audioExtraction';
 import { ffmpegPath, probeMedia, runFfmpeg } from '../device/ffmpeg';
 import { copyFile, removeFile } from '../device/files';
 import { newId } from '../device/ids';
@@ -31,15 +32,34 @@ async function cleaningUpOnFailure(path, work) {
   }
 }
 
-const probe = (path, code) =>
-  probeMedia(path).catch(error => {
-    throw error.code === 'ffmpeg_failed'
-      ? new Failure(code, error.message)
-      : error;
-  });
+const UNREADABLE = ['ffmpeg_failed', 'file_unreadable', 'file_no_audio'];
 
-const probeVideo = async path =>
-  describeVideo(await probe(path, 'studio_not_a_video'));
+const refusingAs = code => error => {
+  throw UNREADABLE.includes(error.code)
+    ? new Failure(code, error.message)
+    : error;
+};
+
+async function readVideo(path) {
+  const probe = await probeMedia(path);
+  // A browser's recording states no length.
+  probe.format.duration ??= (await probeAudio(path)).durationSec;
+  const video = describeVideo(probe);
+  const lastSecond = flags(`-ss ${Math.max(0, video.durationSec - 1)} -i`);
+  const log = await runFfmpeg(
+    [
+      ...QUIET,
+      ...lastSecond,
+      ffmpegPath(path),
+      ...flags('-map 0:V:0 -c copy -f null -'),
+    ],
+    { reads: [path] },
+  );
+  if (saysCutShort(log)) {
+    throw new Failure('file_cut_short');
+  }
+  return video;
+}
 
 /** `{title, extension, keep(path)}` for a file that the person picks, or null. */
 async function pickSource(options) {
@@ -68,7 +88,9 @@ function createProject(source, job) {
   const videoPath = `${projectFolder(id)}/video.${source.extension}`;
   return cleaningUpOnFailure(path(projectFolder(id)), async () => {
     await source.keep(path(videoPath));
-    const video = await probeVideo(path(videoPath));
+    const video = await readVideo(path(videoPath)).catch(
+      refusingAs('studio_not_a_video'),
+    );
     const title = job?.title || source.title || translate('studio:untitled');
     const empty = newProject({ id, title, videoPath, video }, newId);
     const words = job ? await transcriptWords(job.id) : [];
@@ -105,7 +127,9 @@ function soundClip(project, { title, extension, keep }, placement) {
   const path = workspace().path(src);
   return cleaningUpOnFailure(path, async () => {
     await keep(path);
-    const length = soundLength(await probe(path, 'studio_not_a_sound'));
+    const { durationSec: length } = await probeAudio(path).catch(
+      refusingAs('studio_not_a_sound'),
+    );
     return newClip({ id, src, title, length, ...placement });
   });
 }

@@ -4,9 +4,14 @@ import { workspace } from '../workspace';
 
 export const projectFolder = id => `projects/${id}`;
 
+/** SQL for the length of a row of `projects` as it is cut. */
+export const CUT_SEC = `(SELECT sum((value ->> 'out') - (value ->> 'in'))
+  FROM tracks, json_each(clips) WHERE projectId = projects.id AND kind = 'video')`;
+
 export const listProjects = () =>
   workspace().db.all(
-    'SELECT id, title, videoPath, durationSec, updatedAt FROM projects ORDER BY updatedAt DESC',
+    `SELECT id, title, videoPath, durationSec, ${CUT_SEC} AS cutSec, updatedAt
+     FROM projects ORDER BY updatedAt DESC`,
   );
 
 export const findProjectOfJob = async jobId =>
@@ -24,6 +29,9 @@ export const readProjectLink = id =>
 export const linkProjectToJob = (id, jobId) =>
   workspace().db.update('projects', { id }, { jobId });
 
+export const storeTitle = (id, title) =>
+  workspace().db.update('projects', { id }, { title });
+
 export async function deleteProject(id) {
   const { db, path } = workspace();
   await db.run('DELETE FROM projects WHERE id = ?', [id]);
@@ -32,10 +40,14 @@ export async function deleteProject(id) {
 
 async function readLayer(tx, { projectId, zIndex, ...layer }) {
   const rows = await tx.all(
-    'SELECT id, start, "end", text, words FROM captionLines WHERE layerId = ? ORDER BY start',
+    'SELECT id, start, "end", text, words, isTyped FROM captionLines WHERE layerId = ? ORDER BY start',
     [layer.id],
   );
-  const lines = rows.map(row => ({ ...row, words: JSON.parse(row.words) }));
+  const lines = rows.map(row => ({
+    ...row,
+    words: JSON.parse(row.words),
+    isTyped: row.isTyped === 1,
+  }));
   return { ...layer, lines };
 }
 
