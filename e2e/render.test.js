@@ -96,7 +96,7 @@ test('each of our fonts draws Hong Kong and Simplified characters', async () => 
 test('an HDR video keeps its colours', async () => {
   const [source, size] = [mp4(), { width: 16, height: 16 }];
   const toHlg =
-    'zscale=tin=bt709:pin=bt709:min=170m:rin=tv:t=linear:npl=203,format=gbrpf32le,zscale=p=bt2020:t=arib-std-b67:m=2020_ncl:r=tv:npl=203,format=yuv420p10le';
+    'setparams=range=tv:color_primaries=bt709:color_trc=bt709:colorspace=smpte170m,zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt2020:t=arib-std-b67:m=2020_ncl:r=tv:npl=203,format=yuv420p10le';
   await ffmpeg(
     '-f',
     'lavfi',
