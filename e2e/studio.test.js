@@ -177,6 +177,8 @@ test('two fingers scale and turn the layer, as one step of undo', async t => {
     hasTouch: true,
   });
   await createProject(page, video);
+  await button(page, 'Add line').click();
+  await fillSheet(page, { Text: '字幕' });
   const { x, y, width, height } = await page
     .getByTestId('picture')
     .boundingBox();
