@@ -38,9 +38,11 @@ export const endpoints = {
   speechClip: (refKey, speed) => `${speech(refKey)}/clip?speed=${speed}`,
 
   summaries: '/summaries',
+  summary: refKey => `/summaries/${refKey}`,
 
   languages: '/translate/languages',
   translate: '/translate',
   watch: '/watch',
+  watchMedia: ticket => `/watch/media?ticket=${ticket}`,
   watchTranslate: '/watch/translate',
 };

@@ -1,6 +1,7 @@
 import { excerptOf, searchPattern } from '../../../core/searchPattern';
 import { JOB_STATE } from '../jobs/jobStore';
 import { isLeaving } from '../runner';
+import { CUT_SEC } from '../studio/projectStore';
 import { workspace } from '../workspace';
 
 // Each gives: kind, format, id, jobId, title, state, durationSec, time, and text that may match.
@@ -16,7 +17,7 @@ const SOURCES = {
     FROM summaries JOIN jobs ON jobs.id = jobId WHERE text IS NOT NULL AND NOT ${isLeaving('jobId')}`,
   clip: `SELECT 'clip', NULL, id, NULL, coalesce(title, substr(text, 1, 80)), NULL, durationSec, createdAt,
     CASE WHEN text GLOB ?3 THEN text END FROM clips`,
-  project: `SELECT 'project', NULL, id, jobId, title, NULL, durationSec, updatedAt, NULL FROM projects`,
+  project: `SELECT 'project', NULL, id, jobId, title, NULL, ${CUT_SEC}, updatedAt, NULL FROM projects`,
 };
 
 export const LIBRARY_TABLES = [
