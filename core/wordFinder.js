@@ -24,7 +24,7 @@ export function createWordFinder(counts, { unknownCount = 0.5 } = {}) {
       costs[start] = Infinity;
       for (let end = shortest; end <= text.length; end++) {
         const word = text.slice(start, end);
-        const count = counts.get(word) ?? (end === shortest && unknownCount);
+        const count = counts.get(word) || (end === shortest && unknownCount);
         if (count && costOf(count) + costs[end] <= costs[start]) {
           costs[start] = costOf(count) + costs[end];
           ends[start] = end;
