@@ -3,7 +3,7 @@ import { toast } from '../../stores/dialogs';
 import { getPreference, setPreference } from '../../stores/preferences';
 import { GUEST, workspace } from '../workspace';
 
-const CARRIED = ['voiceDraft', 'voiceId', 'voiceSpeed', 'dialogueVoices'];
+const CARRIED = ['voiceDraft', 'voiceId', 'voiceSpeed'];
 
 let carried = [];
 
