@@ -3,10 +3,13 @@ import { SPEECH_RATE } from '../../../core/wav.js';
 import { secondsOf } from '../audio/samples.js';
 import { turnsOf } from '../whisper/languages.js';
 import { openModel } from '../whisper/model.js';
+import { after } from '../whisper/tokenTree.js';
 import { OTHER_LANGUAGE } from './catalogue.js';
-import { openWhisper } from './whisperRecogniser.js';
 
-const ITS_LANGUAGES = ['yue', 'cmn', 'en', 'ja', 'ko'];
+const ITS_LANGUAGES = ['yue', 'zh', 'en', 'ja', 'ko'];
+// The scout takes a few words of Cantonese for another language now and then.
+const SURE = 0.9;
+const TELLING_SEC = 3.5;
 // SenseVoice gives only the start of each token.
 const LONGEST_TOKEN_SEC = 0.4;
 
@@ -35,6 +38,28 @@ export function turnsOfResult({ lang, tokens, timestamps }, durationSec) {
     : turnsOf(pieces, languageOf(tokens.join('')));
 }
 
+/** A function from samples to whether Whisper is sure that their language is none of `known`. */
+export async function openScout(options, known = ITS_LANGUAGES) {
+  const { config, encode, openDecoder } = await openModel(options);
+  const treeFor = await openDecoder();
+  return async samples => {
+    if (secondsOf(samples) < TELLING_SEC) {
+      return false;
+    }
+    const tree = await treeFor((await encode(samples)).states);
+    const [scores] = await tree.grow([
+      after(null, config.decoder_start_token_id),
+    ]);
+    let [other, all] = [0, 0];
+    for (const [name, token] of Object.entries(config.lang_to_id)) {
+      const chance = Math.exp(scores[token]);
+      all += chance;
+      other += known.includes(name.slice(2, -2)) ? 0 : chance;
+    }
+    return other / all > SURE;
+  };
+}
+
 /**
  * SenseVoice as a recogniser. It takes any speech for one of its five languages, so `scout`, a
  * small Whisper, listens first when the language is not set.
@@ -58,27 +83,16 @@ export async function openSenseVoice({ folder, threads, scout, voiceEncoder }) {
       },
     });
   const loaded = { auto: load('auto') };
-  const ahead = scout && (await openWhisper({ ...scout, threads }));
+  const isOtherLanguage = scout && (await openScout({ ...scout, threads }));
   // Without CAM++, voices are told apart by the first layers of Whisper.
   const whisper =
     voiceEncoder && (await openModel({ ...voiceEncoder, threads }));
 
-  async function refuseOtherLanguages(window, options) {
-    const { turns } = await ahead.recognise(window, {
-      ...options,
-      onTurns: undefined,
-    });
-    if (turns.some(({ language }) => !ITS_LANGUAGES.includes(language))) {
+  async function recognise({ samples }, options) {
+    const language = options.language === 'auto' ? 'auto' : 'yue';
+    if (language === 'auto' && (await isOtherLanguage?.(samples))) {
       const error = new Error('SenseVoice does not know this language.');
       throw Object.assign(error, { code: OTHER_LANGUAGE });
-    }
-  }
-
-  async function recognise(window, options) {
-    const { samples } = window;
-    const language = options.language === 'auto' ? 'auto' : 'yue';
-    if (language === 'auto' && ahead) {
-      await refuseOtherLanguages(window, options);
     }
     const recogniser = (loaded[language] ??= load(language));
     const stream = recogniser.createStream();

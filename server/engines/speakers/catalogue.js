@@ -35,8 +35,8 @@ export const ENCODER_VOICES = {
   scale: {
     noise: 1.5,
     sameDistance: 1.1,
-    mostDistance: 2.7,
-    stretch: 0.58,
+    mostDistance: 3.2,
+    stretch: 0.7,
     voiceSize: 32,
     timbreWeight: 0.7,
   },

@@ -19,7 +19,7 @@ const SPARE_GROUPS = 2;
 const MOST_TIMBRE = 0.45;
 // In units of the noise of a group's longest turn, which counts for no more than this many seconds.
 const TURN_ALLOWANCE = 1.3;
-const MINORITY_ALLOWANCE = 1.8;
+const MINORITY_ALLOWANCE = 1.2;
 const LONGEST_TURN_SEC = 6;
 // A group with less speech than both of these is a sound that someone made, not a person.
 const LEAST_SEC = 2.5;
