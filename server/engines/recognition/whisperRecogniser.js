@@ -1,5 +1,5 @@
 import { secondsOf } from '../audio/samples.js';
-import { spansWithin } from '../audio/spans.js';
+import { lengthOf, spansWithin } from '../audio/spans.js';
 import { timePieces } from '../whisper/alignment.js';
 import { createGuides } from '../whisper/guide/index.js';
 import { openWordList } from '../whisper/guide/wordList.js';
@@ -10,12 +10,13 @@ import {
   turnsOf,
 } from '../whisper/languages.js';
 import { openModel } from '../whisper/model.js';
-import { search } from '../whisper/search.js';
+import { search, searchShort } from '../whisper/search.js';
 import { SYLLABLE_FRAME_SEC } from '../whisper/syllableGraph.js';
 import { after } from '../whisper/tokenTree.js';
 
 const MOST_TOKENS_A_SECOND = 20;
 const SPARE_SEC = 0.5;
+const SHORT_SEC = 4;
 const DRAFT_MS = 300;
 
 const turnsIn = (steps, spans, detected) =>
@@ -81,7 +82,8 @@ export async function openWhisper(options) {
       config.task_to_id.transcribe,
       config.no_timestamps_token_id,
     ];
-    const steps = await search(tree, {
+    const isShort = lengthOf(spans) < SHORT_SEC;
+    const steps = await (isShort && isAdapted ? searchShort : search)(tree, {
       opening,
       tokens,
       spans,

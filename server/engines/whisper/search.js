@@ -16,8 +16,9 @@ const LOOP = { rounds: 4, least: 14 };
 // the time that its last few tokens take.
 const COST_OF_SECOND_LEFT = 4;
 const LAST_TOKENS_SEC = 1.2;
+const NOT_HAN = /[[\p{L}\d]--\p{scx=Han}]/v;
 
-function likeliest(scores, tokens) {
+function likeliestTokens(scores, tokens) {
   const best = [];
   let least = -Infinity;
   for (let id = 0; id <= tokens.end; id++) {
@@ -39,7 +40,7 @@ function continuations(beam, scores, { tokens, spans, forbidden }) {
   const proposed = guide
     .proposals(pending)
     .flatMap(character => tokens.continuing(character, pending.length) ?? []);
-  const candidates = new Set([...likeliest(scores, tokens), ...proposed]);
+  const candidates = new Set([...likeliestTokens(scores, tokens), ...proposed]);
   return [...candidates].flatMap(token => {
     const score = beam.score + scores[token];
     if (token === tokens.end) {
@@ -67,15 +68,7 @@ function continuations(beam, scores, { tokens, spans, forbidden }) {
   });
 }
 
-/**
- * The likeliest text after the `opening` tokens, as steps `{text, attention, sureness}`,
- * by a narrow beam search. It writes only whole characters and stops at a loop.
- * It writes nothing that matches `forbidden`. The text follows the speech: it may
- * not go back over it, nor stop short without cost. A `guide`
- * adds its own score to each text, and its own candidates. `onSteps` gets the
- * leading text after each step.
- */
-export async function search(tree, options) {
+async function likeliestText(tree, options) {
   const { opening, spans, mostTokens, signal } = options;
   const { guide = NO_GUIDE } = options;
   const blank = { pending: Buffer.alloc(0), guide };
@@ -149,5 +142,30 @@ export async function search(tree, options) {
     options.onSteps?.((beams[0] ?? best).steps);
   }
 
-  return best.steps;
+  return { steps: best.steps, merit: merit(best) };
+}
+
+/**
+ * The likeliest text after the `opening` tokens, as steps `{text, attention, sureness}`,
+ * by a narrow beam search. It writes only whole characters and stops at a loop.
+ * It writes nothing that matches `forbidden`. The text follows the speech: it may
+ * not go back over it, nor stop short without cost. A `guide`
+ * adds its own score to each text, and its own candidates. `onSteps` gets the
+ * leading text after each step.
+ */
+export const search = async (tree, options) =>
+  (await likeliestText(tree, options)).steps;
+
+/**
+ * The same for a short Chinese window. Whisper is apt to spell one in Latin
+ * letters, which then crowd the characters out of the beam. So a text that has
+ * any must beat the best one that has none.
+ */
+export async function searchShort(tree, { onSteps, ...options }) {
+  const free = await likeliestText(tree, options);
+  if (!free.steps.some(({ text }) => /[a-z]/i.test(text))) {
+    return free.steps;
+  }
+  const chinese = await likeliestText(tree, { ...options, forbidden: NOT_HAN });
+  return (chinese.merit > free.merit ? chinese : free).steps;
 }

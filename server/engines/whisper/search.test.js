@@ -6,7 +6,7 @@ import { createWordList } from './guide/wordList.js';
 import { timePieces } from './alignment.js';
 import { heardSpans, withoutGuesses } from './heardSpans.js';
 import { detectLanguage, turnsOf } from './languages.js';
-import { search } from './search.js';
+import { search, searchShort } from './search.js';
 import { SYLLABLE_FRAME_SEC } from './syllableGraph.js';
 
 const LIFT = Buffer.from('𨋢');
@@ -26,7 +26,7 @@ const tokens = {
 };
 
 /** `next(written)` gives the scores of the tokens that may follow, and the time looked at. */
-async function run(next, options) {
+async function run(next, options, searching = search) {
   const tree = {
     grow: async (nodes, wanted) =>
       wanted.map(node => {
@@ -49,7 +49,7 @@ async function run(next, options) {
     spans: [{ start: 0, end: 1 }],
     mostTokens: 100,
   };
-  return search(tree, { ...defaults, ...options });
+  return searching(tree, { ...defaults, ...options });
 }
 
 const textOf = steps => steps.map(step => step.text).join('');
@@ -113,6 +113,20 @@ test('under a guide, English neither starts over nor runs on past a stray syllab
       ? { [ENGLISH + length]: 0 }
       : { [END]: 0, [ENGLISH + length]: -1 };
   assert.equal(textOf(await run(onward, { guide })), ' a b');
+});
+
+test('a short Cantonese phrase is not spelt in Latin letters, but an English one is', async () => {
+  const latinFirst = ({ length, 0: first }) =>
+    length < 3
+      ? { [ENGLISH + length]: 0, [length]: first === 0 ? 0 : -12 }
+      : { [END]: 0 };
+  const heard = async (said, searching) =>
+    textOf(
+      await run(latinFirst, { guide: guideFor(framesOf(said)) }, searching),
+    );
+  assert.equal(await heard('gaap3 jyut3 bing2'), ' a b c');
+  assert.equal(await heard('gaap3 jyut3 bing2', searchShort), '甲乙丙');
+  assert.equal(await heard('foreign foreign foreign', searchShort), ' a b c');
 });
 
 const LANGUAGES = ['zh', 'en', 'vi', 'ko'];
