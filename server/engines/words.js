@@ -66,7 +66,7 @@ export function wordsOfPieces(pieces, respell = text => text) {
       w: w.replace(/\s+/g, ' '),
       start: letters[0].start,
       end: letters.at(-1).end,
-      ...(risk > 0 && { risk }),
+      ...(risk >= 0 && { risk }),
     };
   });
 }

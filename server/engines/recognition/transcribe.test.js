@@ -231,7 +231,7 @@ test('the riskiest words are doubted, but never more than a fifth', async () => 
   });
   assert.deepEqual(
     words.filter(word => word.doubt).map(word => word.w),
-    ['你', '哋。'],
+    ['等', '你'],
   );
 });
 
