@@ -136,7 +136,7 @@ function soundClip(project, { title, extension, keep }, placement) {
 
 export const listVoiceClips = () =>
   workspace().db.all(
-    'SELECT id, text, durationSec FROM clips WHERE filePath IS NOT NULL ORDER BY createdAt DESC',
+    'SELECT id, coalesce(title, text) AS text, durationSec FROM clips WHERE filePath IS NOT NULL ORDER BY createdAt DESC',
   );
 
 export async function voiceOverClip(project, clipId, at) {
