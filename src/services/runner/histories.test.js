@@ -6,6 +6,7 @@ import { newId } from '../device/ids';
 import { writeSetting } from '../device/settings';
 import { readJobProgress, readSegments } from '../jobs';
 import { readLibrary } from '../library';
+import { queryClient } from '../queryClient';
 import { readProject } from '../studio/projectStore';
 import { workspace } from '../workspace';
 import { readWork, waitsForPerson } from '.';
@@ -98,6 +99,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await phone.kill();
+  queryClient.clear();
   network.close();
   await standIn.close();
   await postgres.close();
@@ -193,13 +195,7 @@ async function settle() {
   }
 }
 
-/** The faults end and credit comes. The person then resumes all but what they stopped. */
-async function finish(world) {
-  network.mend();
-  standIn.faults.failSummary(0);
-  [0, 1, 2].forEach(index => standIn.faults.failSegment(index, 0));
-  await endRecording(world);
-  await grant(world, 50);
+async function reconnect(world) {
   phone.setOnline(false);
   phone.setOnline(true);
   // The app learns of an expired sign-in only from an answer.
@@ -208,8 +204,20 @@ async function finish(world) {
   await network.drained();
   await breathe(0);
   await signInAgain(world);
-  let held = await settle();
+  const held = await settle();
   await checkNothingIsBoughtUnasked(world);
+  return held;
+}
+
+/** The faults end, and later credit comes. The person then resumes all but what they stopped. */
+async function finish(world) {
+  network.mend();
+  standIn.faults.failSummary(0);
+  [0, 1, 2].forEach(index => standIn.faults.failSegment(index, 0));
+  await endRecording(world);
+  await reconnect(world);
+  await grant(world, 50);
+  let held = await reconnect(world);
   for (let round = 0; round < 3; round += 1) {
     for (const work of held) {
       await resume(world, work);
