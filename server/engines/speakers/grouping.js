@@ -80,11 +80,12 @@ function findPeople(heard, scale, count) {
   let groups = settled(phrases, many, count);
   while (groups.length > (count ?? 1)) {
     const mustJoin = count || groups.length > MAX_SPEAKERS;
-    const pairs = pairsOf(groups).filter(pair => mustJoin || isDoubtful(pair));
-    if (pairs.length === 0) {
+    const pairs = pairsOf(groups);
+    const doubtful = pairs.filter(isDoubtful);
+    if (doubtful.length === 0 && !mustJoin) {
       break;
     }
-    const nearest = leastOf(pairs, apart);
+    const nearest = leastOf(doubtful.length > 0 ? doubtful : pairs, apart);
     const members = nearest.flatMap(group => group.members);
     const others = groups.filter(group => !nearest.includes(group));
     const joined = groupOf(members.sort((a, b) => a.place - b.place));

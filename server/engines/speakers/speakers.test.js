@@ -187,3 +187,12 @@ test('segments without phrases, or of another model, are regrouped by their voic
   assert.equal(orderOf([...segments, other]), '01203');
   assert.equal(regroup({ segments: [...segments, other], count: 2 }).count, 2);
 });
+
+test("an odd sound does not take a stated person's place", () => {
+  const talk = Array(4).fill([
+    [A, LONG],
+    [at(8), LONG],
+  ]);
+  const segments = jobOf(...talk, [[spreadOut(200), '哈哈哈哈。']]);
+  assert.match(orderOf(segments, 2), /^01010101/);
+});
