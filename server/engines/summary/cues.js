@@ -59,9 +59,14 @@ const TASK = anyOf(
   new RegExp(`(?:${DEADLINE.source})[^，。,]{0,8}?${VERB}`, 'u'),
   /\b(?:action item|in charge of|responsible for|follow up|please|c(?:an|ould) you|remember to|make sure|will|needs? to|must|is due)\b|['’]ll\b/,
 );
+export const REFUSAL = anyOf(
+  /(?<!可)[唔不](?:可以|能|行|得|負責)|[唔不][到切]/u,
+  /\b(?:won['’]t|will not|can['’]t|cannot)\b/,
+);
 const NO_TASK = anyOf(
-  /(?<!可)[唔不](?:使|用|會|可以|能|得閒|負責)|唔[到切]|已經|上次|上個|尋日|琴日|昨天|舊年|如果|假如|可能|通常|成日/u,
-  /\b(?:already|yesterday|last (?:week|month|year)|won['’]t|will not|can['’]t|cannot|no need|if|maybe|might|usually)\b/,
+  REFUSAL,
+  /[唔不][使用會]|已經|上次|上個|尋日|琴日|昨天|舊年|如果|假如|可能|通常|成日/u,
+  /\b(?:already|yesterday|last (?:week|month|year)|no need|if|maybe|might|usually)\b/,
 );
 
 /** Whether the wording may give, take, refuse or move a task. */

@@ -1,7 +1,7 @@
 // Summaries written by a language model, in the transcript's language. Each line is checked
 // against the transcript, and only then translated, if another language was asked for.
 import { translateText } from '../../translation/text.js';
-import { DECISION, givesTask, touchesTask } from '../cues.js';
+import { DECISION } from '../cues.js';
 import { blocksOf, layOut, SHARE_OF_POINTS } from '../layout.js';
 import { createRanking } from '../ranking.js';
 import { termsOf } from '../terms.js';
@@ -11,19 +11,18 @@ import {
   asDialogue,
   closest,
   partsOf,
-  questionOn,
   sharedTerms,
 } from './material.js';
 import { createPen } from './pen.js';
 import { readTranscript } from './reading.js';
-import { askForTasks, settleTask, talkAbout } from './tasks.js';
+import { findTasks } from './tasks.js';
 
 const LANE = { name: 'summary', contextSize: 3072 };
 const SENTENCE_END = /[。！？][」”]?|(?<!\b(?:Mrs?|Ms|Dr|St|No))[.!?](?=\s)/;
 const MOST_LISTED_A_PART = 10;
 const MOST_POINTS_A_PART = 12;
 const MOST_SHARED_TERMS = 0.8;
-const SHARE_OF_TIME_SETTLING = 0.2;
+const SHARE_OF_TIME_ON_TASKS = 0.4;
 
 async function wordsIn(language, translate) {
   if (['zh-Hant', 'yue', 'en'].includes(language)) {
@@ -72,7 +71,6 @@ export async function writeSummary(
     tasks: [],
     exchanges: [],
   };
-  const taskNames = [];
   let share = 0;
 
   const report = () =>
@@ -95,10 +93,11 @@ export async function writeSummary(
         other =>
           sharedTerms(terms, other.terms) > MOST_SHARED_TERMS * terms.length,
       );
-    return isSound && { plain: plain.trim(), text, terms, quote: source.text };
+    return isSound && { text, terms, quote: source.text };
   };
   const translated = async point => ({
     ...point,
+    original: point.text,
     text: await translate(point.text),
   });
 
@@ -143,11 +142,11 @@ export async function writeSummary(
     const asking = (task, wishes = reading.wishes) => ({
       lane: LANE,
       most: MOST_LISTED_A_PART,
-      question: questionOn(asDialogue(part), task, ...wishes),
+      question: [`<transcript>\n${asDialogue(part)}\n</transcript>`, task, ...wishes].join('\n'),
     });
     if (format === 'qa') {
       await addExchanges(part, { ...asking(prompts.qa(most)), most });
-    } else if (format !== 'actions') {
+    } else {
       const prose = format === 'paragraph' && {
         marker: '',
         joint: '',
@@ -159,44 +158,23 @@ export async function writeSummary(
     if (format === 'minutes' && part.some(({ text }) => DECISION.test(text))) {
       await add(found.decisions, part, asking(prompts.decisions, []));
     }
-    if (hasTasks && part.some(({ text }) => touchesTask(text))) {
-      const input = { ...askForTasks(part, prompts), most: MOST_LISTED_A_PART };
-      for await (const task of pen.list(input, pointFrom(part, taskNames))) {
-        taskNames.push(task);
-      }
-    }
   }
 
-  async function settleTasks() {
-    const most = format === 'actions' ? asked.size(Infinity) : Infinity;
-    for (const [task, talk] of talkAbout(taskNames, sentences)) {
-      if (talk.length === 0 || found.tasks.length >= most) {
-        continue;
-      }
-      const { owner, deadline } = await settleTask(task, talk, {
-        ...reading,
-        pen,
+  async function addTasks() {
+    const before = share;
+    const tasks = await findTasks(pen, reading, done => {
+      share = before + done * (1 - before);
+      return report();
+    });
+    const wanted = tasks.filter(
+      ({ owner, ...task }) => steering.allowed({ ...task, speaker: owner }) && (owner || !asked.ownersOnly),
+    );
+    for (const { owner, deadline, ...task } of wanted.slice(0, format === 'actions' ? asked.size(Infinity) : Infinity)) {
+      found.tasks.push({
+        ...(await translated(task)),
+        before: (owner ?? words.noOwner) + words.colon,
+        after: deadline && words.aside(words.due + words.colon + (await translate(deadline))),
       });
-      const text = `${task.text} ${deadline ?? ''}`;
-      if (
-        steering.allowed({ ...task, text, speaker: owner }) &&
-        (owner ||
-          (!asked.ownersOnly &&
-            talk.some(sentence => givesTask(sentence.text))))
-      ) {
-        found.tasks.push({
-          ...(await translated({
-            ...task,
-            text: task.text.replace(/[。.]$/, ''),
-          })),
-          before: (owner ?? words.noOwner) + words.colon,
-          after:
-            deadline &&
-            words.aside(words.due + words.colon + (await translate(deadline))),
-        });
-      }
-      share += SHARE_OF_TIME_SETTLING / taskNames.length;
-      await report();
     }
   }
 
@@ -211,7 +189,7 @@ export async function writeSummary(
     for (const { intent, test } of steering.found) {
       if (
         intent === 'keep' &&
-        !said.some(point => test({ ...point, text: restore(point.plain) }))
+        !said.some(point => test({ ...point, text: point.original }))
       ) {
         const [best] = createRanking(sentences, steering)(
           sentences.filter(test),
@@ -227,24 +205,24 @@ export async function writeSummary(
   const count = asked.size(
     Math.max(3, Math.round(usualPoints(transcript) * SHARE_OF_POINTS[format])),
   );
-  // Who takes a task over may be said in a sentence that the request would leave out.
-  const allowed = sentences.filter(
-    format === 'actions' ? () => true : steering.allowed,
-  );
-  const parts = partsOf(allowed.length > 0 ? allowed : sentences, {
-    most: hasTasks ? undefined : Math.ceil(count / 2),
-    wanted: steering.wanted,
-    forTasks: hasTasks,
-  });
+  const allowed = sentences.filter(steering.allowed);
+  const parts =
+    format === 'actions'
+      ? []
+      : partsOf(allowed.length > 0 ? allowed : sentences, {
+          most: Math.ceil(count / 2),
+          wanted: sentence => steering.wanted(sentence) || (hasTasks && DECISION.test(sentence.text)),
+        });
+  const dueBy = at => Math.ceil((count * at) / parts.length);
+  await report();
   for (const [at, part] of parts.entries()) {
+    await readPart(part, Math.min(MOST_POINTS_A_PART, dueBy(at + 1) - dueBy(at)));
+    share += (hasTasks ? 1 - SHARE_OF_TIME_ON_TASKS : 1) / parts.length;
     await report();
-    const due =
-      Math.ceil((count * (at + 1)) / parts.length) -
-      Math.ceil((count * at) / parts.length);
-    await readPart(part, Math.min(MOST_POINTS_A_PART, Math.max(1, due)));
-    share += (hasTasks ? 1 - SHARE_OF_TIME_SETTLING : 1) / parts.length;
   }
-  await settleTasks();
+  if (hasTasks) {
+    await addTasks();
+  }
   await keepPromised();
   if (!hasHeadings && found.points.length === 0) {
     throw new Error(

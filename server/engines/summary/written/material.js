@@ -1,6 +1,5 @@
 // Chooses what the model reads. It reads about as fast as people talk five times over,
 // so of a long recording it gets the weightiest third.
-import { DECISION, touchesTask } from '../cues.js';
 import { createRanking } from '../ranking.js';
 import { packInto } from '../transcript.js';
 
@@ -23,7 +22,7 @@ function weightiest(stretch, wanted) {
 }
 
 /** The sentences to read, in at most `most` parts that each fit the model. */
-export function partsOf(sentences, { most = MOST_PARTS, wanted, forTasks }) {
+export function partsOf(sentences, { most = MOST_PARTS, wanted }) {
   const total = tokensOf(sentences);
   const whole = Math.ceil(total / PART_TOKENS);
   const count = Math.min(
@@ -37,10 +36,7 @@ export function partsOf(sentences, { most = MOST_PARTS, wanted, forTasks }) {
     sentences,
     sizes,
   );
-  const matters = sentence =>
-    wanted(sentence) ||
-    (forTasks && (touchesTask(sentence.text) || DECISION.test(sentence.text)));
-  return stretches.map(stretch => weightiest(stretch, matters));
+  return stretches.map(stretch => weightiest(stretch, wanted));
 }
 
 /** One line a turn. `textOf` gives the wording of a sentence. */
@@ -54,9 +50,6 @@ export const asDialogue = (sentences, textOf = ({ plain }) => plain) =>
     .join('')
     .replace(/(?<=[。！？，]) /g, '')
     .trim();
-
-export const questionOn = (dialogue, ...asks) =>
-  [`<transcript>\n${dialogue}\n</transcript>`, ...asks].join('\n');
 
 export const sharedTerms = (terms, others) =>
   terms.filter(term => others.includes(term)).length;

@@ -6,7 +6,7 @@ const WARM = { temperature: 0.7, topP: 0.8, topK: 20 };
 /** With a `variation` above 0 it samples, so that each variation reads differently. */
 export function createPen(writer, { variation, ...options }) {
   /** `{text, end}`, however long the line. One that never ends is a loop, and has no text. */
-  async function whole({ example = [], question, opening, isRetry, ...input }) {
+  async function whole({ question, opening, isRetry, ...input }) {
     const sampling =
       isRetry || variation > 0
         ? { ...WARM, seed: 2 * variation + Number(isRetry) }
@@ -17,7 +17,7 @@ export function createPen(writer, { variation, ...options }) {
         {
           ...input,
           ...sampling,
-          turns: [...example, question, opening + text],
+          turns: [question, opening + text],
           maxTokens: TOKENS_A_CALL,
         },
         options,
@@ -64,5 +64,5 @@ export function createPen(writer, { variation, ...options }) {
     }
   }
 
-  return { line, list };
+  return { whole, line, list };
 }
