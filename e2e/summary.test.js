@@ -60,7 +60,10 @@ test('check 7: an action list with "owners only" is saved and costs 1 credit', a
 
   await button(relaunched, 'Delete this summary').click();
   await button(relaunched, /^Action list/).waitFor({ state: 'detached' });
-  await relaunched.getByRole('link', { name: /^Hear it at/ }).first().click();
+  await relaunched
+    .getByRole('link', { name: /^Hear it at/ })
+    .first()
+    .click();
   await button(relaunched, 'Summary').waitFor();
 });
 

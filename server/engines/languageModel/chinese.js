@@ -18,4 +18,7 @@ export const withChineseStops = text =>
   text.replace(/(?<=\p{sc=Han})([,?!:;]) */gu, (_, stop) => FULL_WIDTH[stop]);
 
 export const toTraditional = text =>
-  toHongKong(text, { mandarin: true }).replace(/[“”]/g, mark => BRACKETS[mark]);
+  toHongKong(text, { mandarin: true })
+    // OpenCC finds ginseng in 很多人参加.
+    .replace(/蔘(?=[加與觀考選賽])/g, '參')
+    .replace(/[“”]/g, mark => BRACKETS[mark]);

@@ -136,7 +136,7 @@ export function createRecognitionEngine(
     start: main.start,
     status,
     fetchModels,
-    prepare: (_, onProgress) => main.choose(onProgress),
+    prepare: main.choose,
     transcribe: inAnyLanguage('transcribe'),
     hear: inAnyLanguage('hear'),
     regroup: (request, options) => grouper.call('regroup', request, options),

@@ -17,7 +17,7 @@ export function createTranslationEngine(recognition, languageModel) {
   const watches = new Map();
 
   async function fetchModels(onProgress) {
-    await recognition.prepare('transcribe', onProgress);
+    await recognition.prepare(onProgress);
     await languageModel.choose({ isUrgent: true, onProgress });
   }
 

@@ -7,12 +7,7 @@ import { createRanking } from '../ranking.js';
 import { termsOf } from '../terms.js';
 import { languageOf, usualPoints } from '../transcript.js';
 import { CHINESE, ENGLISH } from '../words.js';
-import {
-  asDialogue,
-  closest,
-  partsOf,
-  sharedTerms,
-} from './material.js';
+import { asDialogue, closest, partsOf, sharedTerms } from './material.js';
 import { createPen } from './pen.js';
 import { readTranscript } from './reading.js';
 import { findTasks } from './tasks.js';
@@ -142,7 +137,11 @@ export async function writeSummary(
     const asking = (task, wishes = reading.wishes) => ({
       lane: LANE,
       most: MOST_LISTED_A_PART,
-      question: [`<transcript>\n${asDialogue(part)}\n</transcript>`, task, ...wishes].join('\n'),
+      question: [
+        `<transcript>\n${asDialogue(part)}\n</transcript>`,
+        task,
+        ...wishes,
+      ].join('\n'),
     });
     if (format === 'qa') {
       await addExchanges(part, { ...asking(prompts.qa(most)), most });
@@ -167,13 +166,20 @@ export async function writeSummary(
       return report();
     });
     const wanted = tasks.filter(
-      ({ owner, ...task }) => steering.allowed({ ...task, speaker: owner }) && (owner || !asked.ownersOnly),
+      ({ owner, ...task }) =>
+        steering.allowed({ ...task, speaker: owner }) &&
+        (owner || !asked.ownersOnly),
     );
-    for (const { owner, deadline, ...task } of wanted.slice(0, format === 'actions' ? asked.size(Infinity) : Infinity)) {
+    for (const { owner, deadline, ...task } of wanted.slice(
+      0,
+      format === 'actions' ? asked.size(Infinity) : Infinity,
+    )) {
       found.tasks.push({
         ...(await translated(task)),
         before: (owner ?? words.noOwner) + words.colon,
-        after: deadline && words.aside(words.due + words.colon + (await translate(deadline))),
+        after:
+          deadline &&
+          words.aside(words.due + words.colon + (await translate(deadline))),
       });
     }
   }
@@ -211,12 +217,17 @@ export async function writeSummary(
       ? []
       : partsOf(allowed.length > 0 ? allowed : sentences, {
           most: Math.ceil(count / 2),
-          wanted: sentence => steering.wanted(sentence) || (hasTasks && DECISION.test(sentence.text)),
+          wanted: sentence =>
+            steering.wanted(sentence) ||
+            (hasTasks && DECISION.test(sentence.text)),
         });
   const dueBy = at => Math.ceil((count * at) / parts.length);
   await report();
   for (const [at, part] of parts.entries()) {
-    await readPart(part, Math.min(MOST_POINTS_A_PART, dueBy(at + 1) - dueBy(at)));
+    await readPart(
+      part,
+      Math.min(MOST_POINTS_A_PART, dueBy(at + 1) - dueBy(at)),
+    );
     share += (hasTasks ? 1 - SHARE_OF_TIME_ON_TASKS : 1) / parts.length;
     await report();
   }

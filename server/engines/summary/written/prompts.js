@@ -1,6 +1,7 @@
 // What the model is asked. It answers in the language that it is asked in.
 
-const NOTE_TASKS = 'After each sentence, note the task that it is about, as "task | who does it now | deadline".';
+const NOTE_TASKS =
+  'After each sentence, note the task that it is about, as "task | who does it now | deadline".';
 
 export const CHINESE_PROMPTS = {
   points: count =>

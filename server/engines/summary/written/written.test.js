@@ -56,7 +56,13 @@ test('where nothing sound is written, it fails rather than give an empty summary
 
 test('the last word on a task wins, and whoever refuses it does not get it', async () => {
   const transcript = `${MEETING}\n阿強: 星期五太急，我下星期一先貼通告。\n陳太: 阿強你去訂房。\n阿強: 我訂唔到房。`;
-  const writer = scriptedWriter(' 贴通告 | 阿强 | 星期五之前', ' 收钱 | 李生 | 无', ' 通告 | 无 | 下星期一', ' 订房 | 阿强 | 无', ' 订房 | 阿强 | 无');
+  const writer = scriptedWriter(
+    ' 贴通告 | 阿强 | 星期五之前',
+    ' 收钱 | 李生 | 无',
+    ' 通告 | 无 | 下星期一',
+    ' 订房 | 阿强 | 无',
+    ' 订房 | 阿强 | 无',
+  );
   assert.equal(
     (await summarise(writer, { transcript, format: 'actions' })).text,
     '• 阿強：貼通告（期限：下星期一）\n• 未指定負責人：訂房',
@@ -65,7 +71,10 @@ test('the last word on a task wins, and whoever refuses it does not get it', asy
 
 test('an owner or a deadline that was not said is left out', async () => {
   const writer = scriptedWriter(' 贴通告 | 阿明 | 星期三');
-  const { text } = await summarise(writer, { transcript: '陳太: 記得貼通告。', format: 'actions' });
+  const { text } = await summarise(writer, {
+    transcript: '陳太: 記得貼通告。',
+    format: 'actions',
+  });
   assert.equal(text, '• 未指定負責人：貼通告');
 });
 
