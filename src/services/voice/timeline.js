@@ -33,8 +33,9 @@ export function sentencesOf(text, parts) {
   }));
 }
 
-// Later parts may come more slowly than the pace so far.
-const SLOWER = 1.2;
+// Later parts may come more slowly than the pace so far. At normal speed there is
+// nearly always time to spare, and allowing for that would only delay the first sound.
+const allowanceAt = speed => 1 + 0.2 * Math.max(0, speed - 1);
 
 /**
  * How long to wait before playing from part `from` at `speed`, so that every part
@@ -44,7 +45,7 @@ export function secondsToWait(parts, { from, speed, partsMade, pace }) {
   let [wait, readyIn, dueIn] = [0, 0, 0];
   for (let index = from; index < parts.length; index++) {
     const { seconds } = parts[index];
-    readyIn += index < partsMade ? 0 : seconds * pace * SLOWER;
+    readyIn += index < partsMade ? 0 : seconds * pace * allowanceAt(speed);
     wait = Math.max(wait, readyIn - dueIn);
     dueIn += seconds / speed;
   }
