@@ -12,3 +12,7 @@ export const MAX_VOCABULARY_TERM_CHARACTERS = 40;
 
 export const MIN_PASSWORD_CHARACTERS = 8;
 export const MAX_PASSWORD_CHARACTERS = 200;
+
+// Full-width ＠ comes from a Chinese keyboard.
+export const EMAIL_PATTERN =
+  '^\\s{0,9}[^\\s@＠\\p{C}]{1,64}[@＠][^\\s@＠\\p{C}]{1,189}\\s{0,9}$';

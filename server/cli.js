@@ -84,10 +84,15 @@ for (const [name, status, description] of [
     'mark a paid purchase refunded, and take its credits back',
   ],
 ]) {
-  operatorCommand(`${name} <serial>`, description).action((serial, options) =>
-    operator.settlePurchase(readSettings(), serial, status, options),
+  operatorCommand(`${name} <number>`, description).action((number, options) =>
+    operator.settlePurchase(readSettings(), number, status, options),
   );
 }
+
+operatorCommand(
+  'reset-code <email>',
+  'make a one-time code with which a person chooses a new password',
+).action((...args) => operator.resetCode(readSettings(), ...args));
 
 operatorCommand(
   'reset-password <email>',

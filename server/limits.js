@@ -14,6 +14,7 @@ export const LIMITS = {
   // One of OWASP's equivalent scrypt settings, at 32 MB a hash.
   passwordCost: { N: 2 ** 15, r: 8, p: 3 },
   sessionSec: 180 * DAY,
+  resetCodeSec: DAY,
 
   refusalsPerMinute: 120,
   linksPerMinute: 30,
@@ -29,6 +30,8 @@ export const LIMITS = {
   streamsPerProcess: 5000,
   runningRequestsPerUser: 8,
   pendingPurchasesPerUser: 10,
+  backupBytesPerAccount: 2 * 1024 ** 2,
+  backupBytesPerSegment: 128 * 1024,
 
   heartbeatSec: 10,
   segmentWaitSec: 20,

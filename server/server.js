@@ -48,6 +48,7 @@ export async function startServer({
     db: database.db,
     transact: database.transact,
     embedded: database.embedded,
+    scrub: database.scrub,
   };
   const background = [];
   let app;

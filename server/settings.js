@@ -47,6 +47,8 @@ export function readSettings(env = process.env) {
     databaseUrl: text('DATABASE_URL'),
     operatorToken: text('OPERATOR_TOKEN'),
     paymentNote: text('PAYMENT_NOTE'),
+    starterCredits: integer('STARTER_CREDITS', 0, 1_000_000, 0),
+    isSignUpOpen: choice('SIGN_UP', ['open', 'closed']) !== 'closed',
     logLevel: choice('LOG_LEVEL', LOG_LEVELS) ?? 'info',
     threads: integer(
       'THREADS',

@@ -1,6 +1,7 @@
 // Work that runs on a timer in every process.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { forgetExpiredSessions } from './features/accounts/accounts.js';
+import { finishErasures } from './features/accounts/erasing.js';
 import { failOverdueJobs } from './features/jobs/transcriber.js';
 import {
   expireResults,
@@ -33,6 +34,7 @@ export function runUpkeep(context, { compact }) {
     repeat(context, sweep, async () => {
       await refundAbandoned(context);
       await expireResults(context);
+      await finishErasures(context);
     }),
     // Work that waited while the server was off gets its chance first.
     repeat(context, { ...sweep, firstSec: limits.turnDeadlineSec }, () =>

@@ -43,9 +43,10 @@ export async function listPurchases(settings, options) {
   const route = options.all ? 'purchases' : 'purchases?status=pending';
   const { purchases } = await ask(settings, options, route);
   for (const {
-    serial,
+    number,
     createdAt,
     status,
+    cancelled,
     credits,
     currency,
     amountMinor,
@@ -53,9 +54,14 @@ export async function listPurchases(settings, options) {
   } of purchases) {
     const price = `${currency} ${(amountMinor / 100).toFixed(2)}`;
     say(
-      [serial, createdAt, status, `${credits} credits`, price, email].join(
-        '  ',
-      ),
+      [
+        number,
+        createdAt,
+        cancelled ? 'cancelled' : status,
+        `${credits} credits`,
+        price,
+        email ?? '(erased)',
+      ].join('  '),
     );
   }
   if (purchases.length === 0) {
@@ -63,8 +69,8 @@ export async function listPurchases(settings, options) {
   }
 }
 
-export async function settlePurchase(settings, serial, status, options) {
-  const route = `purchases/${encodeURIComponent(serial)}`;
+export async function settlePurchase(settings, number, status, options) {
+  const route = `purchases/${encodeURIComponent(number)}`;
   const { purchase } = await ask(settings, options, route, { status });
   say(`The purchase of ${purchase.credits} credits is ${purchase.status}.`);
 }
@@ -74,6 +80,14 @@ export async function resetPassword(settings, email, options) {
   const password = newToken(NEW_PASSWORD_BYTES);
   await ask(settings, options, 'password', { email, password });
   say(`${email} is signed out everywhere. The new password is ${password}`);
+}
+
+export async function resetCode(settings, email, options) {
+  const { code, expiresAt } = await ask(settings, options, 'reset-code', {
+    email,
+  });
+  say(`${email} can choose a new password, once, until ${expiresAt}.`);
+  say(`The code for "Forgot your password?" is ${code}`);
 }
 
 export async function audit(settings, options) {

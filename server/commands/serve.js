@@ -43,6 +43,9 @@ export async function serve(settings, roles) {
       `Only the API is served: there is no browser app in ${settings.webDir}`,
     );
   }
+  if (server.url && !settings.paymentNote) {
+    say('Buyers are not told how to pay: set PAYMENT_NOTE to tell them.');
+  }
 
   const parts = Object.entries(partsInUse(engines, links, roles));
   const print = changePrinter();

@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts/routes.js';
+import { backupRoutes } from './backup/routes.js';
 import { creditRoutes } from './credits/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { jobRoutes } from './jobs/routes.js';
@@ -15,6 +16,7 @@ export const ROUTES = [
   creditRoutes,
   jobRoutes,
   streamRoute,
+  backupRoutes,
   speechRoutes,
   summaryRoutes,
   translationRoutes,

@@ -1,20 +1,32 @@
 import { sql } from 'kysely';
-import { readBalance } from '../credits/ledger.js';
-import { giveOwnerPack } from '../credits/purchases.js';
+import { readBalance, withAccount } from '../credits/ledger.js';
+import { giveFreePack } from '../credits/purchases.js';
 import { secondsFromNow } from '../../plumbing/database/index.js';
 import { ApiError } from '../../plumbing/errors.js';
 import { sha256 } from '../../plumbing/storage/files.js';
 import { hashPassword, isRightPassword, newToken } from './passwords.js';
 
 const SIGN_UP_LOCK = 7_310_001;
+const OWNER_CREDITS = 600;
 
 export const normaliseEmail = email =>
   email.normalize('NFKC').trim().toLowerCase();
 
-export const unauthorized = () =>
-  new ApiError(401, 'unauthorized', 'The token is missing, wrong or expired.');
+export const unauthorized = details =>
+  new ApiError(
+    401,
+    'unauthorized',
+    'The token is missing, wrong or expired.',
+    details,
+  );
 
-const findUser = (db, email) =>
+export const updateUser = (db, userId) =>
+  db
+    .updateTable('users')
+    .where('id', '=', userId)
+    .where('erasedAt', 'is', null);
+
+export const findUser = (db, email) =>
   db
     .selectFrom('users')
     .selectAll()
@@ -29,7 +41,7 @@ export async function userIdOf(db, email) {
   return user.id;
 }
 
-async function openSession(db, limits, { id, email, createdAt }) {
+export async function openSession(db, limits, { id, email, createdAt }) {
   const token = newToken();
   await db
     .insertInto('sessions')
@@ -43,72 +55,85 @@ async function openSession(db, limits, { id, email, createdAt }) {
   return { token, user: { id, email, createdAt, creditBalance } };
 }
 
-export async function signUp({ transact, limits }, { email, password }) {
+// An erased account still counts, so that only one is ever the owner's.
+const isFirstAccount = async db =>
+  !(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());
+
+/** What a new account would meet. The owner's can be made although sign-up is closed. */
+export async function signUpTerms(db, { isSignUpOpen, starterCredits }) {
+  return (await isFirstAccount(db))
+    ? { open: true, packId: 'owner', credits: OWNER_CREDITS }
+    : { open: isSignUpOpen, packId: 'starter', credits: starterCredits };
+}
+
+export async function signUp(
+  { transact, limits, settings },
+  { email, password },
+) {
   const passwordHash = await hashPassword(password, limits.passwordCost);
   return transact(async trx => {
     // Two first sign-ups at once must not both become the owner.
     await sql`select pg_advisory_xact_lock(${SIGN_UP_LOCK})`.execute(trx);
+    const { open, packId, credits } = await signUpTerms(trx, settings);
+    if (!open) {
+      throw new ApiError(
+        403,
+        'sign_up_closed',
+        'This server takes no new accounts.',
+      );
+    }
     if (await findUser(trx, email)) {
       throw new ApiError(409, 'email_taken', 'That email has an account.');
     }
-    const anyone = await trx
-      .selectFrom('users')
-      .select('id')
-      .limit(1)
-      .executeTakeFirst();
     const user = await trx
       .insertInto('users')
       .values({ email: normaliseEmail(email), passwordHash })
       .returningAll()
       .executeTakeFirstOrThrow();
-    if (!anyone) {
-      await giveOwnerPack(trx, user.id);
+    if (credits > 0) {
+      await giveFreePack(trx, user.id, packId, credits);
     }
     return openSession(trx, limits, user);
   });
 }
 
-export async function signIn({ db, limits }, { email, password }) {
-  const user = await findUser(db, email);
+const wrongCredentials = () =>
+  new ApiError(401, 'wrong_credentials', 'Wrong email or password.');
+
+export async function signIn(context, { email, password }) {
+  const user = await findUser(context.db, email);
   if (!user || !(await isRightPassword(password, user.passwordHash))) {
-    throw new ApiError(401, 'wrong_credentials', 'Wrong email or password.');
+    throw wrongCredentials();
   }
-  return openSession(db, limits, user);
+  return withAccount(context, user.id, async trx => {
+    // The password may have been changed while it was being checked.
+    if ((await findUser(trx, email))?.passwordHash !== user.passwordHash) {
+      throw wrongCredentials();
+    }
+    return openSession(trx, context.limits, user);
+  });
 }
 
 export const signOut = (db, token) =>
   db.deleteFrom('sessions').where('tokenHash', '=', sha256(token)).execute();
 
-export const findSession = (db, tokenHash) =>
+const selectSession = (db, tokenHash) =>
   db
     .selectFrom('sessions')
-    .select('userId')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['userId', 'erasedAt'])
     .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', sql`now()`)
-    .executeTakeFirst();
+    .where('expiresAt', '>', sql`now()`);
+
+export const findSession = (db, tokenHash) =>
+  selectSession(db, tokenHash).where('erasedAt', 'is', null).executeTakeFirst();
 
 export async function authenticate(db, token) {
-  const session = await findSession(db, sha256(token));
-  if (!session) {
-    throw unauthorized();
+  const session = await selectSession(db, sha256(token)).executeTakeFirst();
+  if (!session || session.erasedAt) {
+    throw unauthorized(session && { erased: true });
   }
   return session.userId;
-}
-
-export async function resetPassword(
-  { db, transact, limits },
-  { email, password },
-) {
-  const userId = await userIdOf(db, email);
-  const passwordHash = await hashPassword(password, limits.passwordCost);
-  await transact(async trx => {
-    await trx
-      .updateTable('users')
-      .set({ passwordHash })
-      .where('id', '=', userId)
-      .execute();
-    await trx.deleteFrom('sessions').where('userId', '=', userId).execute();
-  });
 }
 
 export const forgetExpiredSessions = db =>

@@ -15,15 +15,17 @@ export const PACKS = [
   { id: 'five-hours', credits: 300, amountMinor: 6800, currency: 'HKD' },
   { id: 'twenty-hours', credits: 1200, amountMinor: 19800, currency: 'HKD' },
 ];
-const OWNER_PACK = {
-  id: 'owner',
-  credits: 600,
-  amountMinor: 0,
-  currency: 'HKD',
-};
 
 const LISTED_PURCHASES = 100;
-const SHOWN = ['packId', 'credits', 'amountMinor', 'currency', 'status'];
+const SHOWN = [
+  'number',
+  'packId',
+  'credits',
+  'amountMinor',
+  'currency',
+  'status',
+  'cancelled',
+];
 
 const ledgerKey = ({ serial }) => `purchase:${serial}`;
 
@@ -46,17 +48,49 @@ const deliver = (trx, purchase) =>
     credits: purchase.credits,
   });
 
-export async function giveOwnerPack(trx, userId) {
-  await deliver(trx, await insert(trx, userId, 'owner', OWNER_PACK, 'paid'));
+export async function giveFreePack(trx, userId, id, credits) {
+  const pack = { id, credits, amountMinor: 0, currency: 'HKD' };
+  await deliver(trx, await insert(trx, userId, id, pack, 'paid'));
 }
+
+const notFound = () =>
+  new ApiError(404, 'purchase_not_found', 'There is no such purchase.');
+
+const settled = ({ status, cancelled }, wanted) =>
+  new ApiError(
+    409,
+    'purchase_settled',
+    `A ${cancelled ? 'cancelled' : status} purchase cannot become ${wanted}.`,
+  );
+
+/** Cancels the account's pending purchases, or the one with `id`. */
+export const cancelPurchases = (trx, userId, id) =>
+  trx
+    .updateTable('purchases')
+    .set({ status: 'failed', cancelled: true })
+    .where(eb => eb.and({ userId, id, status: 'pending' }))
+    .execute();
+
+const findOwn = (trx, userId, id) =>
+  trx
+    .selectFrom('purchases')
+    .selectAll()
+    .where(eb => eb.and({ userId, id }))
+    .executeTakeFirst();
+
+export const cancelPurchase = (context, userId, id) =>
+  withAccount(context, userId, async trx => {
+    await cancelPurchases(trx, userId, id);
+    const purchase = await findOwn(trx, userId, id);
+    if (!purchase?.cancelled) {
+      throw purchase ? settled(purchase, 'cancelled') : notFound();
+    }
+    return show(purchase);
+  });
 
 export const buyPack = (context, userId, { purchaseId, packId }) =>
   withAccount(context, userId, async trx => {
-    const own = trx.selectFrom('purchases').where('userId', '=', userId);
-    const earlier = await own
-      .selectAll()
-      .where('id', '=', purchaseId)
-      .executeTakeFirst();
+    const earlier = await findOwn(trx, userId, purchaseId);
     if (earlier) {
       if (earlier.packId !== packId) {
         throw keyConflict(purchaseId);
@@ -67,7 +101,9 @@ export const buyPack = (context, userId, { purchaseId, packId }) =>
     if (!pack) {
       throw new ApiError(422, 'unknown_pack', `There is no pack ${packId}.`);
     }
-    const { count } = await own
+    const { count } = await trx
+      .selectFrom('purchases')
+      .where('userId', '=', userId)
       .select(rowCount)
       .where('status', '=', 'pending')
       .executeTakeFirst();
@@ -90,7 +126,7 @@ export const listOwnPurchases = (db, userId) =>
     .limit(LISTED_PURCHASES)
     .execute();
 
-// Clients choose their own ids, so the operator goes by the server's serial.
+// Clients choose their own ids, so the operator goes by the server's number or serial.
 export const listAllPurchases = (db, status) =>
   db
     .selectFrom('purchases')
@@ -118,16 +154,17 @@ async function takeBack(trx, purchase) {
   });
 }
 
-export async function settlePurchase(context, serial, status) {
+export async function settlePurchase(context, name, status) {
+  const column = /^\d+$/.test(name) ? 'number' : 'serial';
   const find = db =>
     db
       .selectFrom('purchases')
       .selectAll()
-      .where('serial', '=', serial)
+      .where(column, '=', name)
       .executeTakeFirst();
   const found = await find(context.db);
   if (!found) {
-    throw new ApiError(404, 'purchase_not_found', 'There is no such purchase.');
+    throw notFound();
   }
   return withAccount(context, found.userId, async trx => {
     const purchase = await find(trx);
@@ -135,11 +172,7 @@ export async function settlePurchase(context, serial, status) {
       return show(purchase);
     }
     if (!canMovePurchase(purchase.status, status)) {
-      throw new ApiError(
-        409,
-        'purchase_settled',
-        `A ${purchase.status} purchase cannot become ${status}.`,
-      );
+      throw settled(purchase, status);
     }
     if (status === 'paid') {
       await deliver(trx, purchase);
@@ -149,7 +182,7 @@ export async function settlePurchase(context, serial, status) {
     await trx
       .updateTable('purchases')
       .set({ status })
-      .where('serial', '=', serial)
+      .where(column, '=', name)
       .execute();
     return show({ ...purchase, status });
   });

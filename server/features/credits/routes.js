@@ -8,7 +8,12 @@ import {
 } from '../../plumbing/http/schemas.js';
 import { requestRoutes } from '../paidRequests/routes.js';
 import { readCredits, readReceipts } from './history.js';
-import { buyPack, listOwnPurchases, PACKS } from './purchases.js';
+import {
+  buyPack,
+  cancelPurchase,
+  listOwnPurchases,
+  PACKS,
+} from './purchases.js';
 
 export async function creditRoutes(app, context) {
   await requestRoutes(app, context);
@@ -51,6 +56,19 @@ export async function creditRoutes(app, context) {
     },
     async request => ({
       purchase: await buyPack(context, request.userId, request.body),
+    }),
+  );
+
+  app.delete(
+    '/purchases/:id',
+    {
+      schema: {
+        summary: 'Cancel a pending order',
+        params: fields({ id: CLIENT_ID }),
+      },
+    },
+    async ({ userId, params }) => ({
+      purchase: await cancelPurchase(context, userId, params.id),
     }),
   );
 

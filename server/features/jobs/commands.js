@@ -1,6 +1,7 @@
 // What a person can ask of a job. Each resolves to the job's row.
 import { isFreeTail, minuteOfSegment } from '../../../core/prices.js';
 import { assertEngineReady } from '../../plumbing/errors.js';
+import { NEXT_STAMP } from '../backup/stamps.js';
 import { eraseJobRequests } from '../paidRequests/records.js';
 import { ownedKey, remove } from '../../plumbing/storage/files.js';
 import { chargeMinute, refundSegment } from './charges.js';
@@ -95,7 +96,7 @@ export async function deleteJob(context, userId, jobId) {
       }
       await trx
         .insertInto('deletedJobs')
-        .values({ key })
+        .values({ key, userId, id: jobId, stamp: NEXT_STAMP })
         .onConflict(conflict => conflict.doNothing())
         .execute();
       return eraseJobRequests(context, trx, userId, jobId);

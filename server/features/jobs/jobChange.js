@@ -1,6 +1,7 @@
 // Every write to a job goes through changeJob, so that its segments, charges,
 // queue entries and stream position commit together.
 import { sql } from 'kysely';
+import { NEXT_STAMP } from '../backup/stamps.js';
 import { withAccount } from '../credits/ledger.js';
 import {
   json,
@@ -237,7 +238,7 @@ class JobChange {
     }
     await trx
       .updateTable('jobs')
-      .set(stored(this.#changed))
+      .set({ ...stored(this.#changed), ...(isNews && { stamp: NEXT_STAMP }) })
       .where('key', '=', job.key)
       .execute();
   }

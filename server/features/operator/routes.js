@@ -1,18 +1,24 @@
 // The embedded database admits one process, so operator commands come by HTTP.
 import { PURCHASE_STATUSES } from '../../../core/statuses.js';
-import { resetPassword, userIdOf } from '../accounts/accounts.js';
+import { userIdOf } from '../accounts/accounts.js';
+import { issueResetCode, resetPassword } from '../accounts/passwordChanges.js';
 import { audit } from '../credits/audit.js';
 import { grant, readBalance, withAccount } from '../credits/ledger.js';
 import { listAllPurchases, settlePurchase } from '../credits/purchases.js';
 import {
   EMAIL,
   fields,
+  matching,
   NEW_PASSWORD,
   REF_KEY,
   UUID,
 } from '../../plumbing/http/schemas.js';
 
 const STATUS = { type: 'string', enum: PURCHASE_STATUSES };
+const PURCHASE_NAME = matching(
+  `^\\d{1,9}$|${UUID.pattern}`,
+  "an order's number, or a UUID",
+);
 const CREDITS = { type: 'integer', minimum: 1, maximum: 1_000_000 };
 
 const operatorOnly = (summary, schema) => ({
@@ -49,7 +55,7 @@ export async function operatorRoutes(app, context) {
   app.post(
     '/operator/purchases/:serial',
     operatorOnly('Mark a purchase paid, failed or refunded', {
-      params: fields({ serial: UUID }),
+      params: fields({ serial: PURCHASE_NAME }),
       body: fields({ status: STATUS }),
     }),
     async ({ params, body }) => ({
@@ -66,6 +72,14 @@ export async function operatorRoutes(app, context) {
       await resetPassword(context, request.body);
       return reply.code(204).send();
     },
+  );
+
+  app.post(
+    '/operator/reset-code',
+    operatorOnly('Make a one-time code for choosing a new password', {
+      body: fields({ email: EMAIL }),
+    }),
+    request => issueResetCode(context, request.body.email),
   );
 
   app.get(

@@ -1,5 +1,6 @@
 // Released migrations never change: add a new one.
 import { sql } from 'kysely';
+import { ACCOUNTS_THAT_FOLLOW } from './accountsMigration.js';
 
 const FIRST_RELEASE = [
   `create table users (
@@ -199,4 +200,5 @@ const statements = list => ({
 export const MIGRATIONS = {
   '001-first-release': statements(FIRST_RELEASE),
   '002-segments-side-by-side': statements(SEGMENTS_SIDE_BY_SIDE),
+  '003-accounts-that-follow': statements(ACCOUNTS_THAT_FOLLOW),
 };

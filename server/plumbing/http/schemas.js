@@ -1,5 +1,6 @@
 // JSON Schema for the fields that several routes take.
 import {
+  EMAIL_PATTERN,
   MAX_PASSWORD_CHARACTERS,
   MAX_VOCABULARY_TERM_CHARACTERS,
   MAX_VOCABULARY_TERMS,
@@ -36,14 +37,11 @@ export const UUID = matching(
 );
 export const WHOLE_NUMBER = matching('^\\d{1,9}$', 'a whole number');
 export const POSITION = matching('^\\d{0,15}$', "an earlier page's next");
-export const EMAIL = matching(
-  '^\\s{0,9}[^\\s@＠\\p{C}]{1,64}[@＠][^\\s@＠\\p{C}]{1,189}\\s{0,9}$',
-  'an email address',
-);
+export const EMAIL = matching(EMAIL_PATTERN, 'an email address');
+export const PASSWORD = { type: 'string', maxLength: MAX_PASSWORD_CHARACTERS };
 export const NEW_PASSWORD = {
-  type: 'string',
+  ...PASSWORD,
   minLength: MIN_PASSWORD_CHARACTERS,
-  maxLength: MAX_PASSWORD_CHARACTERS,
 };
 export const LANGUAGE = { type: 'string', enum: LANGUAGES };
 export const VOCABULARY = {
