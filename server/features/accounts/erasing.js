@@ -43,7 +43,7 @@ async function empty(context, userId) {
     .execute();
   await db
     .updateTable('deletedJobs')
-    .set({ userId: null, id: null })
+    .set({ userId: null, jobId: null })
     .where('userId', '=', userId)
     .execute();
 }

@@ -50,7 +50,7 @@ export const readNews = (context, userId, given) =>
     );
     return {
       jobs: await withListedRecords(trx, jobs),
-      deleted: deleted.map(({ id }) => id),
+      deleted: deleted.map(({ jobId }) => jobId),
       records: records.map(showRecord),
       cursor,
       more: stamps.length > PAGE_CHANGES,

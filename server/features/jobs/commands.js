@@ -96,7 +96,7 @@ export async function deleteJob(context, userId, jobId) {
       }
       await trx
         .insertInto('deletedJobs')
-        .values({ key, userId, id: jobId, stamp: NEXT_STAMP })
+        .values({ key, userId, jobId, stamp: NEXT_STAMP })
         .onConflict(conflict => conflict.doNothing())
         .execute();
       return eraseJobRequests(context, trx, userId, jobId);

@@ -18,7 +18,7 @@ export const ACCOUNTS_THAT_FOLLOW = [
     add stamp bigint not null default nextval('stamps'),
     add backup_stamp bigint not null default 0`,
   'create index on jobs (user_id, stamp)',
-  'alter table deleted_jobs add user_id uuid, add id text, add stamp bigint',
+  'alter table deleted_jobs add user_id uuid, add job_id text, add stamp bigint',
   'create index on deleted_jobs (user_id, stamp)',
   `create table backups (
     user_id uuid not null references users,
