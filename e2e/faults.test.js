@@ -52,6 +52,8 @@ test('check 3: a segment whose reply was lost is charged once', async t => {
   await openTab(page, 'Account');
   await button(page, /Credit history/).click();
   await button(page, /talk/).click();
+  await shown(page, 'Transcription, 2:00 to 3:00').waitFor();
+  await button(page, 'Show keys').click();
   await shown(page, /:4$/).waitFor();
   assert.equal(await shown(page, /:4$/).count(), 1);
 });
@@ -59,7 +61,7 @@ test('check 3: a segment whose reply was lost is charged once', async t => {
 test('credits run out midway: Top up, then one tap resumes', async t => {
   const { page, email, ledger } = await product.newUser(t, { credits: 2 });
   await transcribeLink(page, videoOfLength(300));
-  await shown(page, /You are out of credits/).waitFor();
+  await shown(page, /^This needs .* Top up/).waitFor();
   await assertWholeTranscript(page, 4);
 
   await button(page, 'Top up').click();

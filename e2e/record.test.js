@@ -131,7 +131,7 @@ describe('Record', { concurrency: 2 }, () => {
     await shown(page, /Paused for 0:/).waitFor();
 
     await device.context.setOffline(false);
-    await signIn(page, email);
+    await signIn(page, email, 'Add');
     await shown(page, /^Recording, /).click();
     await shown(page, openingOf(0)).waitFor();
     await shown(page, /Paused for 0:/).waitFor();

@@ -70,5 +70,5 @@ test('an order is acknowledged in sight', async t => {
   await button(page, '20 credits').click();
   await button(page, /Order 1,200 credits/).click();
   await button(page, 'Order').click();
-  await untilInSight(shown(page, /Your order is placed/));
+  await untilInSight(shown(page, /^Order \d+ is placed/));
 });

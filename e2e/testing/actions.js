@@ -36,12 +36,18 @@ export const openTab = (page, name) =>
     .nth(TABS.indexOf(name))
     .click();
 
-/** Signs in through the form, in either language, and ends on Home. */
-export async function signIn(page, email) {
+/** Signs in through the form, in either language, and ends on Home. `answer` is for a guest's work. */
+export async function signIn(page, email, answer) {
   await openTab(page, 'Account');
   await page.getByTestId('email').fill(email);
   await page.getByTestId('password').fill(PASSWORD);
   await page.getByTestId('password').press('Enter');
+  if (answer) {
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: answer })
+      .click();
+  }
   await page.getByTestId('password').waitFor({ state: 'detached' });
   await openTab(page, 'Home');
 }

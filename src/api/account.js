@@ -3,8 +3,16 @@ import { http } from './http';
 
 const body = async request => (await request).data;
 const anonymous = { anonymous: true };
+const CHECK_MS = 10000;
 
-export const fetchHealth = () => body(http.get(endpoints.health, anonymous));
+/** Asks the server in use, or the one at `serverUrl`. */
+export const fetchHealth = serverUrl =>
+  body(
+    http.get(endpoints.health, { ...anonymous, serverUrl, timeout: CHECK_MS }),
+  );
+
+export const fetchSignUpTerms = () =>
+  body(http.get(endpoints.signUp, anonymous));
 
 export const requestToken = (credentials, isNew) =>
   body(
@@ -17,6 +25,14 @@ export const requestToken = (credentials, isNew) =>
 
 export const revokeToken = () =>
   http.post(endpoints.signOut, {}, { timeout: 3000 });
+
+export const postReset = request =>
+  body(http.post(endpoints.reset, request, anonymous));
+
+export const postPassword = request => http.post(endpoints.password, request);
+
+export const postErasure = password =>
+  http.post(endpoints.eraseAccount, { password }, { timeout: 0 });
 
 export const fetchCredits = params =>
   body(http.get(endpoints.credits, { params }));
@@ -31,3 +47,5 @@ export const fetchPurchases = signal =>
 
 export const postPurchase = (purchase, signal) =>
   body(http.post(endpoints.purchases, purchase, { signal }));
+
+export const deletePurchase = id => http.delete(endpoints.purchase(id));

@@ -8,6 +8,7 @@ export const endpoints = {
   signIn: '/auth/signin',
   signOut: '/auth/signout',
   password: '/auth/password',
+  reset: '/auth/reset',
   eraseAccount: '/account/erase',
 
   credits: '/credits',
@@ -17,7 +18,8 @@ export const endpoints = {
   purchases: '/purchases',
   purchase: id => `/purchases/${id}`,
 
-  jobs: '/jobs',
+  backup: '/backup',
+
   linkJobs: '/jobs/link',
   segments: '/segments',
   job,
@@ -26,6 +28,7 @@ export const endpoints = {
   jobRetry: id => `${job(id)}/retry`,
   jobStop: id => `${job(id)}/stop`,
   jobSpeakers: id => `${job(id)}/speakers`,
+  jobBackup: id => `${job(id)}/backup`,
   segmentAudio: (id, index) => `${job(id)}/segments/${index}/audio`,
 
   voices: '/voices',

@@ -5,6 +5,11 @@ import { useSession } from '../stores/session';
 const TIMEOUT_MS = 60000;
 
 let accountScope = new AbortController();
+let onErased = () => {};
+
+export function whenAccountIsErased(listener) {
+  onErased = listener;
+}
 
 /** Ends every request made so far, so that none outlives its account. */
 export function cancelRequests() {
@@ -13,8 +18,11 @@ export function cancelRequests() {
 }
 
 /** The address, headers and signal for a call; throws if it cannot be made now. */
-export function prepareRequest({ anonymous = false } = {}) {
-  const { serverUrl, token, online } = useSession.getState();
+export function prepareRequest({
+  anonymous = false,
+  serverUrl = useSession.getState().serverUrl,
+} = {}) {
+  const { token, online } = useSession.getState();
   if (!anonymous && !token) {
     throw new Failure('sign_in_needed');
   }
@@ -33,14 +41,17 @@ export function prepareRequest({ anonymous = false } = {}) {
 
 /** The one place where an answer of 400 or above becomes a `Failure`. */
 export function failureFromAnswer(status, body, authorization) {
+  const details = parseErrorBody(body);
   if (status === 401 && authorization) {
     // A late answer to an old token must not end a newer sign-in.
     if (authorization === `Bearer ${useSession.getState().token}`) {
       useSession.setState({ token: null });
+      if (details.erased) {
+        onErased();
+      }
     }
     return new Failure('sign_in_needed', undefined, { status });
   }
-  const details = parseErrorBody(body);
   return new Failure(details.code ?? 'server_fault', details.message, {
     status,
     details,

@@ -3,19 +3,22 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import { useContext, useEffect, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { Failure } from '../../core/failures';
 import { parseLink } from '../../core/links';
-import { describeError } from '../i18n';
+import { describeError, translate } from '../i18n';
+import { awaitNews } from '../services/backup';
 import { pasteText } from '../services/device/clipboard';
 import { createLinkJob, findLinkJob, retryJob } from '../services/jobs';
+import { GUEST } from '../services/workspace';
 import { toast } from '../stores/dialogs';
 import { useRefusedLink } from '../stores/refusedLink';
-import { useSignedIn } from '../stores/session';
+import { useSession, useSignedIn } from '../stores/session';
+import { forgetWaitingLink, useWaitingLink } from '../stores/waitingLink';
 import { useAction } from './useAction';
 
-// Signing in makes new screens, and the link that asked for it is still wanted.
-let awaitingSignIn = '';
+// Another device may have made this video's transcript a moment ago.
+const NEWS_PATIENCE_MS = 2000;
 
 /** A refused link leaves no job: it comes back to the field, with the reason. */
 function useReturnedLink(setForm) {
@@ -41,31 +44,33 @@ function useReturnedLink(setForm) {
 export function useLinkForm() {
   const navigation = useNavigation();
   const signedIn = useSignedIn();
-  const [form, setForm] = useState({ text: awaitingSignIn });
+  const workspaceId = useSession(session => session.workspaceId);
+  const [form, setForm] = useState({ text: '' });
   useReturnedLink(setForm);
   const open = jobId => {
     setForm({ text: '' });
     navigation.navigate('Transcript', { jobId });
   };
 
-  const submit = useAction(async ({ again }) => {
-    const link = parseLink(form.text);
+  const submit = useAction(async text => {
+    const link = parseLink(text);
     if (link.problem) {
-      return setForm({ text: form.text, problem: link.problem });
+      return setForm({ text, problem: link.problem });
     }
+    await awaitNews(NEWS_PATIENCE_MS);
     const existing = await findLinkJob(link);
-    if (existing?.accepted && !again) {
-      return setForm({ text: form.text, existing });
-    }
-    if (!signedIn) {
-      awaitingSignIn = form.text;
-      throw new Failure('sign_in_needed');
-    }
-    if (existing && !existing.accepted) {
+    if (existing?.accepted) {
+      toast(translate('home:existing'));
+      open(existing.id);
+    } else if (!signedIn) {
+      useWaitingLink.setState({ link: { url: link.url, workspaceId } });
+      navigation.navigate('Account', { screen: 'AccountMain', pop: true });
+    } else if (existing) {
       await retryJob(existing.id);
-      return open(existing.id);
+      open(existing.id);
+    } else {
+      open(await createLinkJob(link));
     }
-    open(await createLinkJob(link));
   });
   const { clearError } = submit;
   const setText = text => {
@@ -87,10 +92,17 @@ export function useLinkForm() {
       navigation.setParams({ sharedText: undefined });
     }
   }, [navigation, sharedText]);
-  useEffect(() => {
-    awaitingSignIn = '';
+  // A guest's link starts for whoever signs in beneath it; an account's, for that account only.
+  const takeWaitingLink = useEffectEvent(() => {
+    const { link } = useWaitingLink.getState();
+    forgetWaitingLink();
     clearError();
-  }, [clearError, signedIn]);
+    if (signedIn && [GUEST, workspaceId].includes(link?.workspaceId)) {
+      setForm({ text: link.url });
+      submit.run(link.url);
+    }
+  });
+  useEffect(() => takeWaitingLink(), [signedIn]);
 
   return {
     ...form,
@@ -98,8 +110,6 @@ export function useLinkForm() {
     busy: submit.busy,
     error: submit.error ?? form.refusal ?? (form.text ? null : paste.error),
     paste: () => paste.run(),
-    submit: () => submit.run({ again: false }),
-    submitAgain: () => submit.run({ again: true }),
-    openExisting: () => open(form.existing.id),
+    submit: () => submit.run(form.text),
   };
 }

@@ -7,9 +7,16 @@ export const en = {
   link: 'Video link',
   paste: 'Paste',
   transcribe: 'Transcribe',
-  existing: 'You already have this video',
-  openExisting: 'Open it',
-  transcribeAgain: 'Pay to transcribe again',
+  existing: 'You already have this video, so nothing was charged.',
+  sample: {
+    title: 'Try a sample transcript',
+    detail:
+      'Hear two speakers, and read them as spoken or in written Chinese. Free.',
+    opening: 'Opening…',
+    name: 'Why Ferrari?',
+    credit:
+      'From the Hong Kong Cantonese Corpus (Luke and Wong, 2015), CC BY 4.0, shortened and respelt. The text is the corpus’s own.',
+  },
   upload: 'Upload',
   record: 'Record',
   watch: 'Watch & Translate',
@@ -49,9 +56,15 @@ export const zhHant = {
   link: '影片連結',
   paste: '貼上',
   transcribe: '開始轉錄',
-  existing: '你已轉錄過這段影片',
-  openExisting: '開啟',
-  transcribeAgain: '付費重新轉錄',
+  existing: '你已轉錄過這段影片，沒有扣點。',
+  sample: {
+    title: '試看逐字稿示例',
+    detail: '聽兩位講者對話，閱讀口語或書面語。完全免費。',
+    opening: '正在開啟…',
+    name: '點解鍾意法拉利？',
+    credit:
+      '節錄自香港粵語語料庫（Luke and Wong, 2015），CC BY 4.0，部分用字經修改。文字為語料庫原有的轉寫。',
+  },
   upload: '上載',
   record: '錄音',
   watch: '邊看邊譯',

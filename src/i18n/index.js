@@ -37,11 +37,15 @@ export async function chooseLanguage(language) {
 /** Strings outside a component: `translate('transcript:speaker', {number})`. */
 export const translate = (key, values) => i18n.t(key, values);
 
-/** Looks the code up under every area's `errors`; an unknown one keeps its message. */
+const SERVER_CODE = /^[a-z_]+$/;
+
+/** Looks the code up under every area's `errors`. The server's own English is never shown. */
 export function describeError({ code, message, details }) {
   const key = `errors.${code}`;
   const ns = Object.keys(areas).find(name => i18n.exists(key, { ns: name }));
   return ns
     ? i18n.t(key, { ns, replace: { message, ...details } })
-    : i18n.t('errors.unknown', { replace: { message } });
+    : i18n.t('errors.unknown', {
+        replace: { message: SERVER_CODE.test(code ?? '') ? code : message },
+      });
 }

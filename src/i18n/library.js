@@ -3,6 +3,11 @@ export const en = {
   empty: 'Nothing yet. Paste a link or record.',
   goHome: 'Start on Home',
   noMatch: 'Nothing matches. Try other words, or All.',
+  fetching: 'Fetching it from your account. This is free.',
+  titlesOnly_one:
+    'One transcript has not been opened on this device, so only its title is searched.',
+  titlesOnly_other:
+    '{{count, number}} transcripts have not been opened on this device, so only their titles are searched.',
   deleted: {
     item: 'Deleted “{{title}}”',
     summary: 'Deleted a summary of “{{title}}”',
@@ -20,6 +25,7 @@ export const en = {
     link: 'Link',
     upload: 'Upload',
     record: 'Recording',
+    sample: 'Sample',
     summary: 'Summary',
     clip: 'Voice clip',
     project: 'Project',
@@ -40,6 +46,9 @@ export const zhHant = {
   empty: '尚未有內容。貼上連結或開始錄音吧。',
   goHome: '前往主頁',
   noMatch: '找不到結果。請試其他字詞，或選「全部」。',
+  fetching: '正在從你的帳戶取回，不會扣點。',
+  titlesOnly_other:
+    '有 {{count, number}} 份逐字稿未在這部裝置開啟過，因此只會搜尋其標題。',
   deleted: {
     item: '已刪除「{{title}}」',
     summary: '已刪除「{{title}}」的一份摘要',
@@ -56,6 +65,7 @@ export const zhHant = {
     link: '連結',
     upload: '上載',
     record: '錄音',
+    sample: '示例',
     summary: '摘要',
     clip: '語音片段',
     project: '專案',

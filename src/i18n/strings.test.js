@@ -54,6 +54,9 @@ test('errors and counts come in the chosen language, and users’ text stays tex
   expect(describeError(new Failure('video_inaccessible'))).toBe(
     '無法存取這段影片。',
   );
+  expect(describeError(new Failure('bad_request', 'url must be text'))).toBe(
+    '未能完成：bad_request',
+  );
   expect(describeError(new Error('$t(back) {{x}} <b>'))).toBe(
     '未能完成：$t(back) {{x}} <b>',
   );

@@ -13,8 +13,9 @@ export const en = {
   resuming: 'Resuming…',
   stopped: 'Stopped. The rest has not been charged.',
   resume: 'Resume',
-  outOfCredit:
-    'You are out of credits. This is waiting for {{price}}, and nothing is lost.',
+  restElsewhere:
+    'The rest is still on the device that made this. It follows once that device sends it.',
+  outOfCredit: 'This needs {{price}}. Top up to carry on; nothing is lost.',
   outOfCreditLive:
     'You are out of credits. The recording goes on, and its text follows once you top up.',
   creditArrived: 'You have credits again. Finishing this costs {{price}}.',
@@ -49,7 +50,8 @@ export const zhHant = {
   resuming: '正在繼續…',
   stopped: '已停止，餘下部分沒有扣點。',
   resume: '繼續',
-  outOfCredit: '點數不足。這項工作尚需 {{price}}，內容不會遺失。',
+  restElsewhere: '餘下部分仍在原來的裝置上，傳送後便會在這裏顯示。',
+  outOfCredit: '這項工作需要 {{price}}。增值後即可繼續，內容不會遺失。',
   outOfCreditLive: '點數已用完。錄音會繼續，增值後便會補上文字。',
   creditArrived: '你已有可用點數。完成這項工作需要 {{price}}。',
   someFailed_other: '有 {{count}} 段未能轉錄。重試不會重複扣點。',

@@ -9,6 +9,7 @@ import { ActivityIndicator, StatusBar, View } from 'react-native';
 import { Notice } from '../components/common';
 import { DialogLayer } from '../components/common/DialogLayer';
 import { useLaunch } from '../hooks/useLaunch';
+import { useNews } from '../hooks/useNews';
 import { useSharedText } from '../hooks/useSharedText';
 import { describeError } from '../i18n';
 import { RecoveryPrompt } from '../screens/Record/RecoveryPrompt';
@@ -56,6 +57,7 @@ function Screens() {
       navigation.navigate('Account', { screen: 'AccountMain', pop: true });
     }
   }, [expired, navigation]);
+  useNews();
   useSharedText(sharedText =>
     navigation.navigate('Home', {
       screen: 'HomeMain',

@@ -9,7 +9,7 @@ import { RecordScreen } from '../screens/Record/RecordScreen';
 import { EditorScreen } from '../screens/Studio/EditorScreen';
 import { StudioScreen } from '../screens/Studio/StudioScreen';
 import { SummaryScreen } from '../screens/Summary/SummaryScreen';
-import { TranscriptScreen } from '../screens/Transcript/TranscriptScreen';
+import { RestoredTranscript } from '../screens/Transcript/RestoredTranscript';
 import { ClipScreen } from '../screens/Voice/ClipScreen';
 import { ReadAloudScreen } from '../screens/Voice/ReadAloudScreen';
 import { VoiceScreen } from '../screens/Voice/VoiceScreen';
@@ -20,7 +20,7 @@ const Stack = createNativeStackNavigator();
 
 // These open over whichever tab asks, so that Back returns there.
 const SHARED_SCREENS = {
-  Transcript: TranscriptScreen,
+  Transcript: RestoredTranscript,
   Summary: SummaryScreen,
   Clip: ClipScreen,
   ReadAloud: ReadAloudScreen,

@@ -1,6 +1,7 @@
 // Every kind of work that the runner carries out, and every sort of item that can be deleted.
 import { deleteServerJob } from '../api/jobs';
 import { orderKind, paymentKind } from './account/PurchaseService';
+import { BACKUP_KINDS } from './backup';
 import { forgetSharedFile } from './device/share';
 import { removeFile } from './device/files';
 import { eraseJob } from './jobs';
@@ -42,4 +43,5 @@ export const KINDS = [
   speechKind,
   orderKind,
   paymentKind,
+  ...BACKUP_KINDS,
 ];

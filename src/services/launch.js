@@ -1,14 +1,16 @@
 import { AppState } from 'react-native';
+import { whenAccountIsErased } from '../api/http';
 import { restoreLanguage } from '../i18n';
 import { closeToasts } from '../stores/dialogs';
 import { useSession } from '../stores/session';
-import { restoreSession } from './account/session';
+import { forgetErasedAccount, restoreSession } from './account/session';
+import { noticePreferences, noticeWrites } from './backup';
 import { watchConnection } from './device/network';
 import { KINDS } from './kinds';
 import { leaveRecorder } from './record';
 import { haltAllWork, inBackground, setKinds, wakeWork } from './runner';
 import { clearIncoming } from './upload';
-import { pickUpDraft, putDownDraft } from './voice/draft';
+import { putDownDraft } from './voice/draft';
 import { removeLeftovers } from './watch/videos';
 import { setWorkspaceTasks } from './workspace';
 
@@ -16,8 +18,11 @@ export async function launch() {
   setKinds(KINDS);
   setWorkspaceTasks({
     entering: [putDownDraft],
-    leaving: [leaveRecorder, haltAllWork, pickUpDraft, closeToasts],
+    leaving: [leaveRecorder, haltAllWork, closeToasts],
+    written: [noticeWrites],
   });
+  noticePreferences();
+  whenAccountIsErased(() => inBackground(forgetErasedAccount));
   await restoreLanguage();
   await restoreSession();
   inBackground(clearIncoming);

@@ -12,6 +12,10 @@ export const readVocabulary = async (db = workspace().db) =>
     row => row.term,
   );
 
+/** Two devices' lists may together be longer than the server takes. */
+export const readTermsToSend = async db =>
+  (await readVocabulary(db)).slice(0, MAX_VOCABULARY_TERMS);
+
 /** Takes one term, or a pasted list of them. Adds all or none. */
 export function addTerms(text) {
   const terms = normalised(text)

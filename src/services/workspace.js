@@ -5,7 +5,7 @@ import { refreshTables } from './queryClient';
 export const GUEST = 'guest';
 
 let current = null;
-let tasks = { entering: [], leaving: [] };
+let tasks = { entering: [], leaving: [], written: [] };
 
 /**
  * The open `{id, db, path(relative), signal}`. Take it once at the start of a
@@ -16,7 +16,9 @@ export const workspace = () => current;
 export async function openWorkspace(id) {
   const lifetime = new AbortController();
   const name = id.replace(/[^\w-]/g, '');
-  const db = await openDatabase(`${name}.db`, refreshTables);
+  const db = await openDatabase(`${name}.db`, tables =>
+    [refreshTables, ...tasks.written].forEach(task => task(tables)),
+  );
   return {
     id,
     db,
@@ -30,9 +32,9 @@ export async function openWorkspace(id) {
   };
 }
 
-/** What is done, in order, when an account's data opens and before it closes. */
+/** What is done, in order, when an account's data opens, before it closes and after each write. */
 export function setWorkspaceTasks(given) {
-  tasks = given;
+  tasks = { ...tasks, ...given };
 }
 
 async function runInOrder(list) {

@@ -24,8 +24,13 @@ const DEFAULTS = {
 /** One account's small settings and drafts. */
 export const usePreferences = create(() => ({ key: null, values: {} }));
 
+const keyOf = workspaceId => `preferences:${workspaceId}`;
+
+export const erasePreferences = workspaceId =>
+  writeSetting(keyOf(workspaceId), null);
+
 export async function loadPreferences(workspaceId) {
-  const key = `preferences:${workspaceId}`;
+  const key = keyOf(workspaceId);
   usePreferences.setState({ key, values: (await readSetting(key)) ?? {} });
 }
 

@@ -44,3 +44,11 @@ export function pause(ms, signal) {
     }
   });
 }
+
+/** Waits for `promise` to end, well or badly, but no longer than `ms`. */
+export function settledWithin(ms, promise) {
+  return new Promise(resolve => {
+    const cancel = after(ms, resolve);
+    Promise.allSettled([promise]).then(cancel).then(resolve);
+  });
+}

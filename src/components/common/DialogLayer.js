@@ -27,7 +27,14 @@ export function DialogLayer({ id = 'root' }) {
 export const useIsTopLayer = (id = 'root') =>
   useDialogs(({ layers }) => (layers[layers.length - 1] ?? 'root') === id);
 
-function Question({ title, message, confirmLabel, danger, answer }) {
+function Question({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  answer,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -44,7 +51,7 @@ function Question({ title, message, confirmLabel, danger, answer }) {
           <Row wrap style={styles.answers}>
             <Button
               kind="quiet"
-              title={t('cancel')}
+              title={cancelLabel ?? t('cancel')}
               onPress={() => answer(false)}
             />
             <Button

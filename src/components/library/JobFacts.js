@@ -20,6 +20,11 @@ export function JobFacts({ job }) {
         <Label color="muted">{`${formatClock(durationSec)} · ${cost}`}</Label>
       )}
       <JobPill job={job} />
+      {job.source === 'sample' && (
+        <Label kind="small" color="muted">
+          {t('home:sample.credit')}
+        </Label>
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mic from 'lucide-react-native/icons/mic';
+import Play from 'lucide-react-native/icons/play';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 import { formatClock, formatMoment } from '../../utils/format';
@@ -16,6 +17,7 @@ const KINDS = {
   link: { icon: Link, tone: 'info', route: transcript },
   upload: { icon: Upload, tone: 'teal', route: transcript },
   record: { icon: Mic, tone: 'danger', route: transcript },
+  sample: { icon: Play, tone: 'success', route: transcript },
   summary: {
     icon: ListChecks,
     tone: 'success',

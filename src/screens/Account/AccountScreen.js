@@ -1,6 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import BookA from 'lucide-react-native/icons/book-a';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Receipt from 'lucide-react-native/icons/receipt-text';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '../../../core/statuses';
 import {
@@ -21,7 +24,9 @@ import { chooseLanguage } from '../../i18n';
 import { signOut } from '../../services/account/session';
 import { confirm } from '../../stores/dialogs';
 import { useSession } from '../../stores/session';
+import { BackupCard } from './BackupCard';
 import { BalanceCard } from './BalanceCard';
+import { ChangePasswordSheet, EraseSheet } from './PasswordSheets';
 import { ServerCard } from './ServerCard';
 import { SignInCard } from './SignInCard';
 
@@ -76,7 +81,9 @@ export function AccountScreen({ navigation }) {
           <LanguagesCard />
         </>
         <>
+          {token && <BackupCard />}
           {serverUrl ? <ServerCard /> : null}
+          {token && <Security balance={balance} />}
           <ErrorNotice error={leave.error} />
           {user && (
             <Button
@@ -88,6 +95,30 @@ export function AccountScreen({ navigation }) {
         </>
       </Columns>
     </Page>
+  );
+}
+
+function Security({ balance }) {
+  const { t } = useTranslation('account');
+  const [open, setOpen] = useState(null);
+  const close = () => setOpen(null);
+  return (
+    <>
+      <ItemRow
+        icon={KeyRound}
+        tone="teal"
+        title={t('change.title')}
+        onPress={() => setOpen('change')}
+      />
+      <ItemRow
+        icon={UserX}
+        tone="danger"
+        title={t('erase.title')}
+        onPress={() => setOpen('erase')}
+      />
+      {open === 'change' && <ChangePasswordSheet onClose={close} />}
+      {open === 'erase' && <EraseSheet balance={balance} onClose={close} />}
+    </>
   );
 }
 

@@ -5,6 +5,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { minuteOfSegment, minuteOfWindow } from '../../../core/prices';
 import {
   Button,
   Card,
@@ -18,7 +19,7 @@ import {
 } from '../../components/common';
 import { useEntries, useReceipts } from '../../hooks/useCredits';
 import { themedStyles, useTheme } from '../../theme';
-import { formatMoment } from '../../utils/format';
+import { formatClock, formatMoment } from '../../utils/format';
 
 const signed = delta =>
   delta > 0 ? `+${delta}` : `${delta}`.replace('-', '−');
@@ -63,6 +64,7 @@ function Receipt({ receipt, open, onPress }) {
   const { t, i18n } = useTranslation('account');
   const styles = useStyles();
   const { color } = useTheme();
+  const isReturned = receipt.reason === 'purchase' && receipt.delta === 0;
   const Chevron = open ? ChevronUp : ChevronDown;
   return (
     <Card style={styles.receipt}>
@@ -70,7 +72,8 @@ function Receipt({ receipt, open, onPress }) {
         <Row>
           <View style={styles.words}>
             <Label kind="strong" numberOfLines={2}>
-              {receipt.title ?? t(`reasons.${receipt.reason}`)}
+              {receipt.title ??
+                t(`reasons.${isReturned ? 'packRefunded' : receipt.reason}`)}
             </Label>
             <Label kind="small" color="muted">
               {formatMoment(receipt.createdAt, i18n.language)}
@@ -82,13 +85,33 @@ function Receipt({ receipt, open, onPress }) {
           <Chevron size={18} color={color.muted} />
         </Row>
       </Touchable>
-      {open && <Entries group={receipt.group} />}
+      {isReturned && <Label kind="small">{t('packRefunded')}</Label>}
+      {open && <Entries receipt={receipt} />}
     </Card>
   );
 }
 
-function Entries({ group }) {
-  const { t } = useTranslation('account');
+// A job's key names the segment that paid for its minute, and a watched video's the window.
+const MINUTE_OF = { transcribe: minuteOfSegment, translate: minuteOfWindow };
+
+function describeEntry(t, { reason, delta, refKey }, chargedFor) {
+  const [, index] = /:(\d+)(?::refund)?$/.exec(refKey) ?? [];
+  const minute = MINUTE_OF[chargedFor]?.(Number(index));
+  const what = t(
+    `reasons.${reason === 'refund' && delta < 0 ? 'takenBack' : reason}`,
+  );
+  return minute >= 0 && (reason === chargedFor || reason === 'refund')
+    ? t('forMinute', {
+        what,
+        from: formatClock(60 * minute),
+        to: formatClock(60 * (minute + 1)),
+      })
+    : what;
+}
+
+function Entries({ receipt: { group, reason } }) {
+  const { t, i18n } = useTranslation('account');
+  const [showsKeys, setShowsKeys] = useState(false);
   const styles = useStyles();
   const entries = useEntries(group);
   return (
@@ -98,9 +121,11 @@ function Entries({ group }) {
       {entries.data?.rows.map(entry => (
         <Row key={entry.id}>
           <View style={styles.words}>
-            <Label kind="small">{t(`reasons.${entry.reason}`)}</Label>
+            <Label kind="small">{describeEntry(t, entry, reason)}</Label>
             <Label kind="small" color="muted" selectable>
-              {entry.refKey}
+              {showsKeys
+                ? entry.refKey
+                : formatMoment(entry.createdAt, i18n.language)}
             </Label>
           </View>
           <Label color={entry.delta > 0 ? 'success' : 'text'}>
@@ -109,6 +134,11 @@ function Entries({ group }) {
         </Row>
       ))}
       <Earlier pages={entries} />
+      <Button
+        kind="quiet"
+        title={t(showsKeys ? 'hideKeys' : 'showKeys')}
+        onPress={() => setShowsKeys(!showsKeys)}
+      />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { jobPrice } from '../../../core/prices';
 import {
   Button,
   Card,
@@ -7,7 +8,6 @@ import {
   Label,
   Notice,
   Page,
-  Pill,
   Row,
   Working,
   WorkNotice,
@@ -16,27 +16,23 @@ import { WaitingWork } from '../../components/library/WaitingWork';
 import { usePurchases } from '../../hooks/usePurchases';
 import { NEXT_ORDER } from '../../services/account/PurchaseService';
 import { confirm } from '../../stores/dialogs';
-import { formatMoment, formatMoney } from '../../utils/format';
 import { BalanceCard } from './BalanceCard';
+import { describePack, OrderList } from './OrderList';
 
-const TONES = {
-  pending: 'waiting',
-  paid: 'success',
-  failed: 'danger',
-  refunded: 'neutral',
-};
+const CREDITS_PER_HOUR = jobPrice(3600);
 
 export function TopUpScreen() {
-  const { t, i18n } = useTranslation('account');
+  const { t } = useTranslation('account');
   const { balance, offer, purchases, buy, isOrdering } = usePurchases();
-  const describe = ({ credits, amountMinor, currency }) => ({
-    credits: t('credits', { count: credits }),
-    price: amountMinor ? formatMoney(amountMinor, currency) : t('free'),
-  });
+  const howToPay = [
+    offer.data?.paymentNote ?? t('noPaymentNote'),
+    t('howToPay'),
+  ].join('\n');
+  const pending = purchases.filter(({ status }) => status === 'pending');
   const order = async pack => {
     const agreed = await confirm({
-      title: t('orderTitle', describe(pack)),
-      message: t('howToPay'),
+      title: t('orderTitle', describePack(pack)),
+      message: howToPay,
       confirmLabel: t('order'),
     });
     if (agreed) {
@@ -49,8 +45,14 @@ export function TopUpScreen() {
       <ErrorNotice error={offer.error} onRetry={offer.refetch} />
       <ErrorNotice error={buy.error} />
       <WorkNotice {...NEXT_ORDER} />
-      {purchases.some(({ status }) => status === 'pending') && (
-        <Notice message={t('awaitingPayment')} />
+      {pending.length > 0 && (
+        <Notice
+          title={t('awaitingPayment', {
+            count: pending.length,
+            numbers: pending.map(({ number }) => number).join(', '),
+          })}
+          message={howToPay}
+        />
       )}
       <WaitingWork />
       {offer.isLoading && <Working message={t('loading')} />}
@@ -58,11 +60,16 @@ export function TopUpScreen() {
         <Card title={t('packs')}>
           {offer.data.packs.map(pack => (
             <Row key={pack.id} spread>
-              <Label kind="large">{describe(pack).credits}</Label>
+              <View style={styles.pack}>
+                <Label kind="large">{describePack(pack).credits}</Label>
+                <Label kind="small" color="muted">
+                  {t('hours', { count: pack.credits / CREDITS_PER_HOUR })}
+                </Label>
+              </View>
               <Button
                 kind="outline"
-                title={describe(pack).price}
-                aria-label={t('orderTitle', describe(pack))}
+                title={describePack(pack).price}
+                aria-label={t('orderTitle', describePack(pack))}
                 disabled={buy.busy || isOrdering}
                 style={styles.price}
                 onPress={() => order(pack)}
@@ -70,32 +77,16 @@ export function TopUpScreen() {
             </Row>
           ))}
           <Label kind="small" color="muted" selectable>
-            {offer.data.paymentNote ?? t('howToPay')}
+            {howToPay}
           </Label>
         </Card>
       )}
-      {purchases.length > 0 && (
-        <Card title={t('purchases')}>
-          {purchases.map(purchase => (
-            <View key={purchase.id}>
-              <Row spread>
-                <Label kind="strong">
-                  {Object.values(describe(purchase)).join(' · ')}
-                </Label>
-                <Pill
-                  title={t(`purchaseStates.${purchase.status}`)}
-                  tone={TONES[purchase.status]}
-                />
-              </Row>
-              <Label kind="small" color="muted" selectable>
-                {`${formatMoment(purchase.createdAt, i18n.language)}\n${purchase.id}`}
-              </Label>
-            </View>
-          ))}
-        </Card>
-      )}
+      <OrderList purchases={purchases} />
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ price: { minWidth: 120 } });
+const styles = StyleSheet.create({
+  pack: { flex: 1 },
+  price: { minWidth: 120 },
+});

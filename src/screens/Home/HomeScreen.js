@@ -23,9 +23,12 @@ import { useLibrary } from '../../hooks/useLibrary';
 import { useOnline } from '../../stores/session';
 import { themedStyles } from '../../theme';
 import { LinkHero } from './LinkHero';
+import { SampleRow } from './SampleRow';
 import { UploadSheet } from './UploadSheet';
 
 const RECENT_ITEMS = 6;
+
+const hasText = ({ jobId, state }) => jobId && state !== 'needsCredit';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation('home');
@@ -87,6 +90,7 @@ export function HomeScreen({ navigation }) {
         </>
         <View style={styles.recent}>
           <WaitingWork offersTopUp />
+          {items && !items.some(hasText) && <SampleRow />}
           <Label kind="heading" role="heading">
             {t('recent')}
           </Label>

@@ -52,16 +52,6 @@ export function LinkHero() {
         />
       </HeroCard>
       <ErrorNotice error={form.error} />
-      {form.existing && (
-        <Notice title={t('existing')} message={form.existing.title}>
-          <Button title={t('openExisting')} onPress={form.openExisting} />
-          <Button
-            kind="outline"
-            title={t('transcribeAgain')}
-            onPress={form.submitAgain}
-          />
-        </Notice>
-      )}
     </>
   );
 }

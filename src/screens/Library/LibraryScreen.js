@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -10,12 +11,15 @@ import {
   Chip,
   EmptyCard,
   ErrorNotice,
+  Label,
   OptionSheet,
   Page,
   SearchField,
 } from '../../components/common';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { removeWithUndo, useLibrary } from '../../hooks/useLibrary';
+import { useUnfetchedCount } from '../../hooks/useNews';
+import { askForNews } from '../../services/backup';
 import { groupOf, LIBRARY_GROUPS } from '../../services/library';
 import { themedStyles } from '../../theme';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -27,6 +31,8 @@ export function LibraryScreen({ navigation }) {
   const [group, setGroup] = useState('all');
   const [held, setHeld] = useState(null);
   const { items, error } = useLibrary({ query });
+  useFocusEffect(askForNews);
+  const unfetched = useUnfetchedCount();
   const listed = useMemo(
     () => items?.filter(item => group === 'all' || groupOf(item) === group),
     [items, group],
@@ -64,6 +70,11 @@ export function LibraryScreen({ navigation }) {
           ))}
         </ScrollView>
       </View>
+      {query.trim() !== '' && unfetched > 0 && (
+        <Label kind="small" color="muted" style={styles.note}>
+          {t('titlesOnly', { count: unfetched })}
+        </Label>
+      )}
       <FlashList
         data={listed}
         numColumns={useIsTablet() ? 2 : 1}
@@ -113,6 +124,7 @@ const useStyles = themedStyles(({ space }) => ({
     paddingHorizontal: space.gutter,
     paddingVertical: space.md,
   },
+  note: { marginHorizontal: space.gutter, marginBottom: space.sm },
   list: { paddingHorizontal: space.gutter - space.xs },
   empty: { paddingHorizontal: space.xs },
 }));

@@ -54,6 +54,8 @@ function CutOff({ recording, recover, busy, error }) {
   );
 }
 
+const isFromElsewhere = job => job.source !== 'link' && Boolean(job.accepted);
+
 function Waiting({ job }) {
   const { t } = useTranslation('work');
   const resume = useAction(() => retryJob(job.id));
@@ -78,6 +80,9 @@ function Waiting({ job }) {
         {otherWay}
       </ErrorNotice>
     );
+  }
+  if (isFromElsewhere(job) && job.counts.failed === 0) {
+    return <Notice message={t('restElsewhere')} />;
   }
   return job.state === 'stopped' ? (
     <Notice tone="neutral" message={t('stopped')}>
@@ -151,7 +156,7 @@ function Running({ job }) {
             </Label>
           )}
         </View>
-        {!isStopping && !isChecking && (
+        {!isStopping && !isChecking && !isFromElsewhere(job) && (
           <Button
             kind="quiet"
             title={t('stop')}

@@ -1,4 +1,9 @@
-import { fetchPacks, fetchPurchases, postPurchase } from '../../api/account';
+import {
+  deletePurchase,
+  fetchPacks,
+  fetchPurchases,
+  postPurchase,
+} from '../../api/account';
 import { pause } from '../../utils/clock';
 import { newId } from '../device/ids';
 import { refreshCredits } from '../queryClient';
@@ -23,6 +28,8 @@ export const PurchaseService = {
       earlier?.packId === packId ? earlier : { purchaseId: newId(), packId };
     await startWork(kind, id, { input });
   },
+
+  cancel: purchaseId => deletePurchase(purchaseId).finally(refreshCredits),
 };
 
 export const orderKind = {

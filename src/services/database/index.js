@@ -1,4 +1,5 @@
 import { Failure } from '../../../core/failures';
+import { createTurns } from '../../utils/turns';
 import { openSqlite } from '../device/sqlite';
 import { migrate } from './migrations';
 
@@ -44,10 +45,10 @@ function statements(execute) {
 export async function openDatabase(name, onWrite) {
   const connection = await openSqlite(name);
   let isClosed = false;
-  let queue = Promise.resolve();
+  const takeTurn = createTurns();
   // One connection: without turns, a statement would join another's transaction.
-  const inTurn = work => {
-    const result = queue.then(async () => {
+  const inTurn = work =>
+    takeTurn(async () => {
       // Work that outlives its account ends quietly.
       if (isClosed) {
         throw new Failure('cancelled');
@@ -63,9 +64,6 @@ export async function openDatabase(name, onWrite) {
       }
       return value;
     });
-    queue = Promise.allSettled([result]);
-    return result;
-  };
   const db = {
     ...statements((sql, values) => inTurn(execute => execute(sql, values))),
     transaction: work =>

@@ -95,7 +95,7 @@ async function markEnd(tx, jobId) {
 export async function retryJob(jobId, indexes = null) {
   const { db } = workspace();
   const job = await readJob(jobId, db);
-  if (job.source === 'link' && job.accepted) {
+  if (job.accepted) {
     const isBusy = job.needsCredit || (await readWork('linkCommand', jobId));
     if (!indexes || !isBusy) {
       await startWork('linkCommand', jobId, { input: { indexes } });

@@ -4,6 +4,9 @@ import { workspace } from '../workspace';
 
 export const jobFolder = jobId => `jobs/${jobId}`;
 
+/** Whether the server has all its audio without this device: a link, or another device's job. */
+export const isFollowed = job => job.source === 'link' || Boolean(job.accepted);
+
 const withError = row => row && { ...row, error: JSON.parse(row.error) };
 
 export const readJob = async (jobId, db = workspace().db) =>
@@ -47,7 +50,7 @@ export const JOB_STATE = `CASE
   WHEN ${hasWork("kind = 'linkCommand' AND state != 'failed'")} THEN 'running'
   WHEN ${hasWork("state = 'needsCredit'")} THEN 'needsCredit'
   WHEN ${hasWork("kind IN ('job', 'extraction') AND state = 'failed'")} THEN ${ENDED_EARLY}
-  WHEN iif(source = 'link', active OR NOT accepted,
+  WHEN iif(source = 'link' OR accepted, active OR NOT accepted,
     ${hasSegments("'uploading', 'transcribing'")} OR
     (NOT stopped AND (segmentCount IS NULL OR ${hasSegments("'pending'")}))) THEN 'running'
   WHEN jobs.needsCredit THEN 'needsCredit'

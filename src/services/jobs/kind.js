@@ -3,7 +3,7 @@ import { dropDrafts } from '../../stores/drafts';
 import { isRecording, useRecorder } from '../../stores/recorder';
 import { readWork } from '../runner';
 import { retryJob } from './jobActions';
-import { readJob } from './jobStore';
+import { isFollowed, readJob } from './jobStore';
 import { askAfterLink, runLink } from './links';
 import { askAfterSegment, runUpload } from './uploads';
 
@@ -12,14 +12,16 @@ const byJobSource = (forLink, forUpload) => async task => {
   return (
     job &&
     job.status !== 'done' &&
-    (job.source === 'link' ? forLink : forUpload)(task, job)
+    (isFollowed(job) ? forLink : forUpload)(task, job)
   );
 };
 
 export const jobKind = {
   name: 'job',
   unfinished: db =>
-    db.all("SELECT id FROM jobs WHERE status != 'done' ORDER BY createdAt"),
+    db.all(
+      "SELECT id FROM jobs WHERE status != 'done' AND NOT isListedOnly ORDER BY createdAt",
+    ),
   run: task =>
     byJobSource(runLink, runUpload)(task).finally(() => dropDrafts(task.id)),
   ask: byJobSource(askAfterLink, askAfterSegment),

@@ -3,7 +3,7 @@ import { Failure } from '../../../core/failures';
 import { postLinkJob, postRetry, postStop } from '../../api/jobs';
 import { useRefusedLink } from '../../stores/refusedLink';
 import { deleteLater, startWork } from '../runner';
-import { readVocabulary } from '../vocabulary';
+import { readTermsToSend } from '../vocabulary';
 import { followJob, pollJob } from './followJob';
 import { readJob, readSegments } from './jobStore';
 import { storeChanges } from './serverChanges';
@@ -12,7 +12,7 @@ import { storeChanges } from './serverChanges';
 const REFUSALS = [400, 403, 404, 422];
 
 async function submit({ db, id, signal }, { sourceUrl: url, language }) {
-  const vocabulary = await readVocabulary(db);
+  const vocabulary = await readTermsToSend(db);
   try {
     const request = { jobId: id, url, language, vocabulary };
     const job = await postLinkJob(request, signal);

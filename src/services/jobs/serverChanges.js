@@ -2,7 +2,7 @@ import { dropDrafts } from '../../stores/drafts';
 import { refreshCredits } from '../queryClient';
 import { storedError } from '../runner';
 import { storeLines } from '../transcript/lineStore';
-import { updateJob } from './jobStore';
+import { isFollowed, updateJob } from './jobStore';
 
 const SETTLED = ['done', 'failed'];
 const timeOf = date => (date ? Date.parse(date) : null);
@@ -40,12 +40,10 @@ async function storeSegment(tx, jobId, segment) {
   }
 }
 
-const linkColumns = (job, stored) => ({
+/** For a job whose audio is not this device's to send: a link's, or another device's. */
+export const followedColumns = job => ({
   accepted: true,
-  // The link stands in for a title until the server or the person gives one.
-  title: (stored.title === stored.sourceUrl && job.title) || stored.title,
   channel: job.channel,
-  sourceUrl: job.url ?? stored.sourceUrl,
   durationSec: job.durationSec,
   segmentCount: job.segmentCount,
   active: job.active,
@@ -53,6 +51,12 @@ const linkColumns = (job, stored) => ({
   stopped: job.stopped,
   retryAt: timeOf(job.retryAt),
   error: storedError(job.error),
+});
+
+const linkColumns = (job, stored) => ({
+  // The link stands in for a title until the server or the person gives one.
+  title: (stored.title === stored.sourceUrl && job.title) || stored.title,
+  sourceUrl: job.url ?? stored.sourceUrl,
 });
 
 /** Saves what the server said together with its cursor, so neither is ever ahead. */
@@ -68,6 +72,7 @@ export async function storeChanges(db, jobId, { job, segments, cursor }) {
     await updateJob(tx, jobId, {
       cursor,
       charged: job.charged,
+      ...(isFollowed(stored) && followedColumns(job)),
       ...(stored.source === 'link' && linkColumns(job, stored)),
     });
     return job.charged !== stored.charged;

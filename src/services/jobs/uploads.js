@@ -5,7 +5,7 @@ import { prepareRequest } from '../../api/http';
 import { postSegment } from '../../api/jobs';
 import { attachFile } from '../device/files';
 import { storedError } from '../runner';
-import { readVocabulary } from '../vocabulary';
+import { readTermsToSend } from '../vocabulary';
 import { followJob, pollJob } from './followJob';
 import { countSegments, readJob, updateJob } from './jobStore';
 
@@ -19,7 +19,7 @@ async function formFor(task, job, { index, audioPath }) {
   if (index + 1 === job.segmentCount) {
     form.append('last', 'true');
   }
-  form.append('vocabulary', JSON.stringify(await readVocabulary(task.db)));
+  form.append('vocabulary', JSON.stringify(await readTermsToSend(task.db)));
   await attachFile(form, 'audio', {
     path: task.path(audioPath),
     name: `${index}.wav`,

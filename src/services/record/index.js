@@ -11,6 +11,7 @@ import { openSession } from './session';
 import { recoverTake } from './take';
 
 let active = null;
+let isHeld = false;
 
 async function endForFault(error) {
   const jobId = await stopRecording();
@@ -68,7 +69,7 @@ export async function stopRecording() {
 export async function readUnstoppedRecordings() {
   return workspace().db.all(
     `SELECT id, title FROM jobs
-     WHERE source = 'record' AND segmentCount IS NULL AND id IS NOT ?
+     WHERE source = 'record' AND segmentCount IS NULL AND NOT accepted AND id IS NOT ?
      AND NOT ${isLeaving('id')} ORDER BY createdAt`,
     [active?.jobId],
   );
@@ -77,9 +78,22 @@ export async function readUnstoppedRecordings() {
 /** Resolves to whether it held any audio. */
 export const recoverRecording = jobId => recoverTake(workspace(), jobId);
 
+/** The microphone stays on while `move()` takes the recording's files to another account. */
+export async function holdRecording(move) {
+  const session =
+    active?.closing === null && (await active.opening.catch(() => null));
+  if (!session) {
+    return move();
+  }
+  isHeld = true;
+  await session.hold(move).finally(() => (isHeld = false));
+}
+
 export async function leaveRecorder() {
-  await stopRecording();
-  useRecorder.setState(IDLE_RECORDER);
+  if (!isHeld) {
+    await stopRecording();
+    useRecorder.setState(IDLE_RECORDER);
+  }
 }
 
 export async function stopRecordingOf(jobId) {

@@ -3,12 +3,14 @@ import { floatToPcm } from '../../../core/wav';
 import { translate } from '../../i18n';
 import { useRecorder } from '../../stores/recorder';
 import { fireDueTimers } from '../../utils/clock';
+import { createTurns } from '../../utils/turns';
 import { addGap } from '../capture/gaps';
 import { joinBytes } from '../capture/media';
 import { openRecorder } from '../device/recorder';
 import { inBackground } from '../runner';
+import { workspace } from '../workspace';
 import { createInputWatch } from './inputWatch';
-import { startTake } from './take';
+import { reopenTake, startTake } from './take';
 
 const SILENCE_CHECK_MS = 500;
 // Blocks last 0.1 s. Fewer writes spare the battery, and a kill still costs well under a second.
@@ -22,7 +24,7 @@ const noticeFor = trouble => ({
 });
 
 /** Writes blocks in order. Those that arrive during a write go out together. */
-function createWriter(take, onFault) {
+function createWriter(append, onFault) {
   let waiting = [];
   let writing = null;
   let failed = false;
@@ -32,7 +34,7 @@ function createWriter(take, onFault) {
       while (waiting.length > 0) {
         const pcm = joinBytes(waiting);
         waiting = [];
-        await take.append(pcm);
+        await append(pcm);
       }
     } catch (error) {
       failed = true;
@@ -61,10 +63,13 @@ function createWriter(take, onFault) {
 
 /** `onFault(error)` asks for the session to be closed. */
 export async function openSession(account, job, onFault) {
-  const take = await startTake(account, job);
-  const writer = createWriter(take, onFault);
+  let take = await startTake(account, job);
+  // Writes wait their turn while the recording moves to another account.
+  const inTurn = createTurns();
+  const finish = () => inTurn(() => take.finish());
+  const writer = createWriter(pcm => inTurn(() => take.append(pcm)), onFault);
   const watch = createInputWatch(gap =>
-    inBackground(() => addGap(account.db, job.id, gap)),
+    inBackground(() => inTurn(() => addGap(account.db, job.id, gap))),
   );
   let recorder = null;
   let halt = null;
@@ -105,7 +110,7 @@ export async function openSession(account, job, onFault) {
     });
   } catch (error) {
     await writer.flush();
-    await take.finish();
+    await finish();
     throw error;
   }
   const silenceCheck = setInterval(showTrouble, SILENCE_CHECK_MS);
@@ -113,13 +118,19 @@ export async function openSession(account, job, onFault) {
   return {
     pause: recorder.pause,
     resume: recorder.resume,
+    hold: move =>
+      inTurn(async () => {
+        await move();
+        account = workspace();
+        take = await reopenTake(account, job.id);
+      }),
     /** Resolves to whether anything was recorded. */
     async close() {
       clearInterval(silenceCheck);
       await inBackground(recorder.close);
       await writer.flush();
       watch.finish();
-      return take.finish();
+      return finish();
     },
   };
 }

@@ -38,6 +38,21 @@ async function openTake(account, jobId) {
 }
 
 /** `append` throws when the recording must end; `finish` then keeps what there is. */
+const writable = ({ cutter, finish, openJournal }) => ({
+  finish,
+  async append(pcm) {
+    const index = cutter.index();
+    await appendFile(openJournal(), pcm);
+    await cutter.add(pcm);
+    if (cutter.seconds() >= MAX_AUDIO_SEC) {
+      throw new Failure('recording_limit');
+    }
+    if (cutter.index() > index) {
+      await assertRoomFor(0);
+    }
+  },
+});
+
 export async function startTake(account, { id, title }) {
   await assertRoomFor(0);
   await createLocalJob({
@@ -47,31 +62,21 @@ export async function startTake(account, { id, title }) {
     isSilent: true,
     charged: 0,
   });
-  const { cutter, finish, openJournal } = await openTake(account, id);
-  await writeFile(openJournal(), '');
-  return {
-    finish,
-    async append(pcm) {
-      const index = cutter.index();
-      await appendFile(openJournal(), pcm);
-      await cutter.add(pcm);
-      if (cutter.seconds() >= MAX_AUDIO_SEC) {
-        throw new Failure('recording_limit');
-      }
-      if (cutter.index() > index) {
-        await assertRoomFor(0);
-      }
-    },
-  };
+  const take = await openTake(account, id);
+  await writeFile(take.openJournal(), '');
+  return writable(take);
 }
 
-/** Finishes a take that was never stopped, from its journal. */
-export async function recoverTake(account, jobId) {
-  const { cutter, finish, openJournal } = await openTake(account, jobId);
-  if (await fileExists(openJournal())) {
-    const pcm = await readBytes(openJournal());
+/** Takes up a take that was never stopped, from its journal. */
+export async function reopenTake(account, jobId) {
+  const take = await openTake(account, jobId);
+  if (await fileExists(take.openJournal())) {
+    const pcm = await readBytes(take.openJournal());
     const tornBytes = pcm.length % BYTES_PER_SAMPLE;
-    await cutter.add(pcm.subarray(0, pcm.length - tornBytes));
+    await take.cutter.add(pcm.subarray(0, pcm.length - tornBytes));
   }
-  return finish();
+  return writable(take);
 }
+
+export const recoverTake = async (account, jobId) =>
+  (await reopenTake(account, jobId)).finish();

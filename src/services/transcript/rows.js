@@ -67,7 +67,7 @@ const SPEAKER_DEFAULTS = {
 };
 
 /** Inserts or replaces rows with the same columns, in one statement. */
-async function putRows(tx, table, rows) {
+export async function putRows(tx, table, rows) {
   if (rows.length > 0) {
     const columns = Object.keys(rows[0]);
     await tx.run(

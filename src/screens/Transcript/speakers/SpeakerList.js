@@ -15,6 +15,7 @@ import {
 } from '../../../components/common';
 import { useAction } from '../../../hooks/useAction';
 import { useDesk } from '../../../hooks/useDesk';
+import { useJob } from '../../../hooks/useJob';
 import { useWork } from '../../../hooks/useWork';
 import { speakerName } from '../../../services/transcript/reading';
 import { regroupAs } from '../../../services/transcript/regroup';
@@ -59,11 +60,8 @@ function Person({ speaker }) {
 
 /** Who speaks and how much, and the question that regroups them. */
 export function SpeakerList({ people }) {
-  const { t } = useTranslation('transcript');
   const styles = useStyles();
-  const { jobId } = useDesk();
-  const regroup = useAction(count => regroupAs(jobId, count));
-  const work = useWork('regroup', jobId);
+  const job = useJob(useDesk().jobId);
   return (
     <>
       <View style={styles.people}>
@@ -71,6 +69,19 @@ export function SpeakerList({ people }) {
           <Person key={speaker.id} speaker={speaker} />
         ))}
       </View>
+      {job?.source !== 'sample' && <HowMany people={people} />}
+    </>
+  );
+}
+
+function HowMany({ people }) {
+  const { t } = useTranslation('transcript');
+  const styles = useStyles();
+  const { jobId } = useDesk();
+  const regroup = useAction(count => regroupAs(jobId, count));
+  const work = useWork('regroup', jobId);
+  return (
+    <>
       <View>
         <Label kind="strong">{t('howMany')}</Label>
         <Label kind="small" color="muted">
