@@ -70,7 +70,7 @@ test('Paste takes the link from a message, and a known video offers its job', as
   );
   assert.doesNotMatch(await page.getByTestId('link').inputValue(), /好正/);
   await button(page, 'Transcribe').click();
-  await button(page, 'Open it').click();
+  await shown(page, /^You already have this video/).waitFor();
   await untilDone(page);
   assert.equal((await ledger()).balance, 19);
 });

@@ -109,6 +109,20 @@ describe('Record', { concurrency: 2 }, () => {
     await timerAt(page, 10);
   });
 
+  test("a guest's recording carries on through signing in", async t => {
+    const user = await product.newUser(t, { ...voice, signedIn: false });
+    const { page, email } = user;
+    await startRecording(page);
+    await timerAt(page, 2);
+    await signIn(page, email, 'Add');
+    await button(page, /^Recording · /).click();
+    const seconds = await timerAt(page, (await timerAt(page, 2)) + 2);
+    await button(page, 'Stop').click();
+    await shown(page, openingOf(0)).waitFor();
+    const heard = withoutOverlaps(await heardSegments(product.standIn, user));
+    assert.ok(heard.length >= seconds * SPEECH_RATE);
+  });
+
   test('records offline and signed out, marks a pause, and sends later', async t => {
     const { page, device, email, ledger } = await product.newUser(t, {
       ...voice,

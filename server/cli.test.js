@@ -65,9 +65,13 @@ test('the operator grants credits, confirms a purchase, resets a password and au
   const user = await newAccount(server);
   assert.match((await run(['grant', user.email, '5'])).stdout, /has 5 credits/);
 
-  await user.post('/purchases', { purchaseId: 'p1', packId: 'hour' });
-  const [serial] = (await run(['purchases'])).stdout.split(' ');
-  assert.match((await run(['confirm', serial])).stdout, /60 credits is paid/);
+  const { purchase } = await user.post('/purchases', {
+    purchaseId: 'p1',
+    packId: 'hour',
+  });
+  const [number] = (await run(['purchases'])).stdout.split(' ');
+  assert.equal(number, String(purchase.number));
+  assert.match((await run(['confirm', number])).stdout, /60 credits is paid/);
   assert.equal(await user.balance(), 65);
 
   const password = (await run(['reset-password', user.email])).stdout
@@ -82,6 +86,12 @@ test('the operator grants credits, confirms a purchase, resets a password and au
     [(await signIn(password)).status, (await signIn(PASSWORD)).status],
     [200, 401],
   );
+  const reset = await createClient(server.url).post('/auth/reset', {
+    email: user.email,
+    code: (await run(['reset-code', user.email])).stdout.split(' ').at(-1),
+    newPassword: PASSWORD,
+  });
+  assert.equal(reset.status, 200);
   assert.equal((await run(['audit'])).stdout, 'The ledger is sound.');
 });
 

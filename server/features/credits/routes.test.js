@@ -142,6 +142,40 @@ describe('a purchase', () => {
     assert.equal(await user.balance(), 59);
   });
 
+  test("is settled by the buyer's number, or cancelled by the buyer while it is pending", async () => {
+    const [user, stranger] = [await server.account(), await server.account()];
+    const confirm = ({ purchase }) =>
+      operator().post(`/operator/purchases/${purchase.number}`, {
+        status: 'paid',
+      });
+    const cancel = (who, id) => who.call('DELETE', `/purchases/${id}`);
+    const [kept, dropped] = [
+      await buy(user, 'kept'),
+      await buy(user, 'dropped'),
+    ];
+    assert.equal((await cancel(stranger, 'dropped')).status, 404);
+    for (const reply of [
+      await cancel(user, 'dropped'),
+      await cancel(user, 'dropped'),
+    ]) {
+      assert.deepEqual(reply.purchase, {
+        ...dropped.purchase,
+        status: 'failed',
+        cancelled: true,
+      });
+    }
+    assert.deepEqual(refusal(await confirm(dropped)), [
+      409,
+      'purchase_settled',
+    ]);
+    await confirm(kept);
+    assert.deepEqual(refusal(await cancel(user, 'kept')), [
+      409,
+      'purchase_settled',
+    ]);
+    assert.equal(await user.balance(), 60);
+  });
+
   test('needs a known pack, its own id and room', async () => {
     const user = await server.account();
     assert.deepEqual(refusal(await buy(user, 'p1', 'owner')), [
