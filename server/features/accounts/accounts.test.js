@@ -3,7 +3,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { remove } from '../../plumbing/storage/files.js';
+import { ownedKey, remove } from '../../plumbing/storage/files.js';
 import {
   createClient,
   PASSWORD,
@@ -140,7 +140,7 @@ test('erasing refunds running work, tells every device, and frees the email', as
   const { userId } = user;
   await db
     .insertInto('jobs')
-    .values({ key: 'late', id: 'late', userId, source: 'upload' })
+    .values({ key: ownedKey(userId, 'late'), id: 'late', userId, source: 'upload' })
     .execute();
   await finishErasures(server.context);
   assert.deepEqual(await rows('jobs', 'id').execute(), []);

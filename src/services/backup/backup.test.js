@@ -105,7 +105,7 @@ test('corrections and names from both phones, online and off, end the same on bo
   for (const [at, speaker] of speakers.entries()) {
     await first.renameSpeaker(speaker.id, ['阿明', '阿珍', '阿強'][at]);
   }
-  await first.splitLine(lines[0], 2);
+  await first.splitLine(lines[0], 2, false);
   await sync(first);
 
   await signIn(second);
@@ -231,7 +231,5 @@ test('1,000 one-hour jobs are listed without fetching any text', async () => {
   expect(standIn.requests.filter(({ url }) => url.startsWith('/jobs'))).toEqual(
     [],
   );
-  expect(
-    standIn.requests.filter(({ route }) => route === 'POST /backup'),
-  ).toEqual([]);
+  expect((await account.get('/backup')).jobs[0].records).toEqual([]);
 });
