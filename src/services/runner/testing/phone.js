@@ -29,6 +29,8 @@ function showBalance() {
   stopShowingBalance = new QueryObserver(queryClient, {
     queryKey: ['credits', 'balance'],
     queryFn: readBalance,
+    // A clean-up timer would keep Jest running.
+    gcTime: Infinity,
   }).subscribe(() => {});
 }
 
