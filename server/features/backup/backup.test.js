@@ -41,11 +41,11 @@ for (const on of DATABASES) {
       await keep(
         user,
         record('a', 2, 'late', 'talk'),
-        record('b', 2, null, 'talk'),
+        record(odd, 2, null, 'talk'),
       );
       assert.deepEqual(
         (await user.get(`/jobs/talk/backup?after=${first.cursor}`)).records,
-        [{ key: 'b', changedAt: 2, value: null }],
+        [{ key: 'nul \ufffd, half \ufffd', changedAt: 2, value: null }],
       );
     });
 

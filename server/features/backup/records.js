@@ -22,12 +22,14 @@ export const recordsOf = (db, userId, jobKey) =>
     .where('userId', '=', userId)
     .where('jobKey', jobKey ? '=' : 'is', jobKey);
 
+const storable = text => text.toWellFormed().replaceAll('\0', '\ufffd');
+
 function rowsOf(userId, records) {
   const latest = new Map();
   const inOrder = records.toSorted((a, b) => a.changedAt - b.changedAt);
   for (const { jobId, key, changedAt, value } of inOrder) {
     const jobKey = jobId ? ownedKey(userId, jobId) : null;
-    const row = { userId, jobKey, key: key.toWellFormed(), changedAt };
+    const row = { userId, jobKey, key: storable(key), changedAt };
     latest.set(`${jobKey} ${row.key}`, {
       ...row,
       value: JSON.stringify(value),

@@ -3,21 +3,13 @@ import {
   MAX_RECORDS_PER_REQUEST,
 } from '../../../core/backup.js';
 import { perMinute } from '../../plumbing/http/rateLimit.js';
-import {
-  CLIENT_ID,
-  fields,
-  matching,
-  POSITION,
-} from '../../plumbing/http/schemas.js';
+import { CLIENT_ID, fields, POSITION } from '../../plumbing/http/schemas.js';
 import { readNews } from './news.js';
 import { readJobRecords, saveRecords } from './records.js';
 
 const RECORD = fields(
   {
-    key: matching(
-      `^[^\\x00]{1,${MAX_RECORD_KEY_CHARACTERS}}$`,
-      `1 to ${MAX_RECORD_KEY_CHARACTERS} characters, without NUL`,
-    ),
+    key: { type: 'string', minLength: 1, maxLength: MAX_RECORD_KEY_CHARACTERS },
     changedAt: {
       type: 'integer',
       minimum: 0,

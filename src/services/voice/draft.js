@@ -7,7 +7,7 @@ const CARRIED = ['voiceDraft', 'voiceId', 'voiceSpeed'];
 
 let carried = [];
 
-/** On leaving an account: what a guest typed is still there after signing in to play it. */
+/** Takes what a guest typed, for the account that has agreed to add it. */
 export async function pickUpDraft() {
   if (workspace().id === GUEST && getPreference('voiceDraft')) {
     carried = CARRIED.map(name => [name, getPreference(name)]);
@@ -15,7 +15,7 @@ export async function pickUpDraft() {
   }
 }
 
-/** On entering one. */
+/** On entering that account. */
 export const putDownDraft = () =>
   Promise.all(
     carried.splice(0).map(([name, value]) => setPreference(name, value)),
