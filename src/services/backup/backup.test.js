@@ -92,7 +92,10 @@ async function open(phone, jobId) {
 const titlesOn = async phone =>
   (await phone.readLibrary({})).map(({ title }) => title);
 const linesOn = async (phone, jobId) =>
-  (await phone.readTranscript(jobId, { written: false })).lines;
+  (await phone.readTranscript(jobId, { written: false })).lines.map(line => ({
+    ...line,
+    jobId,
+  }));
 
 test('corrections and names from both phones, online and off, end the same on both', async () => {
   await signIn(first);
@@ -100,12 +103,12 @@ test('corrections and names from both phones, online and off, end the same on bo
   await sync(first);
   await first.regroupAs(id, 3);
   await sync(first);
-  const { speakers, lines } = await first.readTranscript(id);
+  const { speakers } = await first.readTranscript(id);
   expect(speakers).toHaveLength(3);
   for (const [at, speaker] of speakers.entries()) {
     await first.renameSpeaker(speaker.id, ['阿明', '阿珍', '阿強'][at]);
   }
-  await first.splitLine(lines[0], 2, false);
+  await first.splitLine((await linesOn(first, id))[0], 2, false);
   await sync(first);
 
   await signIn(second);
