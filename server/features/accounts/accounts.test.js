@@ -140,7 +140,12 @@ test('erasing refunds running work, tells every device, and frees the email', as
   const { userId } = user;
   await db
     .insertInto('jobs')
-    .values({ key: ownedKey(userId, 'late'), id: 'late', userId, source: 'upload' })
+    .values({
+      key: ownedKey(userId, 'late'),
+      id: 'late',
+      userId,
+      source: 'upload',
+    })
     .execute();
   await finishErasures(server.context);
   assert.deepEqual(await rows('jobs', 'id').execute(), []);

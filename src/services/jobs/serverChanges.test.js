@@ -77,7 +77,7 @@ test('a replay adds nothing and undoes no edit; an older cursor is ignored', asy
   const first = segment(0, [A, 0, 3, '你好。']);
   await arrive(1, first);
   const [line] = (await readTranscript(jobId)).lines;
-  await editLine(line, { text: '你好嗎？', speakerId: line.speakerId });
+  await editLine({ ...line, jobId }, { text: '你好嗎？' });
   await arrive(5, first);
   await arrive(2, { ...first, status: 'failed' });
   expect(await transcriptText(jobId)).toBe('Speaker 1: 你好嗎？');
@@ -88,7 +88,7 @@ test('a sentence cut by a join is one line, even while it is being edited', asyn
   await arrive(1, segment(0, [A, 26, 29.8, '我地慢']));
   const [seen] = (await readTranscript(jobId)).lines;
   await arrive(2, segment(1, [A, 29.8, 31, '慢行。'], [A, 32, 34, '好。']));
-  await editLine(seen, { text: '我哋慢', speakerId: seen.speakerId });
+  await editLine({ ...seen, jobId }, { text: '我哋慢' });
   const { lines } = await readTranscript(jobId);
   expect(lines.map(line => line.text)).toEqual(['我哋慢慢行。', '好。']);
   expect(await readLibrary({ query: '哋慢慢' })).toMatchObject([
