@@ -34,7 +34,7 @@ const STAGES = {
     args: () => nodeTests(1, 'server/**/*.model.test.js'),
   },
   app: {
-    programs: ['ffmpeg'],
+    programs: ['ffmpeg', 'postgresql'],
     args: () => [scriptOf('jest'), '--maxWorkers=2'],
   },
   bundles: { args: () => ['scripts/phoneBundles.js'] },
