@@ -36,7 +36,7 @@ async function correct(page, wrong, right) {
   await wordIn(page, wrong).click();
   await field(page, /^Line at/).waitFor();
   await page.keyboard.insertText(right);
-  await button(page, 'Done').click();
+  await button(page, 'Finish editing').click();
 }
 
 const untilBackedUp = text =>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { jobPrice } from '../../../core/prices';
 import { formatClock } from '../../utils/format';
 import { Label } from '../common';
@@ -21,10 +22,12 @@ export function JobFacts({ job }) {
       )}
       <JobPill job={job} />
       {job.source === 'sample' && (
-        <Label kind="small" color="muted">
+        <Label kind="small" color="muted" style={styles.credit}>
           {t('home:sample.credit')}
         </Label>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ credit: { width: '100%' } });

@@ -87,10 +87,10 @@ export function HomeScreen({ navigation }) {
               onPress={() => navigation.navigate('Watch')}
             />
           </View>
+          {items && !items.some(hasText) && <SampleRow />}
         </>
         <View style={styles.recent}>
           <WaitingWork offersTopUp />
-          {items && !items.some(hasText) && <SampleRow />}
           <Label kind="heading" role="heading">
             {t('recent')}
           </Label>

@@ -92,7 +92,7 @@ test('a sentence cut by a join is one line, even while it is being edited', asyn
   const { lines } = await readTranscript(jobId);
   expect(lines.map(line => line.text)).toEqual(['我哋慢慢行。', '好。']);
   expect(await readLibrary({ query: '哋慢慢' })).toMatchObject([
-    { id: jobId, found: { runs: ['我', '哋慢慢', '行。'] } },
+    { id: jobId, found: { runs: ['我', '哋慢慢', '行。 好。'] } },
   ]);
 });
 
