@@ -2,7 +2,7 @@ import { bodyOf } from '../words.js';
 
 // Errors come in runs, so a word shares in its neighbours' risk.
 const NEIGHBOURS_SHARE = 0.3;
-const LEAST_RISK = 0.22;
+const LEAST_RISK = 0.33;
 // Marks on more than this would point at nothing.
 const MOST_SHARE = 0.2;
 

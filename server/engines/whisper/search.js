@@ -16,6 +16,7 @@ const LOOP = { rounds: 4, least: 14 };
 // the time that its last few tokens take.
 const COST_OF_SECOND_LEFT = 4;
 const LAST_TOKENS_SEC = 1.2;
+const FIT_WEIGHT = 0.15;
 const NOT_HAN = /[[\p{L}\d]--\p{scx=Han}]/v;
 
 function likeliestTokens(scores, tokens) {
@@ -71,7 +72,7 @@ function continuations(beam, scores, { tokens, spans, forbidden }) {
 async function likeliestText(tree, options) {
   const { opening, spans, mostTokens, signal } = options;
   const { guide = NO_GUIDE } = options;
-  const blank = { pending: Buffer.alloc(0), guide };
+  const blank = { pending: Buffer.alloc(0), guide, guided: 0 };
   const shortfall = ({ progress }) =>
     COST_OF_SECOND_LEFT *
     Math.max(
@@ -85,13 +86,15 @@ async function likeliestText(tree, options) {
       : beam.last.guided);
   const byMerit = (a, b) => merit(b) - merit(a);
 
-  /** Gives each new step its share of the chance among its rivals. */
-  function weigh(rivals) {
+  /** A step is sure if it leads its rivals, and fits the speech in itself. */
+  function weigh(parent, rivals) {
     const open = rivals.filter(beam => !beam.isEnded);
-    const most = Math.max(...open.map(merit));
-    const chances = open.map(beam => Math.exp(merit(beam) - most));
-    const total = chances.reduce((sum, chance) => sum + chance, 0);
-    open.forEach((beam, i) => (beam.last.sureness = chances[i] / total));
+    const gains = open.map(beam => merit(beam) - merit(parent));
+    const total = gains.reduce((sum, gain) => sum + Math.exp(gain), 0);
+    open.forEach(({ last }, i) => {
+      const fit = Math.exp(FIT_WEIGHT * Math.min(0, gains[i]));
+      last.sureness = (fit * Math.exp(gains[i])) / total;
+    });
     return rivals;
   }
 
@@ -123,7 +126,9 @@ async function likeliestText(tree, options) {
       beams.map(beam => beam.node),
     );
     const ranked = beams
-      .flatMap((beam, i) => weigh(continuations(beam, scores[i], options)))
+      .flatMap((beam, i) =>
+        weigh(beam, continuations(beam, scores[i], options)),
+      )
       .sort(byMerit);
     const kept = ranked.length
       ? ranked
