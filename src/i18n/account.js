@@ -68,7 +68,7 @@ export const en = {
   hours_other: '{{count}} hours of transcription',
   noPaymentNote: 'Ask whoever runs this server how to pay.',
   howToPay:
-    'Give your order’s number when you pay. The credits arrive once it is confirmed.',
+    'Give the order number when you pay. The credits arrive once it is confirmed.',
   awaitingPayment_one: 'Order {{numbers}} is placed',
   awaitingPayment_other: 'Orders {{numbers}} are placed',
   orderNumber: 'Order {{number}}',

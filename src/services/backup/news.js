@@ -30,11 +30,13 @@ const listedRow = job => ({
 });
 
 // Those that this device has deleted are left out, although the server has yet to hear of it.
+// One that is being fetched counts as fetched, so that it misses nothing meanwhile.
 const readStored = async (tx, ids) =>
   new Map(
     (
       await tx.all(
-        `SELECT value AS id, jobs.id IS NULL AS isNew, isListedOnly, cursor, fetchedCursor,
+        `SELECT value AS id, jobs.id IS NULL AS isNew, cursor, fetchedCursor,
+           isListedOnly AND value NOT IN (SELECT id FROM work WHERE kind = 'restore') AS isListedOnly,
            EXISTS (SELECT 1 FROM work WHERE kind = 'job' AND work.id = value
              AND state NOT IN ('needsCredit', 'failed')) AS isFollowed
          FROM json_each(?) LEFT JOIN jobs ON jobs.id = value LEFT JOIN jobBackups ON jobId = value
