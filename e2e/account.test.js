@@ -79,7 +79,9 @@ test("a second account sees nothing of the first's, not even a link that waited 
   await untilDone(page);
   await button(page, 'Back').click();
   await product.standIn.faults.expireTokens(email);
+  // The Library asks the server, and so learns of it.
   await openTab(page, 'Library');
+  await openTab(page, 'Account');
   await shown(page, /Please sign in again/).waitFor();
   await transcribeLink(page, videoOfLength(60));
   await shown(page, 'Next, this link is transcribed').waitFor();

@@ -120,7 +120,7 @@ export const en = {
   jobTitle: 'Title',
   deleteTitle: 'Delete this transcript?',
   deleteMessage:
-    'Its audio, text and summaries are erased from this device and the server.',
+    'Its audio, text and summaries are erased from the server and all your devices.',
   errors: {
     audio_not_on_device:
       'This part of the audio is not on this device. Connect to hear it.',
@@ -245,7 +245,7 @@ export const zhHant = {
   renameJob: '重新命名',
   jobTitle: '標題',
   deleteTitle: '刪除這份逐字稿？',
-  deleteMessage: '音訊、文字和摘要將從這部裝置及伺服器永久刪除。',
+  deleteMessage: '音訊、文字和摘要將從伺服器及你所有裝置永久刪除。',
   errors: {
     audio_not_on_device: '這部裝置沒有這部分音訊，請連線後收聽。',
     audio_not_fetched: '伺服器尚未取得影片的這個部分。',

@@ -8,7 +8,7 @@ export const useDialogs = create(() => ({
   layers: [],
 }));
 
-/** Asks `{title, message?, confirmLabel, danger?}`; resolves to true or false. */
+/** Asks `{title, message?, confirmLabel, cancelLabel?, danger?}`; resolves to true or false. */
 export function confirm(details) {
   useDialogs.getState().question?.answer(false);
   return new Promise(resolve => {
