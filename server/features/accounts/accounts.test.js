@@ -23,7 +23,8 @@ import { finishErasures } from './erasing.js';
 
 const NEW_PASSWORD = 'another horse';
 
-const server = useStandIn();
+// The last test has the embedded database.
+const server = useStandIn({ on: 'PostgreSQL' });
 const anyone = () => createClient(server.url);
 const signIn = (email, password = PASSWORD) =>
   anyone().post('/auth/signin', { email, password });
