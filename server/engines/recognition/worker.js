@@ -14,7 +14,6 @@ export default async function open(options) {
     recogniser: await OPENERS[options.model.kind](options),
   };
   return {
-    prepare: () => {},
     transcribe: (request, call) => transcribeSegment(parts, request, call),
     hear: (request, { signal }) => hearRecording(parts, request, signal),
   };
