@@ -241,7 +241,7 @@ test("a guest's text waits through signing in, a voice that cannot say it and a 
   await type(page, '多謝 OK');
   await chooseVoice(page, /Grace, English/);
   await button(page, 'Sign in').waitFor();
-  await signIn(page, email);
+  await signIn(page, email, 'Add');
   await openTab(page, 'Voice');
   await button(page, 'Play').click();
   await shown(page, 'This voice cannot say: 多 謝').waitFor();

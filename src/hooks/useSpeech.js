@@ -8,6 +8,7 @@ import { findVoice, VOICE_LANGUAGES } from '../../core/voices';
 import { findClip } from '../services/voice/clipStore';
 import { readingOf, withChoice } from '../services/voice/readings';
 import {
+  choicesName,
   getPreference,
   setPreference,
   usePreferences,
@@ -47,8 +48,6 @@ export function useDialogue(text, voice) {
       ),
   };
 }
-
-const choicesName = language => `readingChoices:${language}`;
 
 /** Remembers `choice` for a token of the reading; with none, forgets what was chosen. */
 export function chooseReading(token, choice) {

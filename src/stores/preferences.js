@@ -21,6 +21,8 @@ const DEFAULTS = {
   readingChoices: [],
 };
 
+export const choicesName = language => `readingChoices:${language}`;
+
 /** One account's small settings and drafts. */
 export const usePreferences = create(() => ({ key: null, values: {} }));
 

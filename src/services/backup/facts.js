@@ -3,11 +3,14 @@
 import { LISTED_PREFIX } from '../../../core/backup';
 import { MAX_READING_CHOICES } from '../../../core/speechText';
 import { VOICE_LANGUAGES } from '../../../core/voices';
-import { getPreference, setPreference } from '../../stores/preferences';
+import {
+  choicesName,
+  getPreference,
+  setPreference,
+} from '../../stores/preferences';
 import { addGap } from '../capture/gaps';
 import { putRows } from '../transcript/rows';
 
-const choicesName = language => `readingChoices:${language}`;
 const choiceId = (language, { word, at, figure, here }) =>
   JSON.stringify([language, word, at, figure, here]);
 
