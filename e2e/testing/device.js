@@ -14,17 +14,16 @@ export const TABLET = { width: 1024, height: 1366 };
 const browsers = new Map();
 let holders = 0;
 
+const launching = args => ({
+  executablePath: findChromium(),
+  args: ['--disable-gpu', '--disable-quic', '--mute-audio', ...args],
+});
+
 // Starting Chromium costs more than most tests, so devices share one where they can.
 function browserWith(args) {
   const key = args.join(' ');
   if (!browsers.has(key)) {
-    browsers.set(
-      key,
-      chromium.launch({
-        executablePath: findChromium(),
-        args: ['--disable-gpu', '--disable-quic', '--mute-audio', ...args],
-      }),
-    );
+    browsers.set(key, chromium.launch(launching(args)));
   }
   return browsers.get(key);
 }
@@ -57,25 +56,37 @@ const signedInAt = (origin, { user, token }) => ({
 
 /**
  * A device with storage of its own, showing the app at `url`; with a `session`
- * from sign-up, it is already signed in.
+ * from sign-up, it is already signed in. A shared browser keeps files in memory,
+ * where SQLite is much slower, so benchmarks ask for one `onDisk`.
  * `relaunch()` closes the page without warning and opens a new one on the same
  * data, so read `device.page` again after it. `faults` lists uncaught errors.
  */
 export async function openDevice(
   url,
-  { viewport = PHONE, locale = 'en-GB', args = [], session, ...options } = {},
+  {
+    viewport = PHONE,
+    locale = 'en-GB',
+    args = [],
+    session,
+    onDisk = process.env.ON_DISK,
+    ...options
+  } = {},
 ) {
   const release = holdBrowsers();
-  const browser = await browserWith(args);
-  const context = await browser.newContext({
-    storageState: session && signedInAt(url, session),
+  const settings = {
     permissions: ['clipboard-read', 'clipboard-write'],
     viewport,
     locale,
     // Or a press could land where a moving button has just been.
     reducedMotion: 'reduce',
     ...options,
-  });
+  };
+  const context = await (onDisk
+    ? chromium.launchPersistentContext('', { ...launching(args), ...settings })
+    : (await browserWith(args)).newContext(settings));
+  if (session) {
+    await context.setStorageState(signedInAt(url, session));
+  }
   context.setDefaultTimeout(PATIENCE_MS);
   let closing = null;
   const device = {
