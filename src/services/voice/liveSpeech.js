@@ -44,13 +44,23 @@ export function streamSpeech(
     }
   }
 
+  /** Comes no sooner than part `from`, whose true length is often well over its estimate. */
+  async function progressOf(current, from, count) {
+    const news = await patiently(current, signal =>
+      getProgress(clip.id, count, signal),
+    );
+    if (current.next === from) {
+      await current.fetching;
+    }
+    return news;
+  }
+
   /** Waits until the rest, from part `from`, will be made before it is due. */
   async function awaitLead(current, from) {
     let count = from + 1;
     while (current === run && !isHurried) {
-      const asked = count;
       const news = await Promise.race([
-        patiently(current, signal => getProgress(clip.id, asked, signal)),
+        progressOf(current, from, count),
         new Promise(resolve => (current.interrupt = resolve)),
       ]);
       current.cancelStart?.();
@@ -119,7 +129,8 @@ export function streamSpeech(
       current.next < parts.length &&
       secondsInHand(current) < AHEAD_SEC
     ) {
-      await fetchNext(current);
+      current.fetching = fetchNext(current);
+      await current.fetching;
     }
     current.isFilling = false;
   }

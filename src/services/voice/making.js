@@ -13,6 +13,8 @@ const WAKE_EVERY_MS = 5 * 60 * 1000;
 
 // Those waiting for the server to take a request: `{id, resolve}`.
 const followers = new Set();
+// By clip: the answer to a request that left while its work was being stored.
+const headStarts = new Map();
 
 /** The first time charges; a repeat, or a redo after a refund, is free. */
 async function send(
@@ -25,7 +27,9 @@ async function send(
 
 async function begin(clip, task) {
   const { id, db } = task;
-  const parts = await send(clip, task);
+  const early = headStarts.get(id);
+  headStarts.delete(id);
+  const parts = await (early ?? send(clip, task));
   if (!clip.filePath) {
     await db.update(
       'clips',
@@ -101,12 +105,20 @@ export const speechKind = {
 };
 
 /** The server will never take this text. Nothing was charged. */
-export const isRefusal = ({ status }) => status === 400 || status === 422;
+const isRefusal = ({ status }) => status === 400 || status === 422;
 
-/** Asks for a clip to be made, and resolves to it as soon as its parts can be fetched. */
-export async function orderClip(clip) {
+/**
+ * Asks for a clip to be made, and resolves to it as soon as its parts can be fetched.
+ * One that `isNew` is sent at once, since its row alone brings it back after a relaunch.
+ */
+export async function orderClip(clip, { isNew }) {
   const { id } = clip;
   const space = workspace();
+  if (isNew && !headStarts.has(id)) {
+    headStarts.set(id, send(clip, space));
+    // The run meets any fault.
+    headStarts.get(id).catch(() => {});
+  }
   const follower = { id };
   const taken = new Promise(resolve => (follower.resolve = resolve));
   followers.add(follower);
@@ -122,6 +134,7 @@ export async function orderClip(clip) {
     throw error;
   } finally {
     followers.delete(follower);
+    headStarts.delete(id);
   }
 }
 

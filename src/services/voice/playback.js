@@ -56,7 +56,7 @@ async function obtain(request, speed) {
   if (known) {
     await followSpeed(known.id, speed);
   }
-  return orderClip(known ?? (await addClip(request, speed)));
+  return orderClip(known ?? (await addClip(request, speed)), { isNew: !known });
 }
 
 function obtainPiece(current, piece) {

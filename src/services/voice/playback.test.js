@@ -12,6 +12,7 @@ import {
   readWork,
   resumeWork,
   setKinds,
+  wakeWork,
 } from '../runner';
 import { claimSound } from '../sound';
 import { openWorkspace, setWorkspace, workspace } from '../workspace';
@@ -188,6 +189,64 @@ test('a lost reply is sent again under its key, and then heard', async () => {
   });
 });
 
+test('the request leaves once its key is saved, before its work is, and only once', async () => {
+  keepMaking();
+  let stored;
+  api.postSpeech.mockImplementation(async () => {
+    stored = workspace().db.all(
+      "SELECT id FROM clips UNION ALL SELECT 'work' FROM work",
+    );
+    return { parts: PARTS };
+  });
+  await play([requestOf('好')]);
+  expect(await stored).toEqual([{ id: player().clip.id }]);
+  expect(api.postSpeech).toHaveBeenCalledTimes(1);
+});
+
+test('a relaunch midway finishes the clip under the same key, in silence', async () => {
+  keepMaking();
+  await play([requestOf('好')]);
+  output.played(1);
+  stop();
+  await haltAllWork();
+  await workspace().db.close();
+  setWorkspace(await openWorkspace(`voice${accounts - 1}`));
+  expect((await findClip(requestOf('好'))).filePath).toBeNull();
+
+  downloadFile.mockResolvedValue({ status: 200 });
+  await wakeWork();
+  await pass();
+  const clip = await findClip(requestOf('好'));
+  expect(clip.filePath).toBeTruthy();
+  expect([...keysSent()]).toEqual([clip.id]);
+  expect(player().status).toBe('idle');
+});
+
+test('going offline midway plays out what has come, and reconnecting finishes the clip', async () => {
+  const offline = new Failure('offline');
+  let cutOff;
+  const cut = new Promise((_, reject) => (cutOff = () => reject(offline)));
+  downloadFile.mockReturnValue(cut);
+  api.getPart.mockImplementation(async (_, index) => (index < 2 ? WAV : cut));
+  await play([requestOf('好')]);
+  const { id } = player().clip;
+  cutOff();
+  output.played(5);
+  await pass(5);
+  expect(player()).toMatchObject({ status: 'playing', waiting: false });
+  expect((await readWork(SPEECH, id)).state).toBe('blocked');
+  output.played(12);
+  await pass(2);
+  expect(player().status).toBe('idle');
+
+  downloadFile.mockResolvedValue({ status: 200 });
+  await wakeWork();
+  await pass();
+  expect((await findClip(requestOf('好'))).filePath).toBeTruthy();
+  expect([...keysSent()]).toEqual([id]);
+  expect(await readPlace([id])).toEqual({ clipId: id, part: 2 });
+});
+
 /** Each part takes `pace` of its length to make. */
 function makeSlowly(pace) {
   keepMaking();
@@ -226,6 +285,23 @@ test.each([
     }
   },
 );
+
+test('a first part that is longer than its estimate starts as soon as it comes', async () => {
+  keepMaking();
+  const parts = [{ ...PARTS[0], seconds: 3 }, PARTS[1]];
+  api.postSpeech.mockResolvedValue({ parts });
+  api.getProgress.mockImplementation((_, count, signal) =>
+    count === 1 ? { partsMade: 1, pace: 0.9 } : never(signal),
+  );
+  api.getPart.mockImplementation((_, index, signal) =>
+    index === 0
+      ? new Promise(resolve => setTimeout(resolve, 20, WAV))
+      : never(signal),
+  );
+  await play([requestOf('好')]);
+  await pass(0.02);
+  expect(output.add).toHaveBeenCalledTimes(1);
+});
 
 test('a late start is announced, and can be cut short', async () => {
   makeSlowly(1);
