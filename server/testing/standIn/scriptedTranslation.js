@@ -28,7 +28,8 @@ const TRIAL = {
 
 /** Writes an MP4 whose windows are heard as sentence 1, 2, 3 and so on. */
 export async function makeNumberedVideo(file, seconds) {
-  const sound = `aevalsrc='sin(2*PI*440*t)*(1+floor(t/10))/32.768':s=16000:d=${seconds}`;
+  // Mixing to mono lowers it by √2.
+  const sound = `aevalsrc='sin(2*PI*440*t)*(1+floor(t/10))*sqrt(2)/32.768':c=stereo:s=16000:d=${seconds}`;
   const picture = `testsrc=s=160x90:r=2:d=${seconds}`;
   await execa(readSettings().ffmpeg, [
     ...[

@@ -4,6 +4,7 @@ import { createCaptioner } from './captioner';
 import { pagesOf, sentenceAt } from './showing';
 
 jest.mock('../queryClient');
+jest.mock('./videos', () => ({ idFromName: name => name }));
 
 /** A captioner before a server that charges as the real one does. */
 function watching({ credits = 9, durationSec = 200 } = {}) {

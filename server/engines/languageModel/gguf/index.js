@@ -29,7 +29,6 @@ export async function ensureGguf(
     const host = createEngineHost({
       name: 'GGUF writer',
       module: new URL('./worker.js', import.meta.url),
-      background: true,
       log,
     });
     const weightFiles = downloads.filter(name => name.endsWith('.safetensors'));

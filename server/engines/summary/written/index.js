@@ -154,8 +154,9 @@ export async function writeSummary(
       const task = (prompts[format] ?? prompts.points)(most);
       await add(found.points, part, { ...asking(task), most, ...prose });
     }
-    if (format === 'minutes' && part.some(({ text }) => DECISION.test(text))) {
-      await add(found.decisions, part, asking(prompts.decisions, []));
+    const decided = part.filter(({ text }) => DECISION.test(text));
+    if (format === 'minutes' && decided.length > 0) {
+      await add(found.decisions, decided, asking(prompts.decisions, []));
     }
   }
 

@@ -1,6 +1,6 @@
 // Holds the model's note on a task to the talk: it keeps only what was said, and where the
 // sentence's own wording is plain, that comes first.
-import { DEADLINE, REFUSAL } from '../cues.js';
+import { DEADLINE, givesTask, REFUSAL } from '../cues.js';
 import { termsOf } from '../terms.js';
 import { sharedTerms } from './material.js';
 
@@ -13,7 +13,7 @@ const IS_GIVEN_TO = /由 ?([^，。,由]{2,8}?) ?(?:負責|安排|跟進|處理)
 function ownerOf(noted, talk, speakers) {
   const { text, speaker } = talk.at(-1);
   if (noted && text.includes(noted) && !DEADLINE.test(noted)) {
-    return noted;
+    return speakers.find(name => name === `阿${noted}`) ?? noted;
   }
   if (VOLUNTEERS.test(text)) {
     return speaker;
@@ -38,8 +38,10 @@ function deadlineOf(noted, { written }, inventions) {
   if (!isSound) {
     return REFUSAL.test(written) ? undefined : said.at(-1);
   }
-  // The model drops the 下 of 下星期四.
-  return said.findLast(date => date.includes(noted)) ?? noted;
+  // The model drops the 下 of 下星期四, or adds a verb.
+  return (
+    said.findLast(date => date.includes(noted) || noted.includes(date)) ?? noted
+  );
 }
 
 /** `{text, terms, owner?, deadline?, isRefused}` from `task | owner | deadline`, on the last sentence of `talk`. */
@@ -48,25 +50,29 @@ export function readNote(
   talk,
   { prompts, restore, checkAgainst, speakers },
 ) {
-  const [text = '', notedOwner, notedDeadline] = line
+  const [name = '', notedOwner, notedDeadline] = line
     .split(/[|｜]/)
     .map(part => restore(part))
     .map(part => (part && !prompts.none.test(part) ? part : undefined));
   const sentence = talk.at(-1);
-  const terms = termsOf(text);
+  const terms = termsOf(name);
   const inventions = checkAgainst(talk);
   const isSpokenOf =
     talk.some(other => sharedTerms(terms, other.terms) > 0) ||
-    sharedTerms(text.match(/\p{sc=Han}/gu) ?? [], sentence.written) >= 2;
-  if (terms.length === 0 || !isSpokenOf || inventions(text).length > 0) {
+    sharedTerms(name.match(/\p{sc=Han}/gu) ?? [], sentence.written) >= 2;
+  const isNamed =
+    terms.length > 0 && isSpokenOf && inventions(name).length === 0;
+  // A task that somebody plainly takes is quoted, rather than lost for a bad name.
+  if (!isNamed && !(name && notedOwner && givesTask(sentence.text))) {
     return null;
   }
   const owner = ownerOf(notedOwner, talk, speakers);
   // The model names whoever refuses, so only a name after the refusal counts.
   const refusedAt = sentence.text.search(REFUSAL);
   return {
-    text,
-    terms,
+    ...(isNamed
+      ? { text: name, terms }
+      : { text: sentence.written, terms: sentence.terms }),
     owner,
     deadline: deadlineOf(notedDeadline, sentence, inventions),
     isRefused:
