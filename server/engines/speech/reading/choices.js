@@ -87,12 +87,12 @@ export function createChooser(choices, language) {
     /** The choices for a figure, the winner last. */
     forFigure: (text, here) => [...found(text), ...found(`${text} ${here}`)],
 
-    applyReadings(tokens, key) {
+    applyReadings(tokens, plain) {
       if (!ranked.length) {
         return;
       }
       const fits = tokens.map(() => []);
-      placesOf(key, tokens).forEach((here, i) => {
+      placesOf(keyOf(plain), tokens).forEach((here, i) => {
         for (const group of groupsOf(longestWordAt(tokens, i))) {
           fits[i + group[0].at].push(group);
         }

@@ -13,10 +13,12 @@ const SETTLED_AFTER = pattern`^(?:[a-z]| ?(?:${UNIT}|\/ ?F|[AaPp]\.?[Mm]\b))`;
 
 /** `{text, index}` for each figure of a sentence. */
 export const findFigures = plain =>
-  Array.from(plain.matchAll(EVERY_FIGURE), ({ 0: text, index }) => ({
-    text,
-    index,
-  }));
+  /\d/.test(plain)
+    ? Array.from(plain.matchAll(EVERY_FIGURE), ({ 0: text, index }) => ({
+        text,
+        index,
+      }))
+    : [];
 
 function partAs(kind, part, wording, context) {
   const [, first, second] = part.match(/^(\d{1,6})[/.](\d{1,6})$/) ?? [];

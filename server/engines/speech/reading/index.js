@@ -1,5 +1,5 @@
 import { cleanSpeechText } from '../../../../core/speechText.js';
-import { createChooser, placesOf } from './choices.js';
+import { createChooser, keyOf, placesOf } from './choices.js';
 import { maskMarkup } from './markup.js';
 import { toPlainForms } from './plainForms.js';
 import { isSimplified } from './script.js';
@@ -26,7 +26,7 @@ function read(text, { language, choices = [] }) {
       unsayable,
     });
     return said.tokens.length
-      ? { ...span, ...said, spoken: spokenForm(said.tokens) }
+      ? Object.assign(span, said, { spoken: spokenForm(said.tokens) })
       : [];
   });
   sentences.forEach((sentence, i) => {
@@ -122,7 +122,7 @@ export function describeReading(text, options) {
       END_MARKS[sentence.ending][inEnglish ? 1 : 0] +
       (i === sentences.length - 1 ? '' : gap);
     spoken += sentence.spoken + end;
-    const places = placesOf(sentence.key, sentence.tokens);
+    const places = placesOf(keyOf(sentence.plain), sentence.tokens);
     const figures = describeFigures(sentence);
     return sentence.tokens.flatMap((token, k) => {
       const next = sentence.tokens[k + 1];

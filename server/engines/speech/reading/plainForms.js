@@ -6,10 +6,12 @@ import { BREAK, SILENT } from './markup.js';
 const RADICALS = '⺠⻄⻅⻆⻉⻋⻑⻓⻔⻘⻙⻚⻛⻜⻝⻢⻣⻤⻥⻦⻨⻩⻬⻮⻰';
 const CHARACTERS = '民西见角贝车長长门青韦页风飞食马骨鬼鱼鸟麦黄齐齿龙';
 
+const BREAKS = new RegExp(`(?: ?${BREAK})+ ?`, 'g');
+const HAS_OTHER_FORMS = /[^，。！？；：、…一-鿿]/;
+
 const romanValue = numeral => (numeral.codePointAt(0) % 16) + 1;
 
-/** One spelling for each of the many ways to type a digit, letter or sign. */
-export const toPlainForms = masked =>
+const respell = masked =>
   masked
     .replaceAll(SILENT, '')
     .replace(/(?<=\d)(?=[¼-¾⅐-⅞])/g, ' ')
@@ -36,4 +38,8 @@ export const toPlainForms = masked =>
     .replace(/(\p{Script=Han})々/gu, '$1$1')
     .replace(/(?<=[○零〇一二三四五六七八九])○/g, '〇')
     .replace(/ {2,}/g, ' ')
-    .replace(new RegExp(`(?: ?${BREAK})+ ?`, 'g'), BREAK);
+    .replace(BREAKS, BREAK);
+
+/** One spelling for each of the many ways to type a digit, letter or sign. */
+export const toPlainForms = masked =>
+  HAS_OTHER_FORMS.test(masked) ? respell(masked) : masked;

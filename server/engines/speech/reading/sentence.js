@@ -39,7 +39,7 @@ export function wordsByFigure(tokens) {
   return words.map(bareWords);
 }
 
-/** Reads one sentence of plain forms: `{key, tokens, figures}`. */
+/** Reads one sentence of plain forms: `{plain, tokens, figures}`. */
 export function readSentence(
   plain,
   { language, simplified, chooser, unsayable },
@@ -48,9 +48,10 @@ export function readSentence(
   const { writeOut, wording, gap } = inEnglish ? ENGLISH : CHINESE;
   const style = { language, dayFirst: inEnglish || language === 'yue' };
   const inScript = text => (simplified ? withoutTraditional(text) : text);
-  const key = keyOf(plain);
 
-  const figures = findFigures(plain).map((figure, number) => {
+  const found = findFigures(plain);
+  const key = found.length > 0 && keyOf(plain);
+  const figures = found.map((figure, number) => {
     const here = placeOfFigure(key, number);
     const options = () =>
       optionsOf(figure, plain, wording, style).map(({ as, spoken }) => ({
@@ -87,6 +88,6 @@ export function readSentence(
     });
     tokens = tokensWith(changes);
   }
-  chooser.applyReadings(tokens, key);
-  return { key, tokens, figures };
+  chooser.applyReadings(tokens, plain);
+  return { plain, tokens, figures };
 }

@@ -178,7 +178,7 @@ const correctAnywhere = corrections(ANYWHERE);
 /** Corrects in place the `readings` of the characters of `words`. */
 export function applyGrammar(words, readings) {
   const spelt = words.map(word => Array.from(word));
-  const characters = spelt.flat();
+  const characters = Array.from(words.join(''));
   const ifAlone = [...readings];
   correctAlone(characters, ifAlone);
   let at = 0;

@@ -21,6 +21,9 @@ function alternatives(character) {
 
 /** A figure of several numerals is a word of its own, so none reaches into it. */
 function wordsOf(characters, isNumeral) {
+  if (!isNumeral.includes(true)) {
+    return lexicon().findWords(characters.join(''));
+  }
   const pieces = [''];
   characters.forEach((character, i) => {
     const inRun = isNumeral[i] && (isNumeral[i - 1] || isNumeral[i + 1]);

@@ -10,10 +10,15 @@ export function corrections(pairs, { simplified = false } = {}) {
     new RegExp(simplified ? toSimplified(source) : source, 'gu'),
     said.split(' '),
   ]);
+  // One test rules out most patterns for a short sentence. Joined, a backreference would point elsewhere.
+  const { apart = [], joined } = Object.groupBy(compiled, ([{ source }]) =>
+    /\\\d/.test(source) ? 'apart' : 'joined',
+  );
+  const any = new RegExp(joined.map(([{ source }]) => source).join('|'), 'u');
   return (characters, readings) => {
     // One unit per character, so that a match's index is a character's.
     const text = characters.map(c => (c.length > 1 ? '㐀' : c)).join('');
-    for (const [expression, said] of compiled) {
+    for (const [expression, said] of any.test(text) ? compiled : apart) {
       expression.lastIndex = 0;
       for (let found; (found = expression.exec(text));) {
         const { index } = found;
