@@ -2,7 +2,7 @@ import { FREE_TAIL_SEC, SEGMENT_SEC, segmentCountOf } from './segmentGrid.js';
 import { countCharacters } from './speechText.js';
 
 export const SUMMARY_PRICE = 1;
-export const SPEECH_CHARACTERS_PER_CREDIT = 500;
+const SPEECH_CHARACTERS_PER_CREDIT = 500;
 export const TRANSLATION_WINDOW_SEC = 10;
 
 export const minuteOfSegment = index => Math.floor((index * SEGMENT_SEC) / 60);

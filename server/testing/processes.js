@@ -1,6 +1,6 @@
 import { execa } from 'execa';
 
-export async function listProcesses() {
+async function listProcesses() {
   const { stdout } = await execa('ps', [
     '-A',
     '-ww',
@@ -20,7 +20,7 @@ export async function listProcesses() {
   });
 }
 
-export function descendantsIn(processes, pids) {
+function descendantsIn(processes, pids) {
   const children = processes.filter(({ parent }) => pids.includes(parent));
   const deeper = children.flatMap(({ pid }) => descendantsIn(processes, [pid]));
   return [...children, ...deeper];

@@ -62,7 +62,7 @@ const pipInstall = (home, signal) =>
     { signal },
   );
 
-export async function ytDlpVersion(settings, { signal } = {}) {
+async function ytDlpVersion(settings, { signal } = {}) {
   const [program, ...args] = ytDlpCommand(settings);
   const { stdout } = await run(program, [...args, '--version'], { signal });
   return stdout.trim();

@@ -13,7 +13,7 @@ const nearest = value => Math.floor(value + 0.5);
  * when the two weights sum past 128. Scaling for the largest such sum, and not
  * halving every weight, is as safe and about a third more exact.
  */
-export function quantiseRows({ data, shape: [rows, columns] }) {
+function quantiseRows({ data, shape: [rows, columns] }) {
   const bytes = new Int8Array(data.length);
   const scales = new Float32Array(rows);
   const sums = new Float32Array(rows);

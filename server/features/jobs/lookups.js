@@ -2,7 +2,7 @@ import { newestFirst, rowCount } from '../../plumbing/database/index.js';
 import { ApiError } from '../../plumbing/errors.js';
 import { ownedKey } from '../../plumbing/storage/files.js';
 
-export const jobDeleted = () =>
+const jobDeleted = () =>
   new ApiError(410, 'job_deleted', 'That job was deleted.');
 
 export const selectJob = (db, key) =>

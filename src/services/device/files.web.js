@@ -21,7 +21,7 @@ const whenMissing = fallback => error => {
 };
 
 /** For other browser twins. */
-export async function fileHandle(path, create = false) {
+async function fileHandle(path, create = false) {
   const { folder, name } = await locate(path, create);
   return folder.getFileHandle(name, { create });
 }

@@ -81,7 +81,7 @@ export async function wholeSpeech(made) {
   return { samples: joinSamples(parts), words };
 }
 
-export const ffmpegOn = (samples, ...args) =>
+const ffmpegOn = (samples, ...args) =>
   execa(
     'ffmpeg',
     [
