@@ -50,11 +50,14 @@ export function regroup({ segments, count }) {
     ),
   );
   const phrases = model ? ownPhrases(spoken) : runsOfVoices(spoken);
-  const { speakers, points } = groupPhrases(
-    phrases,
-    model?.scale ?? VOICEPRINT_SCALE,
-    count ? Math.min(count, MAX_SPEAKERS) : undefined,
-  );
+  const scale = model?.scale ?? VOICEPRINT_SCALE;
+  const unaided = groupPhrases(phrases, scale);
+  const wanted = Math.min(count ?? unaided.points.length, MAX_SPEAKERS);
+  // Holding to a count keeps odd sounds apart at a person's cost, so it is done only when need be.
+  const { speakers, points } =
+    wanted === unaided.points.length
+      ? unaided
+      : groupPhrases(phrases, scale, wanted);
   const turns = [];
   phrases.forEach(({ start, end }, i) => {
     if (turns.at(-1)?.speaker !== speakers[i]) {
