@@ -22,7 +22,7 @@ export const en = {
   position: 'Position',
   positionOf: '{{now}} of {{end}}',
   follow: 'Follow the audio',
-  openVideo: 'Open the video here',
+  openVideo: 'Open the video at this point',
   keepAudio: 'Keep the audio offline',
   keepAudioDetail: 'About {{megabytes}} MB, free',
   keepingAudio: 'Downloading the audio…',
@@ -123,7 +123,7 @@ export const en = {
     'Its audio, text and summaries are erased from the server and all your devices.',
   errors: {
     audio_not_on_device:
-      'This part of the audio is not on this device. Connect to hear it.',
+      'Some of the audio is not on this device. Connect, then try again.',
     audio_not_fetched: 'The server has not fetched this part of the video yet.',
   },
 };
@@ -247,7 +247,7 @@ export const zhHant = {
   deleteTitle: '刪除這份逐字稿？',
   deleteMessage: '音訊、文字和摘要將從伺服器及你所有裝置永久刪除。',
   errors: {
-    audio_not_on_device: '這部裝置沒有這部分音訊，請連線後收聽。',
+    audio_not_on_device: '部分音訊不在這部裝置上，請連線後再試。',
     audio_not_fetched: '伺服器尚未取得影片的這個部分。',
   },
 };
