@@ -36,6 +36,8 @@ function choicesOf(rules, characters) {
   const text = characters.join('');
   return new Map(
     rules
+      // A search is far cheaper than matchAll, which copies its pattern.
+      .filter(({ pattern }) => text.search(pattern) >= 0)
       .toReversed()
       .flatMap(({ pattern, character }) =>
         [...text.matchAll(pattern)].map(({ index }) => [
