@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { until } from '../server/testing/client.js';
 import { videoUrl } from '../server/testing/standIn/index.js';
 import { makeNumberedVideo } from '../server/testing/standIn/scriptedTranslation.js';
 import { button, productUnderTest, shown } from './testing/index.js';
@@ -104,6 +105,7 @@ test('a hung request can be played past, and speech that cannot be translated is
   await button(page, 'Play on without waiting').click();
   await assertPlaying(page);
 
+  await until(async () => (await ledger()).balance === 1, 'the charge');
   faults.speakIn('ko');
   await button(page, 'Translate into: English').click();
   await button(page, /^Traditional Chinese/).click();
