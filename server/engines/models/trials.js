@@ -3,6 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { cpus } from 'node:os';
 import { dirname, join } from 'node:path';
 import project from '../../../package.json' with { type: 'json' };
+import server from '../../package.json' with { type: 'json' };
 import { isReadOnly, readNote, writeNote } from './disk.js';
 
 // A result holds for these weights, this release's code and libraries, and this kind of processor.
@@ -12,8 +13,8 @@ const keyOf = (model, trial) =>
       JSON.stringify([
         model.files,
         project.version,
-        project.dependencies,
-        project.optionalDependencies,
+        server.dependencies,
+        server.optionalDependencies,
         cpus()[0]?.model,
         String(trial),
       ]),
