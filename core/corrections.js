@@ -1,5 +1,5 @@
 import { diffArrays } from 'diff';
-import { timeWords } from './captions/words.js';
+import { textOf, timeWords } from './captions/words.js';
 import { findWords } from './words/index.js';
 
 const LATIN = /[A-Za-z0-9'-]/;
@@ -71,7 +71,26 @@ export function retimeWords(text, { start, end, words: previous }) {
       shareTime(after ? [...added, after] : added, from, after?.end ?? to);
     }
   }
-  return words;
+  return withoutDoubtsAround(changes, words);
+}
+
+// Who corrects 布紙 to 報紙 has checked 紙 too.
+function withoutDoubtsAround(changes, words) {
+  if (!words.some(word => word.doubt)) {
+    return words;
+  }
+  const offsets = [0];
+  words.forEach(({ w }) => offsets.push(offsets.at(-1) + w.length));
+  const checked = changes
+    .filter(({ now }) => now.to > now.from)
+    .flatMap(({ now }) => [now.from, now.to - 1])
+    .map(at => wordAround(textOf(words), offsets[at]));
+  return words.map(({ doubt, ...word }, at) =>
+    doubt &&
+    !checked.some(({ from, to }) => from <= offsets[at] && offsets[at] < to)
+      ? { ...word, doubt }
+      : word,
+  );
 }
 
 /** `{from, to}` of the word, Chinese or English, that holds the character at `offset`. */

@@ -97,3 +97,20 @@ test('same-sounding words reach into neighbours, and the person’s own come fir
   assert.equal(offers('搵陳家明傾', 3, 4, ['陳嘉明'])[0], '陳嘉明');
   assert.deepEqual(offers('send 咗', 0, 4), []);
 });
+
+test('correcting one character of a word clears the doubt of all of it', () => {
+  const words = [...'份布紙飲茶'].map((w, start) => ({
+    w,
+    start,
+    end: start + 1,
+    doubt: true,
+  }));
+  const corrected = retimeWords('份報紙飲茶', { start: 0, end: 5, words });
+  assert.equal(
+    corrected
+      .filter(word => word.doubt)
+      .map(word => word.w)
+      .join(''),
+    '份飲茶',
+  );
+});
