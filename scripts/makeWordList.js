@@ -4,27 +4,17 @@ import { globSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { Converter } from 'opencc-js';
+import { rimeRows, typed } from './rime.js';
 
 const [rime, corpus, jieba] = process.argv.slice(2);
 const MOST_WORDS = 45_000;
 const SPOKEN_COUNT = 2000;
 const HAN_WORD = /^\p{Script=Han}{1,4}$/u;
-const TYPED_FORMS = Object.fromEntries(
-  '爲為 衆眾 啓啟 裡裏 牀床 麪麵 峯峰 羣群 擡抬 僞偽 臺台 溼濕 揾搵 俾畀'
-    .split(' ')
-    .map(pair => [...pair]),
-);
 const KINDS = { v: 'V', vn: 'V', a: 'A', ad: 'A', an: 'A', n: 'N', ns: 'N' };
 
-const typed = word => word.replace(/./gu, one => TYPED_FORMS[one] ?? one);
 const add = (counts, key, count) =>
   counts.set(key, (counts.get(key) ?? 0) + count);
-const rowsOf = name =>
-  readFileSync(path.join(rime, name), 'utf8')
-    .split('\n')
-    .map(line => line.split('\t'))
-    .filter(([word]) => HAN_WORD.test(word))
-    .map(([word, value]) => [typed(word), value]);
+const rowsOf = name => rimeRows(rime, name);
 
 // The counted text has runs that are no words (咗個), so dictionaries vet it.
 const listed = new Set(
