@@ -13,6 +13,7 @@ import { createScriptedLinks } from '../standIn/scriptedLinks.js';
 
 export const EMAIL = 'mei@example.com';
 export const OPERATOR_TOKEN = 'fixture';
+export const TITLE = { key: 'about:title', changedAt: 1, value: '週會' };
 export const SPEECH = {
   refKey: 'speech',
   text: '你好。',

@@ -4,7 +4,7 @@ import path from 'node:path';
 import manifest from '../../../package.json' with { type: 'json' };
 import { videoOfLength } from '../standIn/index.js';
 import { remove } from '../../plumbing/storage/files.js';
-import { createClient, PASSWORD } from '../client.js';
+import { createClient, PASSWORD, untilFinal } from '../client.js';
 import {
   EMAIL,
   newDataDir,
@@ -12,6 +12,7 @@ import {
   pack,
   serveFolder,
   SPEECH,
+  TITLE,
 } from './archive.js';
 
 const dataDir = await newDataDir();
@@ -31,6 +32,8 @@ await user.post('/purchases', { purchaseId: 'order', packId: 'hour' });
 await user.request('POST', '/tts', SPEECH).then(reply => reply.bytes());
 
 await user.segment('done', 0, { last: true });
+await untilFinal(() => user.post('/jobs/done/speakers'));
+await user.post('/backup', { records: [{ ...TITLE, jobId: 'done' }] });
 await user.segment('deleted', 0);
 await user.remove('deleted');
 faults.failSegment(0, 4);
