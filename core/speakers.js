@@ -3,7 +3,7 @@ export const MAX_SPEAKERS = 10;
 
 // A voiceprint from little speech is unsteady: a short turn founds a speaker only
 // when it is nothing like the others, and a very short one never does.
-const STEADY_SECONDS = 2;
+const STEADY_SECONDS = 3;
 const LEAST_SECONDS = 0.4;
 const UNLIKE_COSINE = 0.6;
 

@@ -44,10 +44,11 @@ test('a very short turn founds no speaker and moves no average', () => {
 });
 
 test('a short turn founds a speaker only when it is nothing like the others', () => {
-  const assigned = likeness =>
-    matchVoices([HOST], [voice(near(likeness), 0.8)]).assignments;
-  assert.deepEqual(assigned(0.7), [0]);
-  assert.deepEqual(assigned(0.3), [1]);
+  const assigned = (likeness, seconds) =>
+    matchVoices([HOST], [voice(near(likeness), seconds)]).assignments;
+  assert.deepEqual(assigned(0.7, 2.5), [0]);
+  assert.deepEqual(assigned(0.7, 3.5), [1]);
+  assert.deepEqual(assigned(0.3, 0.8), [1]);
 });
 
 test('a very short turn may join a speaker founded later in its segment', () => {
