@@ -2,7 +2,7 @@
 // the distance by which a point is expected to stray from its voice.
 
 const COST_OF_CHANGE = 0.2;
-const COST_INSIDE_PHRASE = 1.5;
+const COST_INSIDE_PHRASE = 1;
 // A misfit counts less and less beyond this, so that a laugh or a shout stays with its sentence.
 const ODD_MISFIT = 3;
 const MOST_FOUNDERS = 200;
