@@ -68,7 +68,7 @@ export async function openDevice(
     locale = 'en-GB',
     args = [],
     session,
-    onDisk = process.env.ON_DISK,
+    onDisk = false,
     ...options
   } = {},
 ) {
