@@ -4,10 +4,12 @@ const PROGRESS_STEP_PERCENT = 5;
 
 export const say = line => process.stdout.write(`${line}\n`);
 
-export function describeProgress({ model, doneBytes, totalBytes }) {
+export function describeProgress({ model, stage, doneBytes, totalBytes }) {
   const steps = (100 * doneBytes) / totalBytes / PROGRESS_STEP_PERCENT;
   const percent = Math.floor(steps) * PROGRESS_STEP_PERCENT;
-  return `fetching ${model}, ${percent}% of ${Math.round(totalBytes / 1e6)} MB`;
+  return stage === 'prepare'
+    ? `preparing ${model}, ${percent}%`
+    : `fetching ${model}, ${percent}% of ${Math.round(totalBytes / 1e6)} MB`;
 }
 
 function describeState(status) {
