@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { liftQuiet, loudnessOf } from './level.js';
 import { joinSamples, sampleAt, samplesIn } from './samples.js';
-import { withMasked } from './voiceActivity.js';
+import { withMasked, withRaised } from './voiceActivity.js';
 
 const tones = (...levels) =>
   joinSamples(
@@ -30,4 +30,16 @@ test('a loud pause may hide speech, and a quiet one does not', () => {
     speech,
   ]);
   assert.deepEqual(withMasked(tones(0.001), []), []);
+});
+
+test('raising adds a quiet sentence but no click, and takes no speech away', () => {
+  const [loud, click, quiet] = [
+    { start: 0, end: 3 },
+    { start: 4, end: 4.3 },
+    { start: 5, end: 7 },
+  ];
+  assert.deepEqual(withRaised([loud], [{ start: 1, end: 2 }, click, quiet]), [
+    loud,
+    quiet,
+  ]);
 });

@@ -4,7 +4,13 @@ import { floats, integers, openSession } from '../onnx/session.js';
 import { SILERO } from './catalogue.js';
 import { evenLevel, liftQuiet, loudnessOf } from './level.js';
 import { joinSamples, samplesIn, secondsOf } from './samples.js';
-import { gapsOf, inOrder, mergeSpans, speechSeconds } from './spans.js';
+import {
+  gapsOf,
+  inOrder,
+  lengthOf,
+  mergeSpans,
+  speechSeconds,
+} from './spans.js';
 
 const FRAME = 512;
 const CONTEXT = 64;
@@ -15,6 +21,8 @@ const FRAME_SEC = FRAME / SPEECH_RATE;
 const MAYBE = 0.2;
 const SURE = 0.5;
 const LEAST_SURE_SEC = 1.5 * FRAME_SEC;
+// Raising quiet speakers raises clicks and breaths too, which are shorter than this.
+const LEAST_RAISED_SEC = 0.45;
 // Silero misses speech under any sound this loud beside the speech that it found.
 const MASKING_SHARE = 0.2;
 const LEAST_MASKING = 0.003;
@@ -31,6 +39,16 @@ export function speechSpans(chances, durationSec) {
   return mergeSpans(above(MAYBE)).filter(
     ({ start, end }) => speechSeconds(sure, start, end) > LEAST_SURE_SEC,
   );
+}
+
+/** The `plain` spans, and those of the `raised` audio that add more than a click to them. */
+export function withRaised(plain, raised) {
+  const added = span =>
+    lengthOf([span]) - speechSeconds(plain, span.start, span.end);
+  return mergeSpans([
+    ...plain,
+    ...raised.filter(span => added(span) >= LEAST_RAISED_SEC),
+  ]);
 }
 
 /** `spans` with an `unsure` one for each pause that is loud enough to hide speech. */
@@ -50,21 +68,28 @@ export async function openVoiceActivity(folder) {
   const sr = integers([SPEECH_RATE]);
 
   return async function findSpeech(samples) {
-    const frames = Math.ceil(samples.length / FRAME);
-    const padded = new Float32Array(CONTEXT + frames * FRAME);
-    padded.set(evenLevel(liftQuiet(samples)), CONTEXT);
-    const chances = [];
-    let state = floats(new Float32Array(2 * 128), 2, 1, 128);
-    for (let at = 0; at < frames * FRAME; at += FRAME) {
-      const input = floats(
-        padded.subarray(at, at + CONTEXT + FRAME),
-        1,
-        CONTEXT + FRAME,
+    // Raising finds quiet speakers, but also raises music over the speech in it.
+    const versions = [samples, liftQuiet(samples)].map(version =>
+      joinSamples([
+        new Float32Array(CONTEXT),
+        evenLevel(version),
+        new Float32Array(FRAME),
+      ]),
+    );
+    const rows = versions.length;
+    const chances = versions.map(() => []);
+    let state = floats(new Float32Array(2 * rows * 128), 2, rows, 128);
+    for (let at = 0; at < samples.length; at += FRAME) {
+      const frames = versions.map(all =>
+        all.subarray(at, at + CONTEXT + FRAME),
       );
+      const input = floats(joinSamples(frames), rows, CONTEXT + FRAME);
       const { output, stateN } = await session.run({ input, state, sr });
-      chances.push(output.data[0]);
+      chances.forEach((own, row) => own.push(output.data[row]));
       state = stateN;
     }
-    return speechSpans(chances, secondsOf(samples));
+    return withRaised(
+      ...chances.map(own => speechSpans(own, secondsOf(samples))),
+    );
   };
 }

@@ -1,4 +1,3 @@
-import { liftQuiet } from '../audio/level.js';
 import { joinSamples, secondsOf } from '../audio/samples.js';
 import {
   gapsOf,
@@ -88,7 +87,6 @@ export async function listen(
   { onWords, ...options },
 ) {
   const detected = await findSpeech(samples);
-  const lifted = liftQuiet(samples);
   const words = [];
   const spoken = [];
 
@@ -128,7 +126,7 @@ export async function listen(
 
   async function hearBetween(speech, ...limits) {
     const heard = [];
-    for (const window of planWindows(lifted, speech, ...limits)) {
+    for (const window of planWindows(samples, speech, ...limits)) {
       const result = await hear(window);
       // The recogniser takes the end of its audio for the end of a sentence.
       const said = wordsOf(result.turns, window);
@@ -140,7 +138,7 @@ export async function listen(
     return heard;
   }
 
-  const opening = previews && onWords && openingWindow(lifted, detected);
+  const opening = previews && onWords && openingWindow(samples, detected);
   if (opening) {
     await hear(opening);
   }
