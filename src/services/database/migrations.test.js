@@ -79,6 +79,29 @@ test('a migrated database has the same tables as a new one', async () => {
   expect(await workspace().db.all(SHAPE)).toEqual(await fresh.db.all(SHAPE));
 });
 
+test('what version 0.2.0 stored opens whole', async () => {
+  fs.copyFileSync(
+    `${__dirname}/fixtures/0.2.0.db`,
+    `${Dirs.DocumentDir}/second.db`,
+  );
+  setWorkspace(await openWorkspace('second'));
+  const items = await readLibrary({});
+  const item = kind => items.find(one => one.kind === kind);
+  expect(items).toHaveLength(5);
+  expect(await transcriptText(item('link').id)).toMatch(
+    /^主持: 食完早餐.*報紙煙/s,
+  );
+  expect(await readSummaries(item('link').id)).toMatchObject([
+    { text: expect.stringContaining('奶茶') },
+  ]);
+  expect((await readClip(item('clip').id)).text).toMatch(/^陳太：/);
+  const [captions, title] = (await readProject(item('project').id)).layers;
+  expect(captions.lines.map(line => line.isTyped)).toEqual(
+    Array(4).fill(false),
+  );
+  expect(title.lines).toMatchObject([{ start: 0, end: 12, isTyped: true }]);
+});
+
 test('a database from a newer version is refused', async () => {
   const newer = await openWorkspace('newer');
   await newer.db.run('PRAGMA user_version = 1000');
